@@ -4,32 +4,47 @@ import { AppState } from 'react-native';
 import { watchBrowserLink } from './browserLink';
 import { serverAddress } from './serverAddress';
 
+const watchers = new Set<(online: boolean) => void>();
+
+// Configuring drops every listener, and the default polls a Google host: so first, and once.
 let configured = false;
+
+async function judgeHealth({ ok, status }: Response): Promise<boolean> {
+  // A rate limit is still our server answering; a proxy's 502 is not.
+  const answered = ok || status === 429;
+  // Where Google is blocked, Android calls a working link unreachable. netinfo passes that on
+  // whatever its settings, and says nothing when its own check keeps succeeding.
+  if (answered) for (const report of watchers) report(true);
+  return answered;
+}
 
 /** Online means that our own server answers, or is not yet known not to. */
 export function watchNetwork(onChange: (online: boolean) => void): () => void {
-  // Once, and before subscribing: configuring drops every listener, and the default polls Google.
   if (!configured) {
     NetInfo.configure({
       reachabilityUrl: `${serverAddress()}/health`,
       reachabilityMethod: 'GET',
-      // A rate limit is still our server answering; a proxy's 502 is not.
-      reachabilityTest: async (response) => response.ok || response.status === 429,
+      reachabilityTest: judgeHealth,
       useNativeReachability: false,
     });
     configured = true;
   }
 
-  let online: boolean | undefined;
-  const stopNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    const now = isConnected !== false && isInternetReachable !== false;
-    if (now === online) return;
-    online = now;
-    onChange(now);
-  });
+  let last: boolean | undefined;
+  const report = (online: boolean) => {
+    if (online === last) return;
+    last = online;
+    onChange(online);
+  };
+
+  watchers.add(report);
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    report(isConnected !== false && isInternetReachable !== false)
+  );
   const stopBrowser = watchBrowserLink(() => void NetInfo.refresh());
 
   return () => {
+    watchers.delete(report);
     stopNetInfo();
     stopBrowser();
   };
