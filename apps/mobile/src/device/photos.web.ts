@@ -1,4 +1,4 @@
-import { bytesOf, toBlob } from './blobs';
+import { bytesOf, toBlob } from './blobs.web';
 import { fittedSize, JPEG_QUALITY } from './photoSize';
 import type { PhotoFormat, PickedFile } from './types';
 

@@ -1,4 +1,4 @@
-import { bytesOf, exposeBlob } from './blobs';
+import { bytesOf, exposeBlob } from './blobs.web';
 import { pickableTypes } from './pickableTypes';
 import type { PickedFile, PickResult, PickSource } from './types';
 

@@ -1,4 +1,4 @@
-import { exposeBlob, sweepBlobs, toBlob } from './blobs';
+import { exposeBlob, sweepBlobs, toBlob } from './blobs.web';
 import type { PlainFile } from './types';
 
 export async function exposeFile(

@@ -27,9 +27,8 @@ export async function prepare(): Promise<void> {
     importance: Notifications.AndroidImportance.DEFAULT,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.SECRET,
   });
-  const { status } = await Notifications.getPermissionsAsync();
-  // Android reports a permission that it has never asked for as denied.
-  if (status !== 'granted') await Notifications.requestPermissionsAsync();
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
 export async function show({ requestId, kind, text }: Push): Promise<void> {

@@ -1,4 +1,4 @@
-import { toBlob } from './blobs';
+import { toBlob } from './blobs.web';
 import type { Upload, UploadReply } from './types';
 
 /** XMLHttpRequest, because fetch reports no upload progress. */

@@ -1,4 +1,4 @@
-// The browser's plain files. Only .web adapters use this.
+// The browser's plain files.
 import type { PlainFile } from './types';
 
 const openUrls = new Set<string>();

@@ -1,0 +1,3 @@
+export { phone } from './phone';
+export { samplePdf, samplePhoto } from './sampleFiles';
+export { STAND_IN_CODE, withStandIn } from './standIn';

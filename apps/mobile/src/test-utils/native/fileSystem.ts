@@ -1,0 +1,98 @@
+import { posix } from 'node:path';
+
+import { failIfDue, nativeCall, state } from '../state';
+import { CACHE, DOCUMENTS, hasFolder, makeFolders } from './disk';
+
+export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
+
+class Entry {
+  constructor(...parts) {
+    // As in the library, ".." climbs out of a folder.
+    const paths = parts.map((part) => (part.uri ?? part).replace('file://', ''));
+    this.uri = `file://${posix.join(...paths)}`;
+  }
+
+  get name() {
+    return posix.basename(this.uri);
+  }
+
+  prepare({ intermediates = false, overwrite = false } = {}) {
+    const parent = posix.dirname(this.uri);
+    if (Buffer.byteLength(this.name) > 255) throw new Error('The name is too long.');
+    if (this.exists && !overwrite) throw new Error(`${this.uri} already exists.`);
+    if (intermediates) makeFolders(parent);
+    if (!hasFolder(parent)) throw new Error(`${parent} does not exist.`);
+  }
+
+  delete() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist.`);
+    for (const store of [state().files, state().folders]) {
+      for (const uri of store.keys()) if (`${uri}/`.startsWith(`${this.uri}/`)) store.delete(uri);
+    }
+  }
+}
+
+export class Directory extends Entry {
+  get exists() {
+    return hasFolder(this.uri);
+  }
+
+  create(options) {
+    this.prepare(options);
+    makeFolders(this.uri);
+  }
+
+  list() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist.`);
+    const inside = (store) => [...store.keys()].filter((uri) => posix.dirname(uri) === this.uri);
+    return [
+      ...inside(state().folders).map((uri) => new Directory(uri)),
+      ...inside(state().files).map((uri) => new File(uri)),
+    ];
+  }
+}
+
+export class File extends Entry {
+  get exists() {
+    return state().files.has(this.uri);
+  }
+
+  get size() {
+    return state().files.get(this.uri)?.length ?? 0;
+  }
+
+  create(options) {
+    this.prepare(options);
+    state().files.set(this.uri, new Uint8Array());
+  }
+
+  write(bytes) {
+    failIfDue('fileWrites');
+    this.prepare({ overwrite: true });
+    state().files.set(this.uri, new Uint8Array(bytes));
+  }
+
+  bytes = nativeCall(() => {
+    if (!this.exists) throw new Error(`${this.uri} does not exist.`);
+    return state().files.get(this.uri).slice();
+  });
+
+  /** A real multipart upload. Like the library's, it resolves on any status. */
+  createUploadTask(url, { parameters, fieldName, mimeType, headers, signal, onProgress }) {
+    const uploadAsync = async () => {
+      const totalBytes = this.size;
+      const body = new FormData();
+      for (const [name, value] of Object.entries(parameters)) body.append(name, value);
+      // The part is named after the file on disk.
+      body.append(fieldName, new Blob([await this.bytes()], { type: mimeType }), this.name);
+
+      onProgress({ bytesSent: totalBytes / 2, totalBytes });
+      const response = await fetch(url, { method: 'POST', headers, body, signal });
+      onProgress({ bytesSent: totalBytes, totalBytes });
+      return { status: response.status, body: await response.text() };
+    };
+    return { uploadAsync: nativeCall(uploadAsync) };
+  }
+}
+
+export const Paths = { cache: new Directory(CACHE), document: new Directory(DOCUMENTS) };

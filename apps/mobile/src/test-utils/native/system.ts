@@ -1,0 +1,35 @@
+// The Expo modules of which the app makes one call each.
+import { nativeCall, state } from '../state';
+
+export const clipboard = {
+  setStringAsync: nativeCall((text) => {
+    state().clipboard = text;
+    return true;
+  }),
+};
+
+export const device = {
+  isRootedExperimentalAsync: nativeCall(() => {
+    if (state().rooted === 'throws') throw new Error('The root check failed.');
+    return state().rooted;
+  }),
+};
+
+export const localization = { getLocales: () => [state().locale] };
+
+export const sharing = {
+  shareAsync: nativeCall((uri, { mimeType }) => {
+    state().shared.push({ uri, mimeType, bytes: state().files.get(uri) });
+  }),
+};
+
+export const updates = {
+  reloadAsync: nativeCall(() => {
+    if (__DEV__) throw new Error('Updates.reloadAsync cannot be used in development.');
+    state().reloads.push('release');
+  }),
+};
+
+export const webBrowser = {
+  openBrowserAsync: nativeCall((url) => void state().openedLinks.push(url)),
+};
