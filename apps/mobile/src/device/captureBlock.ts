@@ -7,6 +7,7 @@ const RETRY_MS = 250;
 const FULL_BLUR = 1;
 
 let wanted = false;
+let blurred = false;
 let turns = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -20,20 +21,20 @@ export function setCaptureBlocked(blocked: boolean): Promise<void> {
 async function applyWanted(): Promise<void> {
   clearTimeout(retry);
   try {
-    await (wanted ? block() : allow());
+    if (wanted) await ScreenCapture.preventScreenCaptureAsync(KEY);
+    else await ScreenCapture.allowScreenCaptureAsync(KEY);
+    await blurSwitcher(wanted);
   } catch {
     // The library rejects while the app has no window: at launch, or behind another app.
     retry = setTimeout(() => void setCaptureBlocked(wanted), RETRY_MS);
   }
 }
 
-// Android's flag also blanks the app switcher, and the separate call throws there.
-async function block(): Promise<void> {
-  await ScreenCapture.preventScreenCaptureAsync(KEY);
-  if (Platform.OS === 'ios') await ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR);
-}
-
-async function allow(): Promise<void> {
-  await ScreenCapture.allowScreenCaptureAsync(KEY);
-  if (Platform.OS === 'ios') await ScreenCapture.disableAppSwitcherProtectionAsync();
+// Android's flag also blanks the app switcher, and these calls throw there.
+async function blurSwitcher(blur: boolean): Promise<void> {
+  // Each enabling adds another native observer, so only a change is passed on.
+  if (Platform.OS !== 'ios' || blur === blurred) return;
+  if (blur) await ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR);
+  else await ScreenCapture.disableAppSwitcherProtectionAsync();
+  blurred = blur;
 }

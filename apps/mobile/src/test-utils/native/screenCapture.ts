@@ -12,6 +12,7 @@ function setBlocked(change) {
 
 function setBlurred(blurred) {
   if (process.env.EXPO_OS === 'android') throw new Error('Not available on Android.');
+  if (blurred && state().switcherBlurred) throw new Error('This would add a second observer.');
   state().switcherBlurred = blurred;
 }
 
