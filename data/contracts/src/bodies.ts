@@ -51,7 +51,7 @@ export const UploadFields = Type.Object({
   fileName: freeText(1, limits.fileNameLength),
 });
 
-/** `fields` is then checked by `checkServiceFields`, for its `type`. */
+/** `checkSubmission` also checks `fields`, by the form of its `type`. */
 export const SubmitBody = Type.Object({
   id: uuid,
   type: oneOf(services),
@@ -61,9 +61,16 @@ export const SubmitBody = Type.Object({
 
 export const ReadBody = Type.Object({ kind: oneOf(notificationKinds), upTo: instant });
 
+/** The `next` of the page before. */
+const cursor = optional(Type.String({ pattern: '^[0-9TZ:.-]{24}_[0-9a-f-]{36}$' }));
+
+export const PageQuery = Type.Object({ before: cursor });
+
+export const QueueQuery = Type.Object({ status: optional(oneOf(statuses)), before: cursor });
+
 export const JoinBody = Type.Object({ requestId: opaqueId });
 
-/** A message also needs a body or a file. */
+/** `checkMessage` also asks for a body or a file. */
 export const MessageBody = Type.Object({
   id: uuid,
   requestId: opaqueId,
@@ -73,7 +80,7 @@ export const MessageBody = Type.Object({
 
 export const AssignBody = Type.Object({ departmentId: knownDepartment });
 
-/** `note` is required where `needsNote` says so. */
+/** `checkStatusMove` also asks for a `note` where `needsNote` says so. */
 export const StatusBody = Type.Object({
   status: oneOf(statuses),
   note: optional(freeText(1, limits.longTextLength)),

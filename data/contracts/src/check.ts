@@ -17,6 +17,10 @@ export type Clean<Schema extends TObject> = Required<Static<Schema>>;
 
 export type Checked<Value> = { ok: true; value: Value } | { ok: false; fields: FieldReasons };
 
+/** A check that, when it fails, still gives the fields that are sound. */
+export type PartlyChecked<Value> =
+  { ok: true; value: Value } | { ok: false; fields: FieldReasons; value: Partial<Value> };
+
 type Values = Record<string, unknown>;
 
 const ajv = new Ajv({ allErrors: true, strict: false, meta: false, validateSchema: false });
@@ -64,12 +68,18 @@ function ruleBroken(field: TSchema, value: string, context: CheckContext): Reaso
   return null;
 }
 
-/** Normalises a flat form or body, drops unknown keys, and names every field that is wrong. */
-export function check<Schema extends TObject>(
+/** The verdict on `value`, given all that was found wrong with it. */
+export function verdict<Value>(value: Partial<Value>, fields: FieldReasons): PartlyChecked<Value> {
+  if (Object.keys(fields).length === 0) return { ok: true, value: value as Value };
+  const sound = Object.entries(value).filter(([name]) => !fields[name]);
+  return { ok: false, fields, value: Object.fromEntries(sound) as Partial<Value> };
+}
+
+export function checkPartly<Schema extends TObject>(
   schema: Schema,
   input: unknown,
   context: CheckContext
-): Checked<Clean<Schema>> {
+): PartlyChecked<Clean<Schema>> {
   const values = pickNormalised(schema, input);
   const fields: FieldReasons = {};
 
@@ -94,7 +104,15 @@ export function check<Schema extends TObject>(
     if (reason) fields[name] = reason;
   }
 
-  return Object.keys(fields).length === 0
-    ? { ok: true, value: values as Clean<Schema> }
-    : { ok: false, fields };
+  return verdict<Clean<Schema>>(values as Clean<Schema>, fields);
+}
+
+/** Normalises a flat form or body, drops unknown keys, and names every field that is wrong. */
+export function check<Schema extends TObject>(
+  schema: Schema,
+  input: unknown,
+  context: CheckContext
+): Checked<Clean<Schema>> {
+  const checked = checkPartly(schema, input, context);
+  return checked.ok ? checked : { ok: false, fields: checked.fields };
 }

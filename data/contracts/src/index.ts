@@ -1,5 +1,6 @@
 export * from './bodies';
 export * from './check';
+export * from './checkBodies';
 export * from './dates';
 export * from './errors';
 export * from './events';

@@ -1,0 +1,54 @@
+import { hashToken, isSameSecret } from '../crypto/secrets';
+import { countCall } from '../db/repositories/quotas';
+import { findSession, touchSession, type Session } from '../db/repositories/sessions';
+import type { Context } from './context';
+import { Refusal } from './refusal';
+import { DAY, MINUTE, secondsBetween, shift } from './time';
+
+export type { Session };
+
+export const SESSION_IDLE_LIMIT = 30 * DAY;
+
+/** Who is calling. The address is worked out only for callers with no session. */
+export type Caller = { token: string | undefined; address: () => string };
+
+async function limitCalls({ store, policy }: Context, caller: string, now: string) {
+  const [window] = await countCall(store.db, { caller, now, resetsAt: shift(now, MINUTE) });
+  if (window && window.calls > policy.callsPerMinute) {
+    throw new Refusal('rateLimited', { retryAfterSeconds: secondsBetween(now, window.resetsAt) });
+  }
+}
+
+async function liveSession(context: Context, token: string | undefined, now: string) {
+  const session = token ? await findSession(context.store.db, hashToken(token)) : undefined;
+  if (!session) return undefined;
+  const idleFor = Date.parse(now) - Date.parse(session.lastUsedAt);
+  if (idleFor >= SESSION_IDLE_LIMIT) return undefined;
+  // Noted once a minute and not waited for, so that reading costs no disk sync.
+  if (idleFor >= MINUTE) {
+    const touched = { ...session, lastUsedAt: now };
+    context.background.add(context.store.write((db) => touchSession(db, touched)));
+  }
+  return session;
+}
+
+/** Counts the call against its session, or against its address if it has none. */
+export async function admitAnyone(context: Context, caller: Caller): Promise<Session | undefined> {
+  const now = context.now();
+  const session = await liveSession(context, caller.token, now);
+  await limitCalls(context, session?.tokenHash ?? caller.address(), now);
+  return session;
+}
+
+export async function admitCitizen(context: Context, caller: Caller): Promise<Session> {
+  const session = await admitAnyone(context, caller);
+  if (!session) throw new Refusal('unauthorized');
+  return session;
+}
+
+/** The staff console speaks for every reviewer from one address, so it has no call limit. */
+export async function admitReviewer(context: Context, caller: Caller): Promise<undefined> {
+  if (isSameSecret(caller.token ?? '', context.policy.adminToken)) return;
+  await admitAnyone(context, caller);
+  throw new Refusal('unauthorized');
+}

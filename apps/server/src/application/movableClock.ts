@@ -1,0 +1,32 @@
+import { ClockBody } from '@complaints/contracts';
+
+import { readFact, writeFact } from '../db/repositories/facts';
+import type { Store } from '../db/store';
+import type { Context } from './context';
+import { accept, refuseFields } from './input';
+import { runDueJobs } from './jobs';
+import { SECOND } from './time';
+
+/** Well short of the year 10000, where ISO text would stop sorting. */
+const LATEST = Date.UTC(9000, 0);
+
+export type MovableClock = Awaited<ReturnType<typeof openMovableClock>>;
+
+/** The stand-in's clock. How far it was moved is stored, so a restart does not turn it back. */
+export async function openMovableClock(store: Store) {
+  let offset = Number((await readFact(store.db, 'clockOffset')) ?? 0);
+  return {
+    now: () => new Date(Date.now() + offset).toISOString(),
+    async advance(milliseconds: number) {
+      if (Date.now() + offset + milliseconds > LATEST) refuseFields({ advanceSeconds: 'invalid' });
+      offset += milliseconds;
+      await store.write((db) => writeFact(db, 'clockOffset', String(offset)));
+    },
+  };
+}
+
+export async function advanceClock(context: Context, clock: MovableClock, input: unknown) {
+  await clock.advance(Math.round(accept(context, ClockBody, input).advanceSeconds * SECOND));
+  await runDueJobs(context);
+  return { now: clock.now() };
+}

@@ -1,0 +1,34 @@
+import { skipToReferenceNumber, takeReferenceNumber } from '../../db/repositories/references';
+import type { Db } from '../../db/store';
+
+const yearFormats = new Map<string, Intl.DateTimeFormat>();
+
+function yearIn(timeZone: string, instant: string): number {
+  let format = yearFormats.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric' });
+    yearFormats.set(timeZone, format);
+  }
+  return Number(format.format(Date.parse(instant)));
+}
+
+const formatReference = (year: number, number: number) =>
+  `R-${year}-${String(number).padStart(6, '0')}`;
+
+export async function takeReference(db: Db, timeZone: string, now: string): Promise<string> {
+  const year = yearIn(timeZone, now);
+  return formatReference(year, await takeReferenceNumber(db, year));
+}
+
+/** Makes `wanted`, a whole reference or its number alone, the next one given out. */
+export async function skipToReference(db: Db, timeZone: string, now: string, wanted: string) {
+  const year = yearIn(timeZone, now);
+  const lowest = await takeReferenceNumber(db, year);
+  const number = Number(new RegExp(`^(?:R-${year}-)?(\\d{1,9})$`).exec(wanted)?.[1]);
+  if (!(number >= lowest)) {
+    const example = formatReference(year, lowest);
+    throw new Error(`--next-reference must be of this year, and ${example} or later.`);
+  }
+  await skipToReferenceNumber(db, year, number);
+  return formatReference(year, number);
+}

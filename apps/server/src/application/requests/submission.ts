@@ -1,0 +1,54 @@
+import { checkSubmission, limits, type RequestDetail } from '@complaints/contracts';
+
+import {
+  countOpenRequests,
+  findRequestWithFields,
+  insertRequest,
+  type StoredRequest,
+} from '../../db/repositories/requests';
+import { lockUser } from '../../db/repositories/users';
+import { transact, type Context } from '../context';
+import { rulesOf } from '../input';
+import { owned, Refusal } from '../refusal';
+import { acceptWithFiles } from './attachments';
+import { takeReference } from './references';
+import { withHistory } from './tracking';
+import { recordEvent } from './updates';
+
+/** Exactly once per client id: a repeat is answered with what the first call stored. */
+export function submitRequest(context: Context, userId: string, input: unknown) {
+  const checked = checkSubmission(input, rulesOf(context));
+  const clientId = checked.value.id;
+
+  return transact(context, async (tx): Promise<{ created: boolean; answer: RequestDetail }> => {
+    await lockUser(tx, { userId });
+    const earlier = clientId && (await findRequestWithFields(tx, clientId));
+    if (earlier) return { created: false, answer: await withHistory(tx, owned(userId, earlier)) };
+
+    const { value, attachments } = await acceptWithFiles(tx, checked, {
+      userId,
+      requestId: clientId,
+      messageId: null,
+    });
+    const { id, type, fields } = value;
+    if ((await countOpenRequests(tx, userId, type)) >= limits.openRequestsPerService) {
+      throw new Refusal('openLimit');
+    }
+
+    const request: StoredRequest = {
+      id,
+      refNo: await takeReference(tx, context.policy.timeZone, tx.now),
+      userId,
+      type,
+      status: 'submitted',
+      departmentId: null,
+      createdAt: tx.now,
+      updatedAt: tx.now,
+      unreadCount: 0,
+      closesAt: null,
+    };
+    await insertRequest(tx, request, fields);
+    const events = [await recordEvent(tx, request, null, null)];
+    return { created: true, answer: { ...request, fields, events, attachments } };
+  });
+}

@@ -1,0 +1,32 @@
+import { hash as digest, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+
+import { limits } from '@complaints/contracts';
+import { hash, verify } from '@node-rs/argon2';
+
+export function drawToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function drawCode(): string {
+  return String(randomInt(10 ** limits.codeLength)).padStart(limits.codeLength, '0');
+}
+
+export function hashToken(token: string): string {
+  return digest('sha256', token, 'base64url');
+}
+
+export function isSameSecret(given: string, known: string): boolean {
+  return timingSafeEqual(digest('sha256', given, 'buffer'), digest('sha256', known, 'buffer'));
+}
+
+/** argon2id with 19 MiB and two passes: the library's default, and OWASP's minimum. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password);
+}
+
+/** Takes as long without a hash as with one, so that timing does not tell who has an account. */
+export async function matchesPassword(password: string, passwordHash?: string): Promise<boolean> {
+  if (passwordHash) return verify(passwordHash, password);
+  await hashPassword(password);
+  return false;
+}

@@ -1,0 +1,54 @@
+import { CompiledQuery, type Kysely } from 'kysely';
+
+type Waiting<Tables> = {
+  work: (transaction: Kysely<Tables>) => Promise<unknown>;
+  resolve: (value: never) => void;
+  reject: (reason: unknown) => void;
+};
+
+const SAVE = CompiledQuery.raw('savepoint one_write');
+const UNDO = CompiledQuery.raw('rollback to savepoint one_write');
+const KEEP = CompiledQuery.raw('release savepoint one_write');
+
+/** Gives what tells the caller the outcome, which must wait for the commit. */
+async function runAlone<Tables>(transaction: Kysely<Tables>, waiting: Waiting<Tables>) {
+  let settle: () => void;
+  await transaction.executeQuery(SAVE);
+  try {
+    const value = await waiting.work(transaction);
+    settle = () => waiting.resolve(value as never);
+  } catch (error) {
+    // A full disk ends the whole transaction, and then this is the error that says why.
+    await transaction.executeQuery(UNDO).catch(() => Promise.reject(error));
+    settle = () => waiting.reject(error);
+  }
+  await transaction.executeQuery(KEEP);
+  return settle;
+}
+
+/**
+ * Runs the writes that arrive in one turn of the event loop under one disk sync. Each is still
+ * all or nothing by itself, and none is answered before that sync.
+ */
+export function groupCommits<Tables>(db: Kysely<Tables>) {
+  let queue: Waiting<Tables>[] = [];
+
+  async function commitQueue() {
+    const group = queue;
+    queue = [];
+    const outcomes: (() => void)[] = [];
+    try {
+      await db.transaction().execute(async (transaction) => {
+        for (const waiting of group) outcomes.push(await runAlone(transaction, waiting));
+      });
+      for (const settle of outcomes) settle();
+    } catch (error) {
+      for (const { reject } of group) reject(error);
+    }
+  }
+
+  return <Value>(work: (transaction: Kysely<Tables>) => Promise<Value>) =>
+    new Promise<Value>((resolve, reject) => {
+      if (queue.push({ work, resolve, reject }) === 1) setImmediate(commitQueue);
+    });
+}

@@ -1,0 +1,47 @@
+import type { Db } from '../store';
+
+/**
+ * Deletes all that belongs to the accounts that asked by `askedBy`, except held requests and
+ * their applicants. Gives the files to remove, or null if there was nothing to delete.
+ */
+export async function deleteLeavers({ query }: Db, askedBy: string): Promise<string[] | null> {
+  const leavers = query
+    .selectFrom('users')
+    .select('id')
+    .where('deletionRequestedAt', '<=', askedBy);
+
+  const requests = await query
+    .deleteFrom('requests')
+    .where('userId', 'in', leavers)
+    .where('held', '=', 0)
+    .executeTakeFirstOrThrow();
+
+  const files = await query
+    .deleteFrom('attachments')
+    .where('userId', 'in', leavers)
+    .where(({ or, eb, not, exists, selectFrom }) =>
+      or([
+        eb('position', 'is', null),
+        not(
+          exists(
+            selectFrom('requests')
+              .select('id')
+              .whereRef('requests.id', '=', 'attachments.requestId')
+          )
+        ),
+      ])
+    )
+    .returning('storageKey')
+    .execute();
+
+  const users = await query
+    .deleteFrom('users')
+    .where('deletionRequestedAt', '<=', askedBy)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('requests').select('id').whereRef('requests.userId', '=', 'users.id')))
+    )
+    .executeTakeFirstOrThrow();
+
+  const deleted = Number(requests.numDeletedRows) + files.length + Number(users.numDeletedRows);
+  return deleted > 0 ? files.map((file) => file.storageKey) : null;
+}

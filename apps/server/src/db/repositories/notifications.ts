@@ -1,0 +1,59 @@
+import {
+  notificationTitle,
+  type Notification,
+  type NotificationKind,
+  type Page,
+} from '@complaints/contracts';
+
+import { compileInsert } from '../compileOnce';
+import { newestFirst } from '../paging';
+import type { Db } from '../store';
+import type { Tables } from '../tables';
+
+type Row = Tables['notifications'];
+
+function toNotification({ id, requestId, kind, read, at }: Row, refNo: string): Notification {
+  const titleAr = notificationTitle(refNo, 'ar');
+  const titleEn = notificationTitle(refNo, 'en');
+  return { id, requestId, kind, titleAr, titleEn, read: read === 1, at };
+}
+
+const insertRow = compileInsert('notifications');
+
+export async function insertNotification(db: Db, row: Row, refNo: string): Promise<Notification> {
+  await insertRow(db, row);
+  return toNotification(row, refNo);
+}
+
+export async function pageNotifications(
+  { query }: Db,
+  userId: string,
+  before: string | null
+): Promise<Page<Notification>> {
+  const select = query
+    .selectFrom('notifications')
+    .innerJoin('requests', 'requests.id', 'notifications.requestId')
+    .selectAll('notifications')
+    .select('requests.refNo')
+    .where('notifications.userId', '=', userId);
+  const { items, next } = await newestFirst(select, 'notifications', 'at', before);
+  return { items: items.map((row) => toNotification(row, row.refNo)), next };
+}
+
+/** Gives how many were unread. */
+export async function markNotificationsRead(
+  { query }: Db,
+  requestId: string,
+  kind: NotificationKind,
+  upTo: string
+): Promise<number> {
+  const { numUpdatedRows } = await query
+    .updateTable('notifications')
+    .set({ read: 1 })
+    .where('requestId', '=', requestId)
+    .where('read', '=', 0)
+    .where('kind', '=', kind)
+    .where('at', '<=', upTo)
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}

@@ -1,0 +1,31 @@
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import type { FastifyInstance } from 'fastify';
+
+const description = `
+To act as a reviewer, press **Authorize** and paste the admin token that the stand-in printed.
+Find a request's \`id\` with \`GET /admin/requests\`, assign it, then set its status.
+
+Any call may also be refused with 400 \`badRequest\`, 413 \`bodyTooLarge\`, 429 \`rateLimited\` or
+507 \`storageFull\`. Citizens chat over Socket.IO, which this page does not cover.
+`;
+
+/** Serves /docs from its own files alone. Must come before the routes that it describes. */
+export async function addApiPage(app: FastifyInstance) {
+  const bearer = { type: 'http', scheme: 'bearer' } as const;
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Complaint service', version: '1', description },
+      tags: [
+        { name: 'reviewer', description: 'With the admin token' },
+        { name: 'anyone', description: 'With no sign-in' },
+        { name: 'citizen', description: 'With the token from /auth/otp/verify' },
+      ],
+      components: { securitySchemes: { reviewer: bearer, citizen: bearer } },
+    },
+  });
+  await app.register(swaggerUi, {
+    routePrefix: '/docs',
+    uiConfig: { tryItOutEnabled: true, defaultModelsExpandDepth: -1 },
+  });
+}

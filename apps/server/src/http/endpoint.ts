@@ -1,0 +1,47 @@
+import type { ErrorCode } from '@complaints/contracts';
+import type { TObject, TSchema } from '@sinclair/typebox';
+import type { FastifyReply } from 'fastify';
+
+import type { Session } from '../application/admission';
+import type { Context } from '../application/context';
+
+/** Bodies and queries come unchecked: each use case checks its own, against the contracts. */
+export type Call = Readonly<{
+  context: Context;
+  /** The `:id` in the path. */
+  id: string;
+  body: unknown;
+  query: unknown;
+  address: () => string;
+  reply: FastifyReply;
+}>;
+
+/** One route: who may call it, what the reference says of it, and what it does. */
+export type Endpoint = Readonly<
+  {
+    method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+    url: string;
+    summary: string;
+    body?: TObject;
+    query?: TObject;
+    example?: object;
+    multipart?: boolean;
+    /** By status, the usual one first. An answer holds only the keys that its schema names. */
+    answers: [status: number, schema?: TSchema][];
+    refusals?: ErrorCode[];
+  } & (
+    | { audience: 'anyone' | 'reviewer'; handle: (call: Call) => unknown }
+    | { audience: 'citizen'; handle: (call: Call & { session: Session }) => unknown }
+  )
+>;
+
+export type Audience = Endpoint['audience'];
+
+/** 201 for what this call stored, 200 for what an earlier call with the same client id did. */
+export function createdOrRepeated(
+  reply: FastifyReply,
+  { created, answer }: { created: boolean; answer: object }
+) {
+  reply.code(created ? 201 : 200);
+  return answer;
+}

@@ -1,0 +1,8 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['src/**/__tests__/*.test.ts'],
+    testTimeout: 60_000,
+  },
+});

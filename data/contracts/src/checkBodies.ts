@@ -1,0 +1,36 @@
+import { MessageBody, StatusBody, SubmitBody } from './bodies';
+import { checkPartly, verdict, type CheckContext, type Clean } from './check';
+import type { FieldReasons } from './errors';
+import { checkServiceFields } from './services';
+import { needsNote } from './status';
+
+// The bodies in which one field's rule depends on another.
+
+function reasonsOf(checked: { ok: true } | { ok: false; fields: FieldReasons }): FieldReasons {
+  return checked.ok ? {} : checked.fields;
+}
+
+export function checkSubmission(input: unknown, context: CheckContext) {
+  const body = checkPartly(SubmitBody, input, context);
+  const { type, fields } = body.value;
+  if (!type || !fields) return body;
+  const form = checkServiceFields(type, fields, context);
+  return verdict<Clean<typeof SubmitBody>>(
+    { ...body.value, fields: form.ok ? form.value : undefined },
+    { ...reasonsOf(body), ...reasonsOf(form) }
+  );
+}
+
+export function checkMessage(input: unknown, context: CheckContext) {
+  const message = checkPartly(MessageBody, input, context);
+  const { body, attachmentIds } = message.value;
+  if (body !== '' || attachmentIds?.length !== 0) return message;
+  return verdict(message.value, { ...reasonsOf(message), body: 'required' });
+}
+
+export function checkStatusMove(input: unknown, context: CheckContext) {
+  const move = checkPartly(StatusBody, input, context);
+  const { status, note } = move.value;
+  if (!status || !needsNote(status) || note !== null) return move;
+  return verdict(move.value, { note: 'required' });
+}
