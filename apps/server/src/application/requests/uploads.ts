@@ -74,7 +74,7 @@ export async function uploadFile(
   let kept = false;
   try {
     const fields = await readUpload(async (bytes) => void (saved = await files.save(bytes)));
-    const file = saved && { ...saved, mime: await acceptedMime(files.read(saved)) };
+    const file = saved && { ...saved, mime: await acceptedMime(() => files.read(saved!)) };
     const upload = { userId, requestId, fields, file };
     const outcome = await transact(context, (tx) => recordUpload(context, tx, upload));
     kept = outcome.created;
