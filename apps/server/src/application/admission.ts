@@ -3,7 +3,7 @@ import { countCall } from '../db/repositories/quotas';
 import { findSession, touchSession, type Session } from '../db/repositories/sessions';
 import type { Context } from './context';
 import { Refusal } from './refusal';
-import { DAY, MINUTE, secondsBetween, shift } from './time';
+import { DAY, HOUR, MINUTE, secondsBetween, shift } from './time';
 
 export type { Session };
 
@@ -24,8 +24,8 @@ async function liveSession(context: Context, token: string | undefined, now: str
   if (!session) return undefined;
   const idleFor = Date.parse(now) - Date.parse(session.lastUsedAt);
   if (idleFor >= SESSION_IDLE_LIMIT) return undefined;
-  // Noted once a minute and not waited for, so that reading costs no disk sync.
-  if (idleFor >= MINUTE) {
+  // Noted once an hour and not waited for, so that reading costs no disk sync.
+  if (idleFor >= HOUR) {
     const touched = { ...session, lastUsedAt: now };
     context.background.add(context.store.write((db) => touchSession(db, touched)));
   }

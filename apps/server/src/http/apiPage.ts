@@ -1,5 +1,3 @@
-import swagger from '@fastify/swagger';
-import swaggerUi from '@fastify/swagger-ui';
 import type { FastifyInstance } from 'fastify';
 
 const description = `
@@ -13,7 +11,7 @@ Any call may also be refused with 400 \`badRequest\`, 413 \`bodyTooLarge\`, 429 
 /** Serves /docs from its own files alone. Must come before the routes that it describes. */
 export async function addApiPage(app: FastifyInstance) {
   const bearer = { type: 'http', scheme: 'bearer' } as const;
-  await app.register(swagger, {
+  await app.register(import('@fastify/swagger'), {
     openapi: {
       info: { title: 'Complaint service', version: '1', description },
       tags: [
@@ -24,7 +22,7 @@ export async function addApiPage(app: FastifyInstance) {
       components: { securitySchemes: { reviewer: bearer, citizen: bearer } },
     },
   });
-  await app.register(swaggerUi, {
+  await app.register(import('@fastify/swagger-ui'), {
     routePrefix: '/docs',
     uiConfig: { tryItOutEnabled: true, defaultModelsExpandDepth: -1 },
   });

@@ -52,7 +52,8 @@ export function uploadReader(request: IncomingMessage): ReadUpload {
         parser
           .on('field', (name, value) => fields.set(name, value))
           .on('file', (_name, bytes) => {
-            file = bytes.on('error', malformed);
+            // The parser reports a broken body, and `save` a failed disk.
+            file = bytes.on('error', () => {});
             saving = save(file);
             saving.catch(reject);
           })

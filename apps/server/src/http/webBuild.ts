@@ -1,6 +1,5 @@
 import { resolve } from 'node:path';
 
-import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 /** Expo names each script and asset by its content's hash. */
@@ -16,6 +15,6 @@ export async function addWebBuild(app: FastifyInstance, folder: string) {
       done();
     });
     // Expo keeps assets under the path of their package, which may pass through `.pnpm`.
-    await scope.register(staticFiles, { root: resolve(folder), dotfiles: 'allow' });
+    await scope.register(import('@fastify/static'), { root: resolve(folder), dotfiles: 'allow' });
   });
 }

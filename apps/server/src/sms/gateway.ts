@@ -8,6 +8,6 @@ export type SendCode = (message: CodeMessage) => Promise<void>;
 /** Names no service, since others may see the phone, and fits one SMS in either language. */
 export function codeText({ locale, code }: CodeMessage): string {
   return locale === 'ar'
-    ? `رمز التحقق: ${code}\nلا تشاركه مع أحد.`
-    : `Your verification code: ${code}\nDo not share it with anyone.`;
+    ? `رمز التحقق: ${code}. لا تشاركه مع أحد.`
+    : `Your verification code: ${code}. Do not share it with anyone.`;
 }
