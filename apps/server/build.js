@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
-const { dependencies } = JSON.parse(readFileSync(new URL('package.json', import.meta.url), 'utf8'));
+const published = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
 
 await build({
   absWorkingDir: import.meta.dirname,
@@ -12,9 +12,12 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // The contracts are source, so they go into the bundle; published libraries stay outside it.
-  external: Object.keys(dependencies).filter(
-    (name) => !dependencies[name].startsWith('workspace:')
-  ),
+  // The package installs only what has native code or files of its own. The rest is bundled, so
+  // that it runs at the versions that were tested.
+  external: Object.keys(published.dependencies),
+  // Bundled CommonJS libraries still `require` Node's modules.
+  banner: {
+    js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+  },
   logLevel: 'warning',
 });

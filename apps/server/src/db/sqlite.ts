@@ -1,5 +1,12 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
+import {
+  Kysely,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  type SqliteDatabase,
+  type SqliteStatement,
+} from 'kysely';
 
 import type { Tables } from './tables';
 
@@ -7,12 +14,15 @@ import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 
+// Savepoints stay in memory, and rarer checkpoints copy a busy page once instead of many times.
 const SET_UP = `
   pragma journal_mode = wal;
   pragma synchronous = full;
   pragma foreign_keys = on;
   pragma secure_delete = on;
   pragma cache_size = -65536;
+  pragma temp_store = memory;
+  pragma wal_autocheckpoint = 8000;
   attach '${IN_MEMORY}' as unlogged;
   create table unlogged."callCounts" (
     caller text primary key, calls integer not null, "resetsAt" text not null
@@ -32,13 +42,31 @@ class AtomicMigrationDialect extends SqliteDialect {
   }
 }
 
+/** better-sqlite3 makes arrays much faster than objects, so rows get their keys here. */
+function withFastRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  statement.raw();
+  function toRow(values: unknown) {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => statement.all(parameters).map(toRow).values(),
+  };
+}
+
 /** Kysely prepares each statement anew, which costs more than running it. */
 function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
   return {
     prepare(text) {
       let statement = statements.get(text);
-      if (!statement) statements.set(text, (statement = connection.prepare(text)));
+      if (!statement) statements.set(text, (statement = withFastRows(connection.prepare(text))));
       return statement;
     },
     close: () => connection.close(),
@@ -61,7 +89,13 @@ export async function emptyLog(db: Kysely<Tables>): Promise<boolean> {
 
 /** `secure_delete` misses the stale copies that moving rows between pages can leave. */
 export async function rewrite(db: Kysely<Tables>): Promise<void> {
-  await sql`vacuum main`.execute(db);
+  // The copy may be larger than memory, unlike the savepoints that are otherwise kept there.
+  await sql`pragma temp_store = file`.execute(db);
+  try {
+    await sql`vacuum main`.execute(db);
+  } finally {
+    await sql`pragma temp_store = memory`.execute(db);
+  }
 }
 
 /** Copies one moment of a database that another process may be writing to. */
