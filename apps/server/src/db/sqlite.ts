@@ -14,7 +14,8 @@ import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 
-// Savepoints stay in memory, and rarer checkpoints copy a busy page once instead of many times.
+// `temp_store` keeps savepoints in memory. Rarer checkpoints cost less in all, but each holds calls
+// up for longer: 3000 pages take about 50 ms.
 const SET_UP = `
   pragma journal_mode = wal;
   pragma synchronous = full;
@@ -22,7 +23,7 @@ const SET_UP = `
   pragma secure_delete = on;
   pragma cache_size = -65536;
   pragma temp_store = memory;
-  pragma wal_autocheckpoint = 8000;
+  pragma wal_autocheckpoint = 3000;
   attach '${IN_MEMORY}' as unlogged;
   create table unlogged."callCounts" (
     caller text primary key, calls integer not null, "resetsAt" text not null

@@ -1,8 +1,13 @@
 import { pino, type Logger } from 'pino';
 
-/** JSON lines on standard output, written without holding up calls. */
+/** JSON lines on standard output, gathered for a moment so that a call does not cost a write. */
 export function createLog(level: 'info' | 'warn'): Logger {
-  const output = pino.destination({ sync: false, maxLength: 16 * 1024 * 1024 });
+  const output = pino.destination({
+    sync: false,
+    minLength: 8192,
+    periodicFlush: 100,
+    maxLength: 16 * 1024 * 1024,
+  });
   // A log that cannot be written, as on a full disk, must not stop the server.
   output.on('error', () => {});
   return pino({ level, base: undefined, timestamp: pino.stdTimeFunctions.isoTime }, output);

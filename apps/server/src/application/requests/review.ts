@@ -9,22 +9,13 @@ import {
 } from '@complaints/contracts';
 
 import { listMessages } from '../../db/repositories/messages';
-import {
-  findRequestWithFields,
-  lockRequest,
-  pageRequests,
-  setHeld,
-} from '../../db/repositories/requests';
+import { findRequestDetail } from '../../db/repositories/requestDetails';
+import { lockRequest, pageRequests, setHeld } from '../../db/repositories/requests';
 import { readAccount } from '../../db/repositories/users';
-import { transact, type Context, type Transaction } from '../context';
+import { transact, type Context } from '../context';
 import { accept, refuseFields, rulesOf } from '../input';
 import { found, Refusal } from '../refusal';
-import { withHistory } from './tracking';
 import { moveRequest } from './updates';
-
-async function detailOf(tx: Transaction, id: string) {
-  return withHistory(tx, found(await findRequestWithFields(tx, id)));
-}
 
 export function listQueue(context: Context, query: unknown) {
   const { status, before } = accept(context, QueueQuery, query);
@@ -32,9 +23,9 @@ export function listQueue(context: Context, query: unknown) {
 }
 
 export async function showCase({ store: { db } }: Context, id: string) {
-  const request = found(await findRequestWithFields(db, id));
+  const request = found(await findRequestDetail(db, id));
   return {
-    ...(await withHistory(db, request)),
+    ...request,
     applicant: (await readAccount(db, request.userId)).user,
     messages: await listMessages(db, id),
   } satisfies ReviewerRequestDetail;
@@ -47,7 +38,7 @@ export function assignDepartment(context: Context, id: string, input: unknown) {
     if (!isOpen(request.status)) throw new Refusal('badTransition');
     const status = request.status === 'submitted' ? 'underReview' : request.status;
     await moveRequest(tx, request, { status, departmentId });
-    return detailOf(tx, id);
+    return findRequestDetail(tx, id);
   });
 }
 
@@ -61,7 +52,7 @@ export function changeStatus(context: Context, id: string, input: unknown) {
       throw new Refusal('badTransition');
     }
     await moveRequest(tx, request, move);
-    return detailOf(tx, id);
+    return findRequestDetail(tx, id);
   });
 }
 

@@ -1,8 +1,8 @@
 import { checkSubmission, limits, type RequestDetail } from '@complaints/contracts';
 
+import { findRequestDetail } from '../../db/repositories/requestDetails';
 import {
   countOpenRequests,
-  findRequestWithFields,
   insertRequest,
   type StoredRequest,
 } from '../../db/repositories/requests';
@@ -12,7 +12,6 @@ import { rulesOf } from '../input';
 import { owned, Refusal } from '../refusal';
 import { acceptWithFiles } from './attachments';
 import { takeReference } from './references';
-import { withHistory } from './tracking';
 import { recordEvent } from './updates';
 
 /** Exactly once per client id: a repeat is answered with what the first call stored. */
@@ -22,8 +21,8 @@ export function submitRequest(context: Context, userId: string, input: unknown) 
 
   return transact(context, async (tx): Promise<{ created: boolean; answer: RequestDetail }> => {
     await lockUser(tx, { userId });
-    const earlier = clientId && (await findRequestWithFields(tx, clientId));
-    if (earlier) return { created: false, answer: await withHistory(tx, owned(userId, earlier)) };
+    const earlier = clientId && (await findRequestDetail(tx, clientId));
+    if (earlier) return { created: false, answer: owned(userId, earlier) };
 
     const { value, attachments } = await acceptWithFiles(tx, checked, {
       userId,

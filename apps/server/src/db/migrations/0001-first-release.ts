@@ -66,7 +66,6 @@ const statements = `
     "sealedFields" text not null
   );
   create index "requestsByUser" on requests ("userId", type);
-  create index "requestsByUpdate" on requests ("updatedAt", id);
   create index "requestsByStatus" on requests (status, "updatedAt", id);
   create index "requestsToClose" on requests ("closesAt") where "closesAt" is not null;
 
@@ -93,14 +92,13 @@ const statements = `
 
   create table notifications (
     id text not null,
-    "userId" text not null,
-    "requestId" text not null references requests (id) on delete cascade,
+    "userId" text not null references users (id),
+    "requestId" text not null,
     kind text not null,
     read integer not null,
     at text not null,
     primary key ("userId", at, id)
   );
-  create index "notificationsByRequest" on notifications ("requestId", read);
 
   create table attachments (
     id text primary key,

@@ -10,27 +10,28 @@ export async function deleteLeavers({ query }: Db, askedBy: string): Promise<str
     .select('id')
     .where('deletionRequestedAt', '<=', askedBy);
 
+  const held = query
+    .selectFrom('requests')
+    .select('id')
+    .where('userId', 'in', leavers)
+    .where('held', '=', 1);
+
   const requests = await query
     .deleteFrom('requests')
     .where('userId', 'in', leavers)
     .where('held', '=', 0)
     .executeTakeFirstOrThrow();
 
+  await query
+    .deleteFrom('notifications')
+    .where('userId', 'in', leavers)
+    .where('requestId', 'not in', held)
+    .execute();
+
   const files = await query
     .deleteFrom('attachments')
     .where('userId', 'in', leavers)
-    .where(({ or, eb, not, exists, selectFrom }) =>
-      or([
-        eb('position', 'is', null),
-        not(
-          exists(
-            selectFrom('requests')
-              .select('id')
-              .whereRef('requests.id', '=', 'attachments.requestId')
-          )
-        ),
-      ])
-    )
+    .where((row) => row('position', 'is', null).or('requestId', 'not in', held))
     .returning('storageKey')
     .execute();
 

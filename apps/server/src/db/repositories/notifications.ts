@@ -43,14 +43,16 @@ export async function pageNotifications(
 /** Gives how many were unread. */
 export async function markNotificationsRead(
   { query }: Db,
-  requestId: string,
+  request: { id: string; userId: string; createdAt: string },
   kind: NotificationKind,
   upTo: string
 ): Promise<number> {
   const { numUpdatedRows } = await query
     .updateTable('notifications')
     .set({ read: 1 })
-    .where('requestId', '=', requestId)
+    .where('userId', '=', request.userId)
+    .where('at', '>', request.createdAt)
+    .where('requestId', '=', request.id)
     .where('read', '=', 0)
     .where('kind', '=', kind)
     .where('at', '<=', upTo)

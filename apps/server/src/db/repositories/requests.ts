@@ -1,5 +1,6 @@
 import {
   openStatuses,
+  statuses,
   type RequestFields,
   type RequestSummary,
   type Service,
@@ -13,7 +14,7 @@ import type { Db } from '../store';
 /** A summary, with what only the server knows. Answers drop the extra keys by their schema. */
 export type StoredRequest = RequestSummary & { userId: string; closesAt: string | null };
 
-const summaryColumns = [
+export const summaryColumns = [
   'id',
   'refNo',
   'type',
@@ -38,26 +39,16 @@ export function insertRequest(db: Db, request: StoredRequest, fields: RequestFie
   return insertRow(db, { ...request, held: 0, sealedFields });
 }
 
+export function openFields({ vault }: Db, id: string, sealedFields: string): RequestFields {
+  return vault.open(`request ${id}`, sealedFields);
+}
+
 const selectStored = compileOnce((query, { id }: ById) =>
   query.selectFrom('requests').select(storedColumns).where('id', '=', id)
 );
 
 export async function findRequest(db: Db, id: string): Promise<StoredRequest | undefined> {
   return (await selectStored(db, { id }))[0];
-}
-
-const selectWithFields = compileOnce((query, { id }: ById) =>
-  query
-    .selectFrom('requests')
-    .select([...storedColumns, 'sealedFields'])
-    .where('id', '=', id)
-);
-
-export async function findRequestWithFields(db: Db, id: string) {
-  const [row] = await selectWithFields(db, { id });
-  if (!row) return undefined;
-  const { sealedFields, ...request } = row;
-  return { ...request, fields: db.vault.open<RequestFields>(`request ${id}`, sealedFields) };
 }
 
 const updateNothing = compileOnce((query, { id }: ById) =>
@@ -113,8 +104,11 @@ export async function countOpenRequests(db: Db, userId: string, type: Service): 
 }
 
 export function pageRequests({ query }: Db, status: Status | null, before: string | null) {
-  const all = query.selectFrom('requests').select(summaryColumns);
-  const chosen = status ? all.where('status', '=', status) : all;
+  // Naming every status lets one index serve both lists, which spares each write a second one.
+  const chosen = query
+    .selectFrom('requests')
+    .select(summaryColumns)
+    .where('status', 'in', status ? [status] : statuses);
   return newestFirst(chosen, 'requests', 'updatedAt', before);
 }
 

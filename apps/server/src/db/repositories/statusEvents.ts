@@ -1,6 +1,6 @@
 import type { StatusEvent } from '@complaints/contracts';
 
-import { compileInsert, compileOnce } from '../compileOnce';
+import { compileInsert } from '../compileOnce';
 import type { Db } from '../store';
 
 const insertRow = compileInsert('statusEvents');
@@ -10,14 +10,6 @@ export function insertStatusEvent(db: Db, { note, ...event }: StatusEvent) {
   return insertRow(db, { ...event, sealedNote });
 }
 
-const selectEvents = compileOnce((query, { requestId }: { requestId: string }) =>
-  query.selectFrom('statusEvents').selectAll().where('requestId', '=', requestId).orderBy('at')
-);
-
-export async function listStatusEvents(db: Db, requestId: string): Promise<StatusEvent[]> {
-  const rows = await selectEvents(db, { requestId });
-  return rows.map(({ sealedNote, ...event }) => ({
-    ...event,
-    note: sealedNote && db.vault.open<string>(`event ${event.id}`, sealedNote),
-  }));
+export function openNote({ vault }: Db, eventId: string, sealedNote: string | null) {
+  return sealedNote && vault.open<string>(`event ${eventId}`, sealedNote);
 }
