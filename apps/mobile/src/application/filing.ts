@@ -1,0 +1,96 @@
+import type { FieldReasons, Service } from '@complaints/contracts';
+
+import { newId } from '../device/cipher';
+import type { FilingDraft } from '../domain/drafts';
+import { asFailure, Failure, ignoreFailure } from '../domain/failure';
+import { readServiceForm } from '../validation/serviceForm';
+import { requireOnline } from './connection';
+import { useContent } from './content';
+import { filesPrepared } from './draftFiles';
+import { draftAt, dropDraft, saveDraft, showDraft, useDrafts } from './drafts';
+import { accountIfOpen, accountStore, openAccount } from './openAccount';
+import { useProfile } from './profile';
+import { noteDetail } from './requests';
+import { finishUploads, sendWithFiles } from './uploads';
+
+/** The submission under way for each service. A second tap joins it. */
+export const useSubmissions = accountStore<Partial<Record<Service, Promise<string>>>>({});
+
+export const filingDraft = (service: Service) => draftAt(service) as FilingDraft | undefined;
+
+export function useFilingDraft<Part>(service: Service, pick: (draft?: FilingDraft) => Part): Part {
+  return useDrafts(({ drafts }) => pick(drafts[service] as FilingDraft | undefined));
+}
+
+export function beginFiling(service: Service): void {
+  if (filingDraft(service)?.updatedAt) return;
+  const { user } = useProfile.getState();
+  const prefilled = { fullName: user?.fullName ?? '', nationalId: user?.nationalId ?? '' };
+  showDraft({
+    kind: 'filing',
+    service,
+    requestId: newId(),
+    step: 'details',
+    values: service === 'travelBan' ? prefilled : {},
+    files: [],
+    frozenBody: null,
+    updatedAt: null,
+  });
+}
+
+export function editFiling(
+  service: Service,
+  change: Partial<Pick<FilingDraft, 'values' | 'step'>>
+) {
+  const draft = filingDraft(service);
+  if (draft && !draft.frozenBody) saveDraft({ ...draft, ...change }).catch(ignoreFailure);
+}
+
+export function readFiling({ service, values }: FilingDraft) {
+  return readServiceForm(service, values, useContent.getState().departments);
+}
+
+function bodyOf(draft: FilingDraft) {
+  const reading = readFiling(draft);
+  if (!reading.ok) {
+    const names = Object.keys(reading.problems);
+    const fields: FieldReasons = Object.fromEntries(names.map((name) => [name, 'invalid']));
+    throw new Failure('validation', { fields });
+  }
+  const attachmentIds = draft.files.map((file) => file.id);
+  return { id: draft.requestId, type: draft.service, fields: reading.value, attachmentIds };
+}
+
+async function send(service: Service): Promise<string> {
+  const account = openAccount();
+  const latest = () => {
+    const draft = filingDraft(service);
+    if (!draft || account !== accountIfOpen()) throw new Failure('cancelled');
+    return draft;
+  };
+
+  await requireOnline();
+  await filesPrepared();
+  if (!latest().frozenBody) await finishUploads(service);
+  const frozenBody = latest().frozenBody ?? bodyOf(latest());
+  await saveDraft({ ...latest(), step: 'review', frozenBody });
+  try {
+    noteDetail(await sendWithFiles(service, () => account.api.submit(frozenBody)));
+  } catch (error) {
+    // Only these two prove that the server does not hold the request.
+    const { status } = asFailure(error);
+    if (status === 409 || status === 422) await saveDraft({ ...latest(), frozenBody: null });
+    throw error;
+  }
+  await dropDraft(service);
+  return frozenBody.id;
+}
+
+/** Files the draft exactly once, and gives the request's id. */
+export function submitFiling(service: Service): Promise<string> {
+  const underWay = useSubmissions.getState()[service];
+  if (underWay) return underWay;
+  const submission = send(service).finally(() => useSubmissions.setState({ [service]: undefined }));
+  useSubmissions.setState({ [service]: submission });
+  return submission;
+}

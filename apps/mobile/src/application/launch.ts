@@ -1,0 +1,48 @@
+import { eraseAccountStorage } from '../db/accountStorage';
+import { dropAccountCopies } from '../db/repositories/accountCopies';
+import { readStoredSession } from '../db/storedSession';
+import { DatabaseInUse } from '../device/database';
+import { watchForeground, watchNetwork } from '../device/network';
+import { recoverPickedFiles } from '../device/pickers';
+import { sweepPlainFiles } from '../device/plainFiles';
+import { ignoreFailure } from '../domain/failure';
+import { noteReach, useConnection } from './connection';
+import { loadContent } from './content';
+import { wakeLiveUpdates } from './liveUpdates';
+import { loadPreferences } from './preferences';
+import { enterAccount, useSession } from './session';
+
+export function watchDevice(): () => void {
+  const stops = [
+    watchNetwork(noteReach),
+    watchForeground(wakeLiveUpdates),
+    useConnection.subscribe(({ online }) => online && wakeLiveUpdates()),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Opens what is on the phone, with no wait for the network. Also the Retry after a failure. */
+export async function launch(): Promise<void> {
+  const { unopened } = useSession.getState();
+  if (unopened) return enterAccount(unopened.id, unopened.token);
+  try {
+    await loadPreferences();
+    const [stored] = await Promise.all([readStoredSession(), loadContent()]);
+    const recoveredFiles = stored ? await recoverPickedFiles().catch(() => []) : [];
+    await sweepPlainFiles().catch(ignoreFailure);
+    useSession.setState({ recoveredFiles });
+    if (stored?.token) return await enterAccount(stored.accountId, stored.token);
+    // A kill during logout may have left these behind.
+    if (!stored) await dropAccountCopies();
+    useSession.setState({ phase: stored ? 'locked' : 'signedOut', biometricsOn: !!stored });
+  } catch (error) {
+    useSession.setState({ phase: error instanceof DatabaseInUse ? 'otherTab' : 'unreadable' });
+  }
+}
+
+/** The way on when a key is lost for good. Filed requests come back from the server. */
+export async function eraseUnreadableData(): Promise<void> {
+  const { unopened } = useSession.getState();
+  if (unopened) await eraseAccountStorage(unopened.id);
+  await launch();
+}

@@ -1,0 +1,73 @@
+import type {
+  NotificationKind,
+  RequestDetail,
+  RequestSummary,
+  StatusChange,
+} from '@complaints/contracts';
+
+import { mergeRequests } from '../domain/requestList';
+import { noteNotificationsRead } from './notifications';
+import { accountIfOpen, accountStore, openAccount } from './openAccount';
+
+export const useRequests = accountStore({
+  items: [] as readonly RequestSummary[],
+  syncedAt: null as string | null,
+  details: {} as Record<string, RequestDetail | undefined>,
+});
+
+function keepList(items: readonly RequestSummary[], syncedAt = useRequests.getState().syncedAt) {
+  useRequests.setState({ items, syncedAt });
+  void openAccount().copies.keep('requests', { items, syncedAt });
+}
+
+function noteSummary(request: RequestSummary): void {
+  keepList(mergeRequests(useRequests.getState().items, [request]));
+}
+
+function showDetail(detail: RequestDetail): boolean {
+  const { details } = useRequests.getState();
+  if ((details[detail.id]?.updatedAt ?? '') > detail.updatedAt) return false;
+  useRequests.setState({ details: { ...details, [detail.id]: detail } });
+  return true;
+}
+
+export function noteDetail(detail: RequestDetail): void {
+  noteSummary(detail);
+  if (showDetail(detail)) void openAccount().copies.keep(`request/${detail.id}`, detail);
+}
+
+export function noteStatusChange({ request, event }: StatusChange): void {
+  const detail = useRequests.getState().details[request.id];
+  if (!detail || detail.events.some(({ id }) => id === event.id)) noteSummary(request);
+  else noteDetail({ ...detail, ...request, events: [...detail.events, event] });
+}
+
+export async function refreshRequests(): Promise<void> {
+  const knownBefore = new Set(useRequests.getState().items.map(({ id }) => id));
+  const { items } = await openAccount().api.requests();
+  const listed = new Set(items.map(({ id }) => id));
+  // One filed while the list was on its way is not in it yet.
+  const kept = useRequests
+    .getState()
+    .items.filter(({ id }) => listed.has(id) || !knownBefore.has(id));
+  keepList(mergeRequests(kept, items), new Date().toISOString());
+}
+
+export async function refreshRequest(id: string): Promise<void> {
+  noteDetail(await openAccount().api.request(id));
+}
+
+/** Paints the stored copy, then brings it up to date. */
+export async function openRequest(id: string): Promise<void> {
+  const account = openAccount();
+  if (!useRequests.getState().details[id]) {
+    const stored = await account.copies.read(`request/${id}`).catch(() => null);
+    if (stored && account === accountIfOpen()) showDetail(stored);
+  }
+  await refreshRequest(id);
+}
+
+export async function markRead(id: string, kind: NotificationKind, upTo: string): Promise<void> {
+  noteSummary(await openAccount().api.markRead(id, { kind, upTo }));
+  noteNotificationsRead(id, kind, upTo);
+}

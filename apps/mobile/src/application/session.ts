@@ -1,0 +1,102 @@
+import type { User } from '@complaints/contracts';
+import { create } from 'zustand';
+
+import { eraseAccountStorage, openAccountStorage } from '../db/accountStorage';
+import { dropAccountCopies } from '../db/repositories/accountCopies';
+import { readStoredSession, storeSession } from '../db/storedSession';
+import { dropGuardedToken } from '../device/biometrics';
+import type { PickedFile } from '../device/pickers';
+import { sweepPlainFiles } from '../device/plainFiles';
+import { localPush } from '../device/pushGateway';
+import { ignoreFailure } from '../domain/failure';
+import { apiFor } from '../sync/api';
+import { noteReach } from './connection';
+import { adoptRecoveredFiles } from './draftFiles';
+import { useDrafts } from './drafts';
+import { catchUp, startLiveUpdates } from './liveUpdates';
+import { useNotifications } from './notifications';
+import { accountIfOpen, replaceOpenAccount } from './openAccount';
+import { noteUser, useProfile } from './profile';
+import { useRequests } from './requests';
+
+export type SignInNotice = 'expired' | 'deleted' | 'codeUsed' | 'passwordReset' | 'usePassword';
+
+type Phase = 'launching' | 'signedOut' | 'locked' | 'signedIn' | 'unreadable' | 'otherTab';
+
+export const useSession = create(() => ({
+  phase: 'launching' as Phase,
+  notice: null as SignInNotice | null,
+  /** The session whose stored data could not be read, for Retry. */
+  unopened: null as { id: string; token: string } | null,
+  recoveredFiles: [] as PickedFile[],
+  biometricsOn: false,
+  offerBiometrics: false,
+}));
+
+let cleaningUp: Promise<unknown> = Promise.resolve();
+
+/** Reads all that the account stored before anything may write over it. */
+export async function enterAccount(id: string, token: string, user?: User): Promise<void> {
+  await cleaningUp;
+  try {
+    const storage = await openAccountStorage(id);
+    const [drafts, storedUser, requests, notifications] = await Promise.all([
+      storage.drafts.readAll(),
+      storage.copies.read('user'),
+      storage.copies.read('requests'),
+      storage.copies.read('notifications'),
+    ]);
+    await storage.drafts.deleteFilesOutside(Object.values(drafts)).catch(ignoreFailure);
+
+    const ending = new AbortController();
+    const onUnauthorized = () => void endSession('expired');
+    const caller = { token, ended: ending.signal, onReach: noteReach, onUnauthorized };
+    replaceOpenAccount({ id, token, caller, api: apiFor(caller), ending, ...storage });
+    useDrafts.setState({ drafts });
+    useProfile.setState({ user: storedUser });
+    if (requests) useRequests.setState(requests);
+    if (notifications) useNotifications.setState(notifications);
+  } catch {
+    return useSession.setState({ phase: 'unreadable', unopened: { id, token } });
+  }
+  if (user) noteUser(user);
+  adoptRecoveredFiles(useSession.getState().recoveredFiles).catch(ignoreFailure);
+  useSession.setState({ phase: 'signedIn', notice: null, unopened: null, recoveredFiles: [] });
+  startLiveUpdates();
+  catchUp();
+}
+
+export async function beginSession(token: string, user: User): Promise<void> {
+  await cleaningUp;
+  await storeSession({ accountId: user.id, token });
+  await enterAccount(user.id, token, user);
+}
+
+async function cleanUp(notice: SignInNotice | null): Promise<void> {
+  const stored = await readStoredSession().catch(() => null);
+  if (stored?.confirmingDeletion && (notice === 'deleted' || notice === 'expired')) {
+    useSession.setState({ notice: 'deleted' });
+    await eraseAccountStorage(stored.accountId).catch(ignoreFailure);
+  }
+  await Promise.allSettled([
+    storeSession(null),
+    dropGuardedToken(),
+    dropAccountCopies(),
+    sweepPlainFiles(),
+    localPush.clear(),
+  ]);
+}
+
+/** Drops everything of the session but its drafts. */
+export async function endSession(notice: SignInNotice | null): Promise<void> {
+  useSession.setState({ ...useSession.getInitialState(), phase: 'signedOut', notice });
+  replaceOpenAccount(null);
+  await (cleaningUp = cleaningUp.then(() => cleanUp(notice)));
+}
+
+export async function logOut(): Promise<void> {
+  const token = accountIfOpen()?.token ?? useSession.getState().unopened?.token;
+  // Not the account's own caller, which is about to be stopped.
+  if (token) apiFor({ token, onReach: noteReach }).logOut().catch(ignoreFailure);
+  await endSession(null);
+}

@@ -1,0 +1,63 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWords } from '../i18n/words';
+import { GUTTER } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
+import { GlyphButton } from './ActionButton';
+import { Copy } from './Copy';
+import { Row } from './layout';
+
+type Props = Readonly<{
+  title: string;
+  /** Without it the page is a tab or a starting point, and has a large title. */
+  onBack?(): void;
+  /** For a page that holds its own list. */
+  fixed?: boolean;
+  scroller?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}>;
+
+export function Page({ title, onBack, fixed, scroller, children }: Props) {
+  const { t } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.page,
+        { backgroundColor: usePalette().ground, paddingBottom: onBack && bottom },
+      ]}
+    >
+      <Row style={onBack ? styles.slim : styles.large}>
+        {onBack && <GlyphButton glyph="arrow-left" label={t('app.back')} onPress={onBack} />}
+        <Copy role="heading" size={onBack ? 'header' : 'title'}>
+          {title}
+        </Copy>
+      </Row>
+      {fixed ? (
+        children
+      ) : (
+        <KeyboardAwareScrollView
+          ref={scroller}
+          bottomOffset={64}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: 2 * GUTTER + bottom }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  slim: { padding: 4, columnGap: 4 },
+  large: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4 },
+  content: { flexGrow: 1, padding: GUTTER, paddingTop: 8, gap: GUTTER },
+});

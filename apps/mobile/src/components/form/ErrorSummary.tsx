@@ -1,0 +1,56 @@
+import { useEffect, useRef } from 'react';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { moveFocusTo } from '../../device/screenReader';
+import { useWords } from '../../i18n/words';
+import { usePalette } from '../../theme/palette';
+import { Copy } from '../Copy';
+import { Panel, Tap } from '../layout';
+import type { TypedForm } from './useCheckedForm';
+
+type Props = Readonly<{
+  form: TypedForm;
+  /** By field name, in the form's order. */
+  labels: Record<string, string>;
+  /** Each new attempt moves focus here again. */
+  attempt: number;
+}>;
+
+export function ErrorSummary({ form, labels, attempt }: Props) {
+  const { t } = useWords();
+  const borderColor = usePalette().alarm;
+  const { errors } = useFormState({ control: form.control });
+  const summary = useRef<View>(null);
+  const wrong = Object.keys(labels).filter((name) => errors[name]);
+  const shown = wrong.length > 0;
+
+  useEffect(() => {
+    if (shown) moveFocusTo(summary.current);
+  }, [attempt, shown]);
+
+  if (!shown) return null;
+  return (
+    <Panel style={[styles.summary, { borderColor }]}>
+      <View ref={summary} accessible>
+        <Copy role="heading" size="strong">
+          {t('form.summary')}
+        </Copy>
+      </View>
+      {wrong.map((name) => (
+        <Tap key={name} onPress={() => form.setFocus(name)}>
+          <Copy
+            size="tag"
+            tone="alarm"
+            style={styles.entry}
+          >{`${labels[name]}: ${errors[name]?.message}`}</Copy>
+        </Tap>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { borderWidth: 2, gap: 0 },
+  entry: { textDecorationLine: 'underline' },
+});

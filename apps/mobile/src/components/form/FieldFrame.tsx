@@ -1,0 +1,61 @@
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { announce, moveFocusTo } from '../../device/screenReader';
+import type { FormValues } from '../../domain/formValues';
+import { Copy } from '../Copy';
+import type { TypedForm } from './useCheckedForm';
+
+export type FieldProps = Readonly<{ form: TypedForm; name: string; label: string; hint?: string }>;
+
+type Control<Value> = Readonly<{
+  value: Value;
+  onChange(value: Value): void;
+  wrong: boolean;
+  /** The box that takes focus when the form leads to this field. */
+  input: RefObject<TextInput | null>;
+}>;
+
+type Props<Value> = FieldProps &
+  Readonly<{ empty: Value; children(control: Control<Value>): ReactNode }>;
+
+/** A field's label, hint and error, around its control. */
+export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>) {
+  const { form, name, label, hint, empty, children } = props;
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { value, onChange, ref: register } = field;
+  const frame = useRef<View>(null);
+  const input = useRef<TextInput>(null);
+  const error = fieldState.error?.message;
+
+  useEffect(() => {
+    register({ focus: () => (input.current ? input.current.focus() : moveFocusTo(frame.current)) });
+  }, [register]);
+
+  useEffect(() => {
+    if (error) announce(`${label}: ${error}`);
+  }, [error, label]);
+
+  return (
+    <View ref={frame} style={styles.field}>
+      <View>
+        <Copy size="strong">{label}</Copy>
+        {hint && (
+          <Copy size="detail" tone="mutedInk">
+            {hint}
+          </Copy>
+        )}
+        {error && (
+          <Copy size="tag" tone="alarm">
+            {error}
+          </Copy>
+        )}
+      </View>
+      {/* eslint-disable-next-line react-hooks/refs -- the control only attaches it */}
+      {children({ value: (value ?? empty) as Value, onChange, wrong: !!error, input })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

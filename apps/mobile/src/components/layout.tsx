@@ -1,0 +1,46 @@
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { GAP, GUTTER, PRESSED, radii, TOUCH } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
+
+export function Panel({ style, ...rest }: ViewProps) {
+  return <View {...rest} style={[styles.panel, { backgroundColor: usePalette().panel }, style]} />;
+}
+
+export function Row({ wrap, style, ...rest }: ViewProps & Readonly<{ wrap?: boolean }>) {
+  return <View {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+/** Takes the rest of a row. */
+export function Grow({ style, ...rest }: ViewProps) {
+  return <View {...rest} style={[styles.grow, style]} />;
+}
+
+type TapProps = Omit<PressableProps, 'style'> & Readonly<{ style?: StyleProp<ViewStyle> }>;
+
+/** Anything pressable: large enough for a thumb, and it shows the press. */
+export function Tap({ style, ...rest }: TapProps) {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed }) => [styles.tap, style, (pressed || rest.disabled) && PRESSED]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: radii.panel, padding: GUTTER, gap: GAP },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: GAP, rowGap: 8 },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flex: 1, minWidth: 0 },
+  tap: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+});

@@ -1,0 +1,25 @@
+import { deleteSecret, readSecret, writeSecret } from '../device/secrets';
+import { createSaveQueue } from '../domain/saveQueue';
+
+const NAME = 'session';
+
+export type StoredSession = Readonly<{
+  accountId: string;
+  /** Null while the token is kept behind biometrics. */
+  token: string | null;
+  /** Set while a deletion code is on its way: a 401 then means that the deletion went through. */
+  confirmingDeletion?: boolean;
+}>;
+
+const saves = createSaveQueue();
+
+export async function readStoredSession(): Promise<StoredSession | null> {
+  await saves.settled();
+  return JSON.parse((await readSecret(NAME)) ?? 'null');
+}
+
+export function storeSession(session: StoredSession | null): Promise<unknown> {
+  return saves.add(NAME, () =>
+    session ? writeSecret(NAME, JSON.stringify(session)) : deleteSecret(NAME)
+  );
+}

@@ -1,0 +1,23 @@
+import { westernDigits } from '@complaints/contracts';
+
+// Decomposing splits hamza and accents off their letters, so one range removes them all.
+const MARKS = /[\u0300-\u036f\u0621\u0640\u064b-\u065f\u0670\u061c\u200b-\u200f\u202a-\u202e]/g;
+const VARIANTS: Record<string, string> = { ة: 'ه', ى: 'ي', ی: 'ي', ک: 'ك', ٱ: 'ا', '’': "'" };
+
+/** Text without the differences that people do not type consistently. */
+export function searchKey(text: string): string {
+  return westernDigits(text)
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(MARKS, '')
+    .replace(/[ةىیکٱ’]/g, (letter) => VARIANTS[letter] ?? letter);
+}
+
+/** Gives a search that keeps the items whose text holds every word of the query. */
+export function searchOver<Item>(items: readonly Item[], textOf: (item: Item) => string) {
+  const keys = items.map((item) => searchKey(textOf(item)));
+  return (query: string): Item[] => {
+    const words = searchKey(query).split(/\s+/);
+    return items.filter((_, index) => words.every((word) => keys[index]?.includes(word)));
+  };
+}

@@ -1,0 +1,57 @@
+import type { Locale } from '@complaints/contracts';
+import { format } from 'date-fns/format';
+import { ar as arabicDates } from 'date-fns/locale/ar';
+import { I18n } from 'i18n-js';
+import { createContext, use } from 'react';
+
+import { ar } from './ar';
+import { en, type Strings } from './en';
+
+type PathsOf<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends string | { one: string }
+    ? Key
+    : `${Key}.${PathsOf<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type WordKey = PathsOf<Strings>;
+
+const i18n = new I18n({ ar, en });
+
+// Hermes has no Intl.PluralRules to rely on.
+i18n.pluralization.register('ar', (_, count) => {
+  const lastTwo = count % 100;
+  const few = lastTwo >= 3 && lastTwo <= 10 ? 'few' : 'other';
+  return [['zero', 'one', 'two'][count] ?? (lastTwo >= 11 ? 'many' : few), 'other'];
+});
+
+function wordsIn(language: Locale) {
+  const rtl = language === 'ar';
+  const dates = rtl ? { locale: arabicDates } : {};
+  return {
+    language,
+    rtl,
+    t: (key: WordKey, values?: object): string => i18n.t(key, { ...values, locale: language }),
+    /** The one of a server text's two versions to show. */
+    either: (arabic: string, english: string) => (rtl ? arabic : english),
+    moment: (at: string) => format(at, rtl ? 'd MMMM yyyy، HH:mm' : 'd MMM yyyy, HH:mm', dates),
+    /** Built from its parts, since parsing would move it through a time zone. */
+    calendarDate(date: string) {
+      const [year = 0, month, day] = date.split('-').map(Number);
+      const pattern = [day && 'd', month && 'MMMM', 'yyyy'].filter(Boolean).join(' ');
+      return format(new Date(year, (month ?? 1) - 1, day ?? 1, 12), pattern, dates);
+    },
+  };
+}
+
+export type Words = ReturnType<typeof wordsIn>;
+
+const words = { ar: wordsIn('ar'), en: wordsIn('en') };
+
+export const LanguageContext = createContext<Locale>('en');
+
+export function useWords(): Words {
+  return words[use(LanguageContext)];
+}
+
+/** Each in its own script, so that anyone can find theirs. */
+export const languageNames: Record<Locale, string> = { ar: 'العربية', en: 'English' };

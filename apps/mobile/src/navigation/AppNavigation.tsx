@@ -1,0 +1,33 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+
+import { useWords } from '../i18n/words';
+import { PushBanner } from '../screens/shared/PushBanner';
+import { usePalette } from '../theme/palette';
+import { guardCapture } from './captureGuard';
+import type { RouteName } from './routes';
+import { ScreenStack, useStage } from './ScreenStack';
+
+export function AppNavigation() {
+  const { t, rtl } = useWords();
+  const container = useNavigationContainerRef();
+  const stage = useStage();
+  const colors = { ...DefaultTheme.colors, background: usePalette().ground };
+  const guard = () => guardCapture(container.getCurrentRoute()?.name as RouteName | undefined);
+  return (
+    <NavigationContainer
+      ref={container}
+      direction={rtl ? 'rtl' : 'ltr'}
+      theme={{ ...DefaultTheme, colors }}
+      documentTitle={{ formatter: () => t('app.name') }}
+      onReady={guard}
+      onStateChange={guard}
+    >
+      {stage === 'signedIn' && <PushBanner />}
+      <ScreenStack />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,83 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { usePreferences } from '../application/preferences';
+import { useSession } from '../application/session';
+import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
+import { ChangePhoneScreen } from '../screens/account/ChangePhoneScreen';
+import { DeleteDataScreen } from '../screens/account/DeleteDataScreen';
+import { MyDetailsScreen } from '../screens/account/MyDetailsScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
+import { ImageViewerScreen } from '../screens/files/ImageViewerScreen';
+import { ConfirmationScreen } from '../screens/filing/ConfirmationScreen';
+import { FilingScreen } from '../screens/filing/FilingScreen';
+import { TutorialScreen } from '../screens/help/TutorialScreen';
+import { BiometricOfferScreen, UnlockScreen } from '../screens/signIn/biometricScreens';
+import { ForgotPasswordScreen } from '../screens/signIn/ForgotPasswordScreen';
+import { LanguageScreen } from '../screens/signIn/LanguageScreen';
+import { LogInScreen } from '../screens/signIn/LogInScreen';
+import { NewPasswordScreen } from '../screens/signIn/NewPasswordScreen';
+import { RegisterScreen } from '../screens/signIn/RegisterScreen';
+import { VerifyCodeScreen } from '../screens/signIn/VerifyCodeScreen';
+import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
+import { RequestDetailScreen } from '../screens/tracking/RequestDetailScreen';
+import type { StackRoutes } from './routes';
+import { SectionTabs } from './SectionTabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const byRequest = ({ params }: { params: { requestId: string } }) => params.requestId;
+
+const stages = {
+  language: <Stack.Screen name="Language" component={LanguageScreen} />,
+  tutorial: <Stack.Screen name="FirstTutorial" component={TutorialScreen} />,
+  locked: <Stack.Screen name="Unlock" component={UnlockScreen} />,
+  offer: <Stack.Screen name="BiometricOffer" component={BiometricOfferScreen} />,
+  signedOut: (
+    <>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="LogIn" component={LogInScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+      <Stack.Screen name="VerifyCode" navigationKey="signedOut" component={VerifyCodeScreen} />
+    </>
+  ),
+  signedIn: (
+    <>
+      <Stack.Screen name="Tabs" component={SectionTabs} />
+      <Stack.Screen name="Filing" component={FilingScreen} />
+      <Stack.Screen name="Confirmation" component={ConfirmationScreen} />
+      <Stack.Screen name="RequestDetail" component={RequestDetailScreen} getId={byRequest} />
+      <Stack.Screen name="Chat" component={ChatScreen} getId={byRequest} />
+      <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+      <Stack.Screen name="Tutorial" component={TutorialScreen} />
+      <Stack.Screen name="MyDetails" component={MyDetailsScreen} />
+      <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+      <Stack.Screen name="VerifyCode" navigationKey="signedIn" component={VerifyCodeScreen} />
+    </>
+  ),
+};
+
+export function useStage(): keyof typeof stages {
+  const { language, tutorialSeen } = usePreferences();
+  const { phase, offerBiometrics } = useSession();
+  if (phase === 'locked') return phase;
+  if (phase === 'signedIn') return offerBiometrics ? 'offer' : phase;
+  if (!language) return 'language';
+  return tutorialSeen ? 'signedOut' : 'tutorial';
+}
+
+export function ScreenStack() {
+  const stage = useStage();
+  const mustLogIn = useSession(({ notice }) => notice === 'expired' || notice === 'usePassword');
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      initialRouteName={stage === 'signedOut' && mustLogIn ? 'LogIn' : undefined}
+    >
+      {stages[stage]}
+    </Stack.Navigator>
+  );
+}

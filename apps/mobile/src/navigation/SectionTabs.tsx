@@ -1,0 +1,93 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { useRequests } from '../application/requests';
+import { Copy } from '../components/Copy';
+import { Glyph } from '../components/Glyph';
+import { Tap } from '../components/layout';
+import { UnreadBadge } from '../components/UnreadBadge';
+import { useWords } from '../i18n/words';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { ServicesScreen } from '../screens/filing/ServicesScreen';
+import { HelpScreen } from '../screens/help/HelpScreen';
+import { NotificationsScreen } from '../screens/tracking/NotificationsScreen';
+import { RequestListScreen } from '../screens/tracking/RequestListScreen';
+import { radii } from '../theme/metrics';
+import { usePalette } from '../theme/palette';
+import type { TabRoutes } from './routes';
+
+const Sections = createBottomTabNavigator<TabRoutes>();
+
+const glyphs = {
+  Requests: 'file-document-multiple-outline',
+  New: 'plus-circle-outline',
+  Notifications: 'bell-outline',
+  Help: 'help-circle-outline',
+  Account: 'account-outline',
+} as const;
+
+/** Our own bar, because the library's has a fixed height that clips large or Arabic labels. */
+function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useWords();
+  const palette = usePalette();
+  const unread = useRequests(({ items }) => items.reduce((sum, item) => sum + item.unreadCount, 0));
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, { backgroundColor: palette.tabBar, paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const selected = index === state.index;
+        const count = name === 'Notifications' ? unread : 0;
+        const label = t(`tabs.${name}`);
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-selected={selected}
+            aria-label={count ? `${label}, ${t('tracking.unread', { count })}` : label}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, selected && { backgroundColor: palette.actionTint }]}>
+              <Glyph name={glyphs[name]} tone={selected ? 'action' : 'mutedInk'} />
+              <UnreadBadge count={count} />
+            </View>
+            <Copy size="tab" tone={selected ? 'action' : 'mutedInk'}>
+              {label}
+            </Copy>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+export function SectionTabs() {
+  return (
+    <Sections.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <SectionBar {...props} />}
+      detachInactiveScreens
+    >
+      <Sections.Screen name="Requests" component={RequestListScreen} />
+      <Sections.Screen name="New" component={ServicesScreen} />
+      <Sections.Screen name="Notifications" component={NotificationsScreen} />
+      <Sections.Screen name="Help" component={HelpScreen} />
+      <Sections.Screen name="Account" component={AccountScreen} />
+    </Sections.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 7, paddingHorizontal: 2 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: radii.full,
+  },
+});

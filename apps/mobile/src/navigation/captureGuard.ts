@@ -1,0 +1,35 @@
+import { setCaptureBlocked } from '../device/captureBlock';
+import type { RouteName } from './routes';
+
+const TRANSITION_MS = 500;
+
+// Lists what may be captured, so that a new screen is blocked until someone decides otherwise.
+const capturable: readonly RouteName[] = [
+  'Language',
+  'FirstTutorial',
+  'Welcome',
+  'Register',
+  'LogIn',
+  'ForgotPassword',
+  'NewPassword',
+  'VerifyCode',
+  'Unlock',
+  'BiometricOffer',
+  'New',
+  'Help',
+  'Account',
+  'Tutorial',
+  'ChangePhone',
+  'ChangePassword',
+  'DeleteData',
+];
+
+let lifting: ReturnType<typeof setTimeout> | undefined;
+
+/** Stacked screens and tabs stay mounted, so the route in front decides, not each screen. */
+export function guardCapture(route: RouteName | undefined): void {
+  clearTimeout(lifting);
+  if (!route || !capturable.includes(route)) void setCaptureBlocked(true);
+  // The screen being left shows until its transition ends.
+  else lifting = setTimeout(() => void setCaptureBlocked(false), TRANSITION_MS);
+}

@@ -1,0 +1,20 @@
+import { askDeletion } from '../../application/credentials';
+import { ActionButton } from '../../components/ActionButton';
+import { FailureNotice, Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAction } from '../shared/useAction';
+
+export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
+  const { t } = useWords();
+  const asking = useAction(() => askDeletion().then(() => navigation.navigate('VerifyCode')));
+  return (
+    <Page title={t('account.deletion')} onBack={navigation.goBack}>
+      <Notice tone="attention" text={t('account.deletionBody')} />
+      <FailureNotice {...asking} />
+      <ActionButton danger label={t('signIn.sendCode')} busy={asking.busy} onPress={asking.run} />
+      <ActionButton look="outlined" label={t('app.cancel')} onPress={navigation.goBack} />
+    </Page>
+  );
+}

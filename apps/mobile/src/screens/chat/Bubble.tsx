@@ -1,0 +1,98 @@
+import type { Message } from '@complaints/contracts';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sendMessage, useSending } from '../../application/chat';
+import { discardDraft } from '../../application/draftFiles';
+import { ActionButton } from '../../components/ActionButton';
+import { Copy } from '../../components/Copy';
+import { Panel, Row } from '../../components/layout';
+import type { MessageDraft } from '../../domain/drafts';
+import { failureText } from '../../i18n/failureText';
+import { useWords } from '../../i18n/words';
+import { usePalette } from '../../theme/palette';
+import { FileLine } from '../files/FileLine';
+import { SentFile } from '../files/SentFile';
+
+function Bubble({
+  mine,
+  text,
+  children,
+}: Readonly<{ mine: boolean; text: string; children: ReactNode }>) {
+  const { t } = useWords();
+  const backgroundColor = usePalette().actionTint;
+  return (
+    <Panel style={[styles.bubble, mine && { backgroundColor, alignSelf: 'flex-end' }]}>
+      <Copy size="tag" tone="mutedInk">
+        {t(mine ? 'chat.you' : 'chat.department')}
+      </Copy>
+      {text !== '' && (
+        <Copy typed selectable>
+          {text}
+        </Copy>
+      )}
+      {children}
+    </Panel>
+  );
+}
+
+export function SentBubble({ message }: Readonly<{ message: Message }>) {
+  const { t, moment } = useWords();
+  const mine = message.senderRole === 'citizen';
+  return (
+    <Bubble mine={mine} text={message.body}>
+      {message.attachments.map((file) => (
+        <SentFile key={file.id} file={file} />
+      ))}
+      <Row wrap>
+        <Copy size="detail" tone="mutedInk">
+          {moment(message.sentAt)}
+        </Copy>
+        {mine && (
+          <Copy size="detail" tone="mutedInk">
+            {t('chat.sent')}
+          </Copy>
+        )}
+      </Row>
+    </Bubble>
+  );
+}
+
+export function UnsentBubble({ draft }: Readonly<{ draft: MessageDraft }>) {
+  const words = useWords();
+  const { t } = words;
+  const state = useSending((states) => states[draft.id]);
+  return (
+    <Bubble mine text={draft.text}>
+      {draft.files.map((file) => (
+        <FileLine key={file.id} file={file} />
+      ))}
+      {state === 'sending' ? (
+        <Copy size="detail" tone="mutedInk">
+          {t('chat.sending')}
+        </Copy>
+      ) : (
+        <>
+          <Copy size="tag" tone="alarm" role="alert">
+            {t('chat.failed')}
+          </Copy>
+          {state && <Copy size="detail">{failureText(words, state)}</Copy>}
+          <Row wrap>
+            <ActionButton
+              look="outlined"
+              label={t('app.retry')}
+              onPress={() => sendMessage(draft.id)}
+            />
+            <ActionButton
+              look="plain"
+              label={t('files.remove')}
+              onPress={() => discardDraft(draft.id)}
+            />
+          </Row>
+        </>
+      )}
+    </Bubble>
+  );
+}
+
+const styles = StyleSheet.create({ bubble: { width: '88%', padding: 12, gap: 4 } });

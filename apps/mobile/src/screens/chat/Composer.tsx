@@ -1,0 +1,76 @@
+import {
+  chatBlock,
+  countCharacters,
+  limits,
+  tidyText,
+  type RequestSummary,
+} from '@complaints/contracts';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { beginMessage, editMessage, sendMessage, useMessageDrafts } from '../../application/chat';
+import { GlyphButton } from '../../components/ActionButton';
+import { InputBox } from '../../components/InputBox';
+import { Row } from '../../components/layout';
+import { LengthCounter } from '../../components/LengthCounter';
+import { Notice } from '../../components/Notice';
+import { useWords } from '../../i18n/words';
+import { DraftFileRow } from '../files/DraftFileRow';
+import { FileAdder } from '../files/FileAdder';
+
+export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
+  const { t } = useWords();
+  const [attaching, setAttaching] = useState(false);
+  const [draft] = useMessageDrafts(request.id, 'composing');
+  useEffect(() => beginMessage(request.id), [request.id]);
+  if (!draft) return null;
+
+  const block = chatBlock(request);
+  const length = countCharacters(tidyText(draft.text));
+  const sendable = !block && length <= limits.messageLength && length + draft.files.length > 0;
+  const send = () => {
+    setAttaching(false);
+    void sendMessage(draft.id);
+  };
+  return (
+    <View style={styles.composer}>
+      {block && <Notice text={t(`failure.${block}`)} />}
+      <ScrollView style={styles.tray} contentContainerStyle={styles.files}>
+        {draft.files.map((file) => (
+          <DraftFileRow key={file.id} draftKey={draft.id} file={file} />
+        ))}
+        {attaching && !block && <FileAdder draftKey={draft.id} />}
+      </ScrollView>
+      <Row style={styles.row}>
+        <GlyphButton
+          glyph={attaching ? 'chevron-down' : 'paperclip'}
+          label={t('chat.attach')}
+          disabled={!!block}
+          onPress={() => setAttaching(!attaching)}
+        />
+        <InputBox
+          aria-label={t('chat.message')}
+          placeholder={t('chat.message')}
+          multiline
+          readOnly={!!block}
+          aria-disabled={!!block}
+          value={draft.text}
+          onChangeText={(text) => editMessage(draft.id, text)}
+          style={styles.box}
+        />
+        <GlyphButton glyph="send" label={t('chat.send')} disabled={!sendable} onPress={send} />
+      </Row>
+      {length > limits.messageLength / 2 && (
+        <LengthCounter text={draft.text} limit={limits.messageLength} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { padding: 8, gap: 6 },
+  tray: { maxHeight: 280, flexGrow: 0 },
+  files: { gap: 8 },
+  row: { columnGap: 4 },
+  box: { flex: 1, maxHeight: 140 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import type { Viewable } from '../../application/viewFiles';
+import { Copy } from '../../components/Copy';
+import { Glyph } from '../../components/Glyph';
+import { Grow, Row } from '../../components/layout';
+import { isImage } from '../../domain/fileKinds';
+import { useWords } from '../../i18n/words';
+import { usePalette } from '../../theme/palette';
+import { useImage } from './useImage';
+
+type Props = Readonly<{ file: Viewable; thumbnail?: boolean; children?: ReactNode }>;
+
+function Thumbnail({ file }: Props) {
+  const { uri } = useImage(file);
+  return uri ? <Image source={{ uri }} resizeMethod="resize" style={styles.picture} /> : null;
+}
+
+export function FileLine({ file, thumbnail, children }: Props) {
+  const { t } = useWords();
+  const kilobytes = Math.ceil(file.sizeBytes / 1024);
+  const documentGlyph = file.mime.endsWith('pdf') ? 'file-pdf-box' : 'file-word-outline';
+  return (
+    <Row>
+      <View aria-hidden style={[styles.picture, { backgroundColor: usePalette().actionTint }]}>
+        {thumbnail && isImage(file) ? (
+          <Thumbnail file={file} />
+        ) : (
+          <Glyph name={isImage(file) ? 'image-outline' : documentGlyph} tone="action" />
+        )}
+      </View>
+      <Grow>
+        <Copy typed>{file.fileName}</Copy>
+        <Copy size="detail" tone="mutedInk">
+          {kilobytes < 1024
+            ? t('files.kilobytes', { size: kilobytes })
+            : t('files.megabytes', { size: (kilobytes / 1024).toFixed(1) })}
+        </Copy>
+      </Grow>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    width: 48,
+    height: 48,
+    borderRadius: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

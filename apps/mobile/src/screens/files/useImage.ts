@@ -1,0 +1,23 @@
+import { useEffect, useState } from 'react';
+
+import { exposeImage, type Viewable } from '../../application/viewFiles';
+import { asFailure, ignoreFailure, type Failure } from '../../domain/failure';
+
+/** A plain copy of an image, which exists only while it is on screen. */
+export function useImage({ id, fileName, mime, sizeBytes }: Viewable) {
+  const [state, setState] = useState<{ uri?: string; failure?: Failure }>({});
+  const [attempt, setAttempt] = useState(0);
+  useEffect(() => {
+    const exposing = exposeImage({ id, fileName, mime, sizeBytes });
+    exposing.then(
+      ({ uri }) => setState({ uri }),
+      (error) => setState({ failure: asFailure(error) })
+    );
+    return () => void exposing.then((file) => file.release()).catch(ignoreFailure);
+  }, [id, fileName, mime, sizeBytes, attempt]);
+  const retry = async () => {
+    setState({});
+    setAttempt(attempt + 1);
+  };
+  return { ...state, retry };
+}

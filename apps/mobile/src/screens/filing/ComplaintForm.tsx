@@ -1,0 +1,26 @@
+import { complaintSubjects } from '@complaints/contracts';
+import { useWatch } from 'react-hook-form';
+
+import { useContent } from '../../application/content';
+import { ChipsField, PickerField } from '../../components/form/choiceFields';
+import { DateField } from '../../components/form/DateField';
+import { TextField } from '../../components/form/textFields';
+import { departmentOptions } from '../../i18n/options';
+import { useWords } from '../../i18n/words';
+import type { ServiceFormProps } from './serviceFormProps';
+
+export function ComplaintForm({ field }: ServiceFormProps) {
+  const words = useWords();
+  const departments = useContent((content) => content.departments);
+  const subject = useWatch({ control: field('subject').form.control, name: 'subject' });
+  return (
+    <>
+      <ChipsField {...field('subject')} choices={complaintSubjects} />
+      <PickerField {...field('departmentId')} options={departmentOptions(words, departments)} />
+      {subject === 'employee' && <TextField {...field('employee')} />}
+      <DateField {...field('incidentDate')} calendar />
+      <TextField {...field('incidentPlace')} />
+      <TextField {...field('description')} hint={words.t('hint.explanation')} long />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { watchBackButton } from '../../application/deviceActions';
+import { editFiling, useFilingDraft, useSubmissions } from '../../application/filing';
+import { useRequests } from '../../application/requests';
+import { Page } from '../../components/Page';
+import { filingSteps, type FilingStep } from '../../domain/drafts';
+import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
+import { AttachmentsStep } from './AttachmentsStep';
+import { DetailsStep, type Detour } from './DetailsStep';
+import { ReviewStep } from './ReviewStep';
+import { StepProgress } from './StepProgress';
+
+export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
+  const { service } = route.params;
+  const { t } = useWords();
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const [detour, setDetour] = useState<Detour | null>(null);
+  const step = useFilingDraft(service, (draft) => draft?.step);
+  // Only the review follows the whole draft, so that typing redraws one field.
+  const reviewed = useFilingDraft(service, (draft) => (draft?.step === 'review' ? draft : null));
+  const submitting = useSubmissions((submissions) => !!submissions[service]);
+  const [requestId] = useState(useFilingDraft(service, (draft) => draft?.requestId ?? ''));
+  const filed = useRequests(({ details }) => !!details[requestId]) && !step;
+
+  useEffect(() => {
+    if (filed) navigation.replace('Confirmation', { requestId });
+  }, [filed, navigation, requestId]);
+
+  function goTo(next: FilingStep, reason: Detour | null = null) {
+    setDetour(reason);
+    editFiling(service, { step: next });
+  }
+
+  function goBack() {
+    const earlier = step && filingSteps[filingSteps.indexOf(step) - 1];
+    if (earlier && !submitting && !reviewed?.frozenBody) goTo(earlier);
+    else navigation.goBack();
+    return true;
+  }
+
+  useFocusEffect(() => watchBackButton(goBack));
+
+  return (
+    <Page key={step} scroller={scroller} title={t(`service.${service}.name`)} onBack={goBack}>
+      {step && <StepProgress step={step} />}
+      {step === 'details' && (
+        <DetailsStep
+          service={service}
+          detour={detour}
+          onDone={() => goTo(detour ? 'review' : 'attachments')}
+          onRefused={() => scroller.current?.scrollTo({ y: 0, animated: false })}
+        />
+      )}
+      {step === 'attachments' && (
+        <AttachmentsStep service={service} onDone={() => goTo('review')} />
+      )}
+      {reviewed && (
+        <ReviewStep
+          draft={reviewed}
+          onDetour={(reason) => goTo('details', reason)}
+          onChangeFiles={() => goTo('attachments')}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import type { FaqItem } from '@complaints/contracts';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Markdown from 'react-native-markdown-display';
+
+import { openLink } from '../../application/deviceActions';
+import { Copy } from '../../components/Copy';
+import { Glyph } from '../../components/Glyph';
+import { Grow, Panel, Row, Tap } from '../../components/layout';
+import { textStartAlign } from '../../device/direction';
+import { ignoreFailure } from '../../domain/failure';
+import { useWords } from '../../i18n/words';
+import { typeScale } from '../../theme/metrics';
+import { usePalette } from '../../theme/palette';
+
+// An image would be fetched from another host.
+const rules = { image: () => null };
+
+/** Returns false, or the library would also open the link itself, whatever its scheme. */
+function followLink(url: string): boolean {
+  openLink(url).catch(ignoreFailure);
+  return false;
+}
+
+export function FaqEntry({ item }: Readonly<{ item: FaqItem }>) {
+  const { either, rtl } = useWords();
+  const palette = usePalette();
+  const [open, setOpen] = useState(false);
+  const look = StyleSheet.create({
+    body: { ...typeScale.body, color: palette.ink },
+    textgroup: { textAlign: textStartAlign(rtl), writingDirection: rtl ? 'rtl' : 'ltr' },
+    strong: { ...typeScale.strong, fontWeight: 'normal' },
+    link: { color: palette.action },
+    code_inline: { backgroundColor: palette.field, borderWidth: 0, padding: 0 },
+  });
+  return (
+    <Panel style={styles.entry}>
+      <Tap
+        aria-expanded={open}
+        aria-label={either(item.questionAr, item.questionEn)}
+        onPress={() => setOpen(!open)}
+      >
+        <Row>
+          <Grow>
+            <Copy size="strong">{either(item.questionAr, item.questionEn)}</Copy>
+          </Grow>
+          <Glyph name={open ? 'chevron-up' : 'chevron-down'} tone="mutedInk" />
+        </Row>
+      </Tap>
+      {open && (
+        <Markdown style={look} rules={rules} onLinkPress={followLink}>
+          {either(item.answerAr, item.answerEn)}
+        </Markdown>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ entry: { paddingVertical: 6, gap: 0 } });

@@ -1,0 +1,62 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useConnection } from '../../application/connection';
+import { isRooted } from '../../application/deviceActions';
+import { saveAllDrafts, useDrafts } from '../../application/drafts';
+import { ActionButton, GlyphButton } from '../../components/ActionButton';
+import { Copy } from '../../components/Copy';
+import { Glyph, type GlyphName } from '../../components/Glyph';
+import { Grow, Row } from '../../components/layout';
+import { announce } from '../../device/screenReader';
+import { ignoreFailure } from '../../domain/failure';
+import { useWords } from '../../i18n/words';
+import { GUTTER } from '../../theme/metrics';
+import { usePalette } from '../../theme/palette';
+
+export function Banner({
+  glyph,
+  text,
+  children,
+}: Readonly<{ glyph: GlyphName; text: string; children?: ReactNode }>) {
+  useEffect(() => announce(text), [text]);
+  return (
+    <Row style={[styles.banner, { backgroundColor: usePalette().field }]}>
+      <Glyph name={glyph} tone="attention" />
+      <Grow>
+        <Copy size="tag">{text}</Copy>
+      </Grow>
+      {children}
+    </Row>
+  );
+}
+
+/** What holds on every screen. */
+export function AppBanners() {
+  const { t } = useWords();
+  const online = useConnection((connection) => connection.online);
+  const saveFailed = useDrafts((drafts) => drafts.saveFailed);
+  const [rooted, setRooted] = useState(false);
+  useEffect(() => void isRooted().then(setRooted), []);
+  return (
+    <>
+      {!online && <Banner glyph="cloud-off-outline" text={t('app.offline')} />}
+      {saveFailed && (
+        <Banner glyph="alert-outline" text={t('app.notSaved')}>
+          <ActionButton
+            look="plain"
+            label={t('app.retry')}
+            onPress={() => saveAllDrafts().catch(ignoreFailure)}
+          />
+        </Banner>
+      )}
+      {rooted && (
+        <Banner glyph="alert-outline" text={t('app.rooted')}>
+          <GlyphButton glyph="close" label={t('app.close')} onPress={() => setRooted(false)} />
+        </Banner>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingHorizontal: GUTTER, paddingVertical: 6 } });

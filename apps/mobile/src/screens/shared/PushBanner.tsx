@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import {
+  onPushOpened,
+  onPushReceived,
+  registerForPush,
+  type Push,
+} from '../../application/notifications';
+import { ActionButton } from '../../components/ActionButton';
+import { ignoreFailure } from '../../domain/failure';
+import { useWords } from '../../i18n/words';
+import { Banner } from './AppBanners';
+
+const SHOWN_FOR_MS = 8000;
+
+/** Mounted only once signed in and unlocked, so that a tap on a push waits until then. */
+export function PushBanner() {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const [push, setPush] = useState<Push | null>(null);
+  const open = ({ requestId }: Push) => {
+    setPush(null);
+    navigation.navigate('RequestDetail', { requestId });
+  };
+  const onTap = useEffectEvent(open);
+
+  useEffect(() => void registerForPush(t('notifications.channel')).catch(ignoreFailure), [t]);
+  useEffect(() => onPushReceived(setPush), []);
+  // The navigator takes up its signed-in screens just after this mounts.
+  useEffect(() => onPushOpened((tapped) => void setTimeout(() => onTap(tapped))), []);
+  useEffect(() => {
+    const hiding = push ? setTimeout(() => setPush(null), SHOWN_FOR_MS) : undefined;
+    return () => clearTimeout(hiding);
+  }, [push]);
+
+  return (
+    push && (
+      <Banner glyph="bell-outline" text={push.text}>
+        <ActionButton
+          look="plain"
+          label={t('files.open')}
+          about={push.text}
+          onPress={() => open(push)}
+        />
+      </Banner>
+    )
+  );
+}

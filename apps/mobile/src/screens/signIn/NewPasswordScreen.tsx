@@ -1,0 +1,26 @@
+import { ResetConfirmBody } from '@complaints/contracts';
+
+import { useChallenge } from '../../application/challenge';
+import { finishPasswordReset } from '../../application/credentials';
+import { NewPasswordFields } from '../../components/form/textFields';
+import { Page } from '../../components/Page';
+import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
+import { readNewPasswordForm } from '../../validation/newPasswordForm';
+import { useShortForm } from '../shared/useShortForm';
+
+export function NewPasswordScreen({ navigation }: ScreenProps<'NewPassword'>) {
+  const { t } = useWords();
+  const resetToken = useChallenge((challenge) => challenge.resetToken);
+  const { form, footer } = useShortForm({
+    label: t('signIn.savePassword'),
+    read: (values) => readNewPasswordForm(ResetConfirmBody, { ...values, resetToken }),
+    send: ({ password }) => finishPasswordReset(password).then(() => navigation.popTo('LogIn')),
+  });
+  return (
+    <Page title={t('signIn.newPassword')} onBack={navigation.goBack}>
+      <NewPasswordFields form={form} name="password" label={t('signIn.newPassword')} />
+      {footer}
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { RegisterBody } from '@complaints/contracts';
+
+import { register } from '../../application/credentials';
+import { PhoneField } from '../../components/form/choiceFields';
+import { IdNumberField, NewPasswordFields, TextField } from '../../components/form/textFields';
+import { Page } from '../../components/Page';
+import { useWords } from '../../i18n/words';
+import type { ScreenProps } from '../../navigation/routes';
+import { readNewPasswordForm } from '../../validation/newPasswordForm';
+import { useShortForm } from '../shared/useShortForm';
+
+export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
+  const { t, language } = useWords();
+  const { form, footer } = useShortForm({
+    label: t('signIn.sendCode'),
+    read: (values) => readNewPasswordForm(RegisterBody, { ...values, locale: language }),
+    send: (body) => register(body).then(() => navigation.navigate('VerifyCode')),
+  });
+  return (
+    <Page title={t('signIn.register')} onBack={navigation.goBack}>
+      <TextField
+        form={form}
+        name="fullName"
+        label={t('signIn.fullName')}
+        box={{ autoComplete: 'name' }}
+      />
+      <IdNumberField
+        form={form}
+        name="nationalId"
+        label={t('form.optional', { label: t('signIn.nationalId') })}
+        hint={t('signIn.nationalIdHint')}
+      />
+      <PhoneField form={form} name="phone" label={t('signIn.phone')} />
+      <NewPasswordFields form={form} name="password" label={t('signIn.password')} />
+      {footer}
+    </Page>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Notification } from '@complaints/contracts';
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  loadOlderNotifications,
+  refreshNotifications,
+  useNotifications,
+} from '../../application/notifications';
+import { Copy } from '../../components/Copy';
+import { Glyph } from '../../components/Glyph';
+import { Grow, Panel, Row, Tap } from '../../components/layout';
+import { FailureNotice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { Poster } from '../../components/Poster';
+import { useWords } from '../../i18n/words';
+import { useAction } from '../shared/useAction';
+import { SyncState } from './SyncState';
+
+function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notification) {
+  const { t, either, moment } = useWords();
+  const navigation = useNavigation();
+  return (
+    <Tap
+      onPress={() =>
+        navigation.navigate(kind === 'message' ? 'Chat' : 'RequestDetail', { requestId })
+      }
+    >
+      <Panel>
+        <Row>
+          <Glyph
+            name={kind === 'message' ? 'message-text-outline' : 'progress-clock'}
+            tone={read ? 'mutedInk' : 'action'}
+          />
+          <Grow>
+            <Copy size={read ? 'body' : 'strong'}>{either(titleAr, titleEn)}</Copy>
+            <Copy
+              size="detail"
+              tone="mutedInk"
+            >{`${t(`notifications.${kind}`)} · ${moment(at)}`}</Copy>
+            {!read && (
+              <Copy size="tag" tone="action">
+                {t('notifications.unread')}
+              </Copy>
+            )}
+          </Grow>
+        </Row>
+      </Panel>
+    </Tap>
+  );
+}
+
+export function NotificationsScreen() {
+  const { t } = useWords();
+  const items = useNotifications((feed) => feed.items);
+  const pulling = useAction(refreshNotifications);
+  const older = useAction(loadOlderNotifications);
+  return (
+    <Page title={t('tabs.Notifications')} fixed>
+      <PagedList
+        data={items}
+        renderItem={({ item }) => <NotificationRow {...item} />}
+        refreshing={pulling.busy}
+        onRefresh={pulling.run}
+        onEndReached={older.run}
+        ListHeaderComponent={<SyncState {...pulling} />}
+        ListFooterComponent={<FailureNotice {...older} />}
+        ListEmptyComponent={
+          <Poster
+            picture="tracking"
+            title={t('notifications.empty')}
+            body={t('notifications.emptyBody')}
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { refreshRequests, useRequests } from '../../application/requests';
+import { ActionButton } from '../../components/ActionButton';
+import { Page } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { Poster } from '../../components/Poster';
+import { useWords } from '../../i18n/words';
+import { LoadState } from '../shared/LoadState';
+import { useAction } from '../shared/useAction';
+import { useLoading } from '../shared/useLoading';
+import { RequestRow } from './RequestRow';
+import { SyncState } from './SyncState';
+
+function FirstLoad() {
+  return <LoadState {...useLoading(refreshRequests)} />;
+}
+
+export function RequestListScreen() {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const items = useRequests((requests) => requests.items);
+  const synced = useRequests(({ syncedAt }) => !!syncedAt);
+  const pulling = useAction(refreshRequests);
+  const empty = (
+    <Poster picture="services" title={t('tracking.empty')} body={t('tracking.emptyBody')}>
+      <ActionButton
+        label={t('filing.title')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'New' })}
+      />
+    </Poster>
+  );
+  return (
+    <Page title={t('tabs.Requests')} fixed>
+      <PagedList
+        data={items}
+        renderItem={({ item }) => <RequestRow request={item} />}
+        refreshing={pulling.busy}
+        onRefresh={pulling.run}
+        ListHeaderComponent={<SyncState {...pulling} />}
+        ListEmptyComponent={synced ? empty : <FirstLoad />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import { createContext, use } from 'react';
+
+const light = {
+  ground: '#fbfbf9',
+  panel: '#f1efec',
+  field: '#eceae7',
+  tabBar: '#f4f2ef',
+  ink: '#1b1b1b',
+  mutedInk: '#626262',
+  outline: '#858585',
+  action: '#00734f',
+  onAction: '#ffffff',
+  actionTint: '#e0f0e8',
+  alarm: '#c0262d',
+  attention: '#845400',
+};
+
+export type Palette = typeof light;
+export type Tone = 'ink' | 'mutedInk' | 'action' | 'onAction' | 'alarm' | 'attention';
+
+const dark: Palette = {
+  ground: '#121212',
+  panel: '#232323',
+  field: '#2b2b2b',
+  tabBar: '#1e1e1e',
+  ink: '#eaeaea',
+  mutedInk: '#a1a1a1',
+  outline: '#7a7a7a',
+  action: '#00aa77',
+  onAction: '#121212',
+  actionTint: '#102a21',
+  alarm: '#ff8589',
+  attention: '#e8b659',
+};
+
+export const palettes = { light, dark };
+
+export const PaletteContext = createContext(light);
+
+export function usePalette(): Palette {
+  return use(PaletteContext);
+}
