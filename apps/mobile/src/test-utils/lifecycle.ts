@@ -30,5 +30,7 @@ export async function killApp() {
     const kept = require(name);
     jest.doMock(name, () => kept);
   }
+  // Loaded again, Expo's runtime would put its own fetch in place of the phone's.
+  jest.doMock('expo/src/winter', () => ({}));
   jest.resetModules();
 }

@@ -1,0 +1,121 @@
+// The app's use cases without its screens, opened and killed as on a phone.
+import { setTimeout as pause } from 'node:timers/promises';
+
+import { defaultDepartments } from '@complaints/contracts';
+
+import { phone } from './phone';
+import { STAND_IN_CODE } from './standIn';
+
+export { pause };
+
+const USE_CASES = [
+  'biometricUnlock',
+  'challenge',
+  'connection',
+  'credentials',
+  'draftFiles',
+  'drafts',
+  'filing',
+  'launch',
+  'notifications',
+  'openAccount',
+  'profile',
+  'requests',
+  'session',
+  'uploads',
+];
+
+/** Retries an assertion until it holds. */
+export async function eventually(assertion) {
+  const deadline = Date.now() + 15_000;
+  for (;;) {
+    try {
+      return await assertion();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await pause(10);
+    }
+  }
+}
+
+/** A valid form for the service, with `text` as its long answer. */
+export function filledForm(service, text) {
+  const date = { day: '27', month: '3', year: '2007' };
+  const person = { fullName: 'يوسف الحداد', motherName: 'Maryam Khoury', dateOfBirth: date };
+  return {
+    complaint: {
+      subject: 'service',
+      departmentId: defaultDepartments[0].id,
+      incidentDate: date,
+      incidentPlace: 'Harbour office',
+      description: text,
+    },
+    travelBan: {
+      ...person,
+      nationalId: '01020304050',
+      passportNumber: 'N0012345',
+      countryOfResidence: 'DE',
+      reason: text,
+    },
+    detainee: {
+      ...person,
+      relationship: 'child',
+      detentionDate: { day: '', month: '', year: '2013' },
+      description: text,
+    },
+  }[service];
+}
+
+/** Call at the top of a test file. Gives the exports of the use cases of the current launch. */
+export function withRunningApp() {
+  const timers = new Set();
+  const { setTimeout: startTimer, fetch: phoneFetch } = globalThis;
+
+  const app = {
+    async open() {
+      for (const name of USE_CASES) Object.assign(app, require(`../application/${name}`));
+      app.watchDevice();
+      await app.launch();
+    },
+    async kill() {
+      await phone.killApp();
+      timers.forEach((timer) => clearTimeout(timer));
+      timers.clear();
+    },
+    async restart() {
+      await app.kill();
+      await app.open();
+    },
+    async signIn({ phone: number, password }) {
+      await app.logIn({ phone: number, password });
+      await app.verifyCode(STAND_IN_CODE);
+    },
+    phase: () => app.useSession.getState().phase,
+    /** Resolves once the change is on disk. */
+    async type(service, values, step = 'details') {
+      app.beginFiling(service);
+      app.editFiling(service, { values, step });
+      await app.saveAllDrafts();
+    },
+    attach(service, ...files) {
+      phone.willPick(...files);
+      return app.addFiles(service, 'documents');
+    },
+  };
+
+  beforeEach(() => {
+    // A killed app's timers die with it.
+    globalThis.setTimeout = (...args) => {
+      const timer = startTimer(...args);
+      timers.add(timer);
+      return timer;
+    };
+  });
+
+  afterEach(async () => {
+    await app.kill();
+    Object.assign(globalThis, { setTimeout: startTimer, fetch: phoneFetch });
+  });
+
+  return app;
+}
