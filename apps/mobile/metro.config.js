@@ -12,7 +12,8 @@ config.cacheVersion = process.env.EXPO_PUBLIC_SERVER_URL ?? 'no-address';
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // Every release bundle passes through here, whichever tool builds it.
-  if (!context.dev && platform !== 'web') requireReleaseAddress(process.env.EXPO_PUBLIC_SERVER_URL);
+  if (!context.dev && ['android', 'ios'].includes(platform))
+    requireReleaseAddress(process.env.EXPO_PUBLIC_SERVER_URL);
 
   // TypeBox's ES build exports a binding named Object, which breaks Metro's module wrapper.
   const needsCommonJs = name.startsWith('@sinclair/typebox');

@@ -52,7 +52,6 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
           </Copy>
         )}
       </View>
-      {/* eslint-disable-next-line react-hooks/refs -- the control only attaches it */}
       {children({ value: (value ?? empty) as Value, onChange, wrong: !!error, input })}
     </View>
   );

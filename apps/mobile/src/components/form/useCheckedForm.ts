@@ -34,8 +34,10 @@ export function useCheckedForm<Value>(
   });
 
   useEffect(() => {
-    const watching = form.watch((values, { type }) => type && changed(values as FormValues));
-    return watching.unsubscribe;
+    return form.subscribe({
+      formState: { values: true },
+      callback: ({ values, type }) => type === 'change' && changed(values),
+    });
   }, [form]);
 
   function showAll(problems: Problems) {
