@@ -43,7 +43,7 @@ export function ErrorSummary({ form, labels, attempt }: Props) {
             size="tag"
             tone="alarm"
             style={styles.entry}
-          >{`${labels[name]}: ${errors[name]?.message}`}</Copy>
+          >{`${labels[name]?.replace(/[^?؟…]$/, '$&:')} ${errors[name]?.message}`}</Copy>
         </Tap>
       ))}
     </Panel>

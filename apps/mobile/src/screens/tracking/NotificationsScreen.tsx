@@ -50,6 +50,8 @@ function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notifi
   );
 }
 
+const renderRow = ({ item }: { item: Notification }) => <NotificationRow {...item} />;
+
 export function NotificationsScreen() {
   const { t } = useWords();
   const items = useNotifications((feed) => feed.items);
@@ -59,7 +61,7 @@ export function NotificationsScreen() {
     <Page title={t('tabs.Notifications')} fixed>
       <PagedList
         data={items}
-        renderItem={({ item }) => <NotificationRow {...item} />}
+        renderItem={renderRow}
         refreshing={pulling.busy}
         onRefresh={pulling.run}
         onEndReached={older.run}

@@ -1,3 +1,4 @@
+import type { RequestSummary } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
 import { refreshRequests, useRequests } from '../../application/requests';
@@ -11,6 +12,8 @@ import { useAction } from '../shared/useAction';
 import { useLoading } from '../shared/useLoading';
 import { RequestRow } from './RequestRow';
 import { SyncState } from './SyncState';
+
+const renderRow = ({ item }: { item: RequestSummary }) => <RequestRow request={item} />;
 
 function FirstLoad() {
   return <LoadState {...useLoading(refreshRequests)} />;
@@ -34,7 +37,7 @@ export function RequestListScreen() {
     <Page title={t('tabs.Requests')} fixed>
       <PagedList
         data={items}
-        renderItem={({ item }) => <RequestRow request={item} />}
+        renderItem={renderRow}
         refreshing={pulling.busy}
         onRefresh={pulling.run}
         ListHeaderComponent={<SyncState {...pulling} />}
