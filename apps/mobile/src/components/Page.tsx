@@ -30,7 +30,7 @@ export function Page({ title, onBack, fixed, scroller, children }: Props) {
     <View
       style={[
         styles.page,
-        { backgroundColor: usePalette().ground, paddingBottom: onBack && bottom },
+        { backgroundColor: usePalette().ground, paddingBottom: onBack && fixed ? bottom : 0 },
       ]}
     >
       <Row style={onBack ? styles.slim : styles.large}>

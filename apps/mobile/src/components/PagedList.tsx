@@ -30,6 +30,7 @@ export function PagedList<Item extends { id: string }>(props: FlashListProps<Ite
   return (
     <FlashList
       keyExtractor={idOf}
+      tabIndex={0}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -43,8 +43,8 @@ export function ReviewStep({ draft, onDetour, onChangeFiles }: Props) {
     <>
       <Panel>
         {answers.map(({ name, label, value }) => (
-          <Row key={name} style={styles.answer}>
-            <Grow>
+          <Row key={name} wrap style={styles.answer}>
+            <Grow style={styles.fact}>
               <Fact label={label} value={value} />
             </Grow>
             {changeLink(label, () => onDetour({ focus: name }))}
@@ -71,4 +71,8 @@ export function ReviewStep({ draft, onDetour, onChangeFiles }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ answer: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  answer: { alignItems: 'flex-start', rowGap: 0 },
+  // With large text, Change moves below the answer instead of squeezing it.
+  fact: { minWidth: 160 },
+});

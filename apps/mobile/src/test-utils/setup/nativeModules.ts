@@ -48,7 +48,6 @@ jest.mock('react-native/Libraries/Linking/Linking', () => ({
   default: require('../native/reactNative').Linking,
 }));
 
-jest.mock('@expo/ui/community/bottom-sheet', () => require('../native/views').bottomSheet);
 jest.mock('@react-native-community/datetimepicker', () => require('../native/views').datePicker);
 jest.mock('expo-font', () => require('../native/views').fonts);
 // Not flash-list's jestSetup, which names an export that 2.0.2 does not have.

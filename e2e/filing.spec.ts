@@ -1,0 +1,77 @@
+import { pdf } from './support/files';
+import { continueTo, fileRequest, fillForm, startForm, submit } from './support/filing';
+import { expect, test } from './support/test';
+
+test.beforeEach(({ citizen }) => citizen.register());
+
+test('the summary leads to each wrong field, and an error clears once mended', async ({
+  citizen,
+}) => {
+  const { app, field, form, problem } = citizen.words;
+  const label = field.detainee.motherName;
+  await startForm(citizen, 'detainee');
+  await citizen.press(app.continue);
+  await citizen.sees(form.summary);
+  citizen.audited = true;
+  await citizen.check('errors');
+
+  const entry = citizen.button(`${label}: ${problem.required}`);
+  await entry.click();
+  await expect(citizen.box(label)).toBeFocused();
+  await citizen.type(label, 'Layla');
+  await expect(entry).toHaveCount(0);
+
+  await citizen.type(field.detainee.description, '😀'.repeat(3050));
+  await citizen.sees('50 too many');
+});
+
+test('Change returns to the review, and the changed answer is what is filed', async ({
+  citizen,
+  reviewer,
+}) => {
+  const { field, filing } = citizen.words;
+  const label = field.travelBan.motherName;
+  await startForm(citizen, 'travelBan');
+  await fillForm.travelBan(citizen);
+  await continueTo(citizen, 'attachments');
+  await continueTo(citizen, 'review');
+  await citizen.press(`${filing.change}: ${label}`);
+  await expect(citizen.box(label)).toBeFocused();
+  await citizen.type(label, '<b>hi</b> =1+1');
+  await citizen.press(filing.backToReview);
+  await citizen.sees('<b>hi</b> =1+1');
+
+  const filed = await reviewer.read(await submit(citizen));
+  expect(filed.fields).toMatchObject({ fullName: 'Layla Haddad', motherName: '<b>hi</b> =1+1' });
+});
+
+test('Start over asks first, then gives an empty form', async ({ citizen }) => {
+  const { field, filing, service } = citizen.words;
+  await startForm(citizen, 'detainee');
+  await citizen.type(field.detainee.fullName, 'Samer');
+  await citizen.goBack();
+  await citizen.press(`${filing.startOver}: ${service.detainee.name}`);
+  await citizen.press(filing.startOver);
+  await expect(citizen.box(field.detainee.fullName)).toHaveValue('');
+});
+
+test('a file sent in the chat comes back under its own name', async ({
+  citizen,
+  page,
+  reviewer,
+}) => {
+  const { chat, files, tracking } = citizen.words;
+  const name = 'جواز السفر (١).PDF';
+  await reviewer.assign(await fileRequest(citizen, 'detainee'), 'prisons');
+  await citizen.press(tracking.openChat);
+  await citizen.press(chat.attach);
+  await citizen.attach('documents', [pdf(name)]);
+  await citizen.sees(files.uploaded);
+  await citizen.press(chat.send);
+  await citizen.sees(chat.sent);
+
+  await citizen.press(`${files.open}: ${name}`);
+  await citizen.sees(files.leavesApp);
+  const [download] = await Promise.all([page.waitForEvent('download'), citizen.press(files.open)]);
+  expect(download.suggestedFilename()).toBe(name);
+});

@@ -1,0 +1,48 @@
+import { typeScale } from '../apps/mobile/src/theme/metrics';
+import { pdf } from './support/files';
+import { fileRequest } from './support/filing';
+import { expect, test } from './support/test';
+
+const doubledText = Object.values(typeScale)
+  .map(
+    ({ fontSize, lineHeight }) =>
+      `[style*="Plex"][style*="font-size: ${fontSize}px"] { font-size: ${2 * fontSize}px !important; line-height: ${2 * lineHeight}px !important }`
+  )
+  .join('\n');
+
+/** Runs in the page: the texts that leave the screen or spill out of their own box. */
+function spillingTexts() {
+  return [...document.querySelectorAll('[style*="Plex"]:not(input, textarea)')]
+    .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden="true"]'))
+    .filter((text) => {
+      const { left, right } = text.getBoundingClientRect();
+      const spills =
+        text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 8;
+      return left < -1 || right > innerWidth + 1 || spills;
+    })
+    .map((text) => text.textContent);
+}
+
+test.use({ viewport: { width: 320, height: 700 }, colorScheme: 'dark' });
+
+for (const language of ['ar', 'en'] as const) {
+  test(`nothing clips at 320 wide with text doubled, in ${language}`, async ({ citizen, page }) => {
+    test.slow();
+    await citizen.register(language);
+    await page.addStyleTag({ content: doubledText });
+    const audit = citizen.check.bind(citizen);
+    citizen.audited = true;
+    citizen.check = async (screen) => {
+      expect.soft(await page.evaluate(spillingTexts), screen).toEqual([]);
+      await audit(`large-${screen}`);
+    };
+
+    await fileRequest(citizen, 'complaint', [pdf('جواز السفر (١).PDF')]);
+    await citizen.check('detail');
+    await citizen.goBack();
+    for (const tab of ['Requests', 'New', 'Notifications', 'Help', 'Account'] as const) {
+      await citizen.openTab(tab);
+      await citizen.check(tab);
+    }
+  });
+}
