@@ -36,7 +36,6 @@ const stages = {
     <>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Register" component={RegisterScreen} />
-      <Stack.Screen name="LogIn" component={LogInScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
       <Stack.Screen name="VerifyCode" navigationKey="signedOut" component={VerifyCodeScreen} />
@@ -72,12 +71,13 @@ export function useStage(): keyof typeof stages {
 export function ScreenStack() {
   const stage = useStage();
   const mustLogIn = useSession(({ notice }) => notice === 'expired' || notice === 'usePassword');
+  // A stage opens on its first screen. `initialRouteName` is read only when the stack mounts.
+  const logIn = stage === 'signedOut' && <Stack.Screen name="LogIn" component={LogInScreen} />;
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false }}
-      initialRouteName={stage === 'signedOut' && mustLogIn ? 'LogIn' : undefined}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {mustLogIn && logIn}
       {stages[stage]}
+      {!mustLogIn && logIn}
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,198 @@
+import { defaultDepartments } from '@complaints/contracts';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { en } from '../../i18n/en';
+import { phone, samplePhoto, STAND_IN_CODE, withStandIn } from '../../test-utils';
+import { eventually, filledForm, pause, withRunningApp } from '../../test-utils/runningApp';
+
+// The app's own container, with its handle within the test's reach.
+jest.mock('@react-navigation/native', () => {
+  const library = jest.requireActual('@react-navigation/native');
+  const container = library.createNavigationContainerRef();
+  return { ...library, container, useNavigationContainerRef: () => container };
+});
+
+// Asked outright, the library looks for its native half.
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens: () => {},
+}));
+
+// The first render also compiles every screen.
+jest.setTimeout(180_000);
+
+const standIn = withStandIn();
+const app = withRunningApp();
+
+const LONGER_THAN_A_TRANSITION_MS = 600;
+const SENSITIVE = [
+  'Requests',
+  'Notifications',
+  'Filing',
+  'Confirmation',
+  'RequestDetail',
+  'Chat',
+  'ImageViewer',
+  'MyDetails',
+];
+
+let navigation;
+
+async function showApp() {
+  for (const name of ['challenge', 'credentials', 'draftFiles', 'drafts', 'filing', 'uploads']) {
+    Object.assign(app, require(`../../application/${name}`));
+  }
+  Object.assign(app, require('../../application/openAccount'));
+  navigation = require('@react-navigation/native').container;
+  const { App } = require('../../../App');
+  // The server's replies arrive when they will, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await render(<App />);
+}
+
+async function showAppAfterFirstLaunch() {
+  phone.state.asyncStorage.set('preferences', '{"language":"en","tutorialSeen":true}');
+  await showApp();
+  await reach('Welcome');
+}
+
+const reach = (name) => eventually(() => expect(navigation.getCurrentRoute()?.name).toBe(name));
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await eventually(() => screen.getByRole(role, { name })));
+
+async function expectGuarded(route) {
+  await reach(route);
+  const blocked = SENSITIVE.includes(route);
+  // Lifting is put off, so a block counts only if it outlasts that delay.
+  if (blocked) await pause(LONGER_THAN_A_TRANSITION_MS);
+  await eventually(() => expect([route, phone.state.captureBlocked]).toEqual([route, blocked]));
+}
+
+async function push(route, params?) {
+  await act(() => navigation.navigate(route, params));
+  await expectGuarded(route);
+}
+
+async function popTo(route) {
+  await act(() => navigation.goBack());
+  await expectGuarded(route);
+}
+
+async function changeTab(tab) {
+  await press(new RegExp(`^${en.tabs[tab]}`), 'tab');
+  await expectGuarded(tab);
+}
+
+async function signInAndFile(...files) {
+  await showAppAfterFirstLaunch();
+  await app.signIn(await standIn.registerCitizen());
+  await reach('Requests');
+  await app.type('complaint', filledForm('complaint', 'Nobody answered at the counter.'));
+  if (files.length > 0) await app.attach('complaint', ...files);
+  return app.submitFiling('complaint');
+}
+
+test('acceptance check 10: the screens before sign-in may be captured', async () => {
+  await showApp();
+  await expectGuarded('Language');
+  await press(/English/);
+  await expectGuarded('FirstTutorial');
+  await press(en.signIn.skip);
+  await expectGuarded('Welcome');
+  for (const route of ['Register', 'LogIn', 'ForgotPassword', 'VerifyCode', 'NewPassword']) {
+    await push(route);
+  }
+  await pause(LONGER_THAN_A_TRANSITION_MS);
+  expect(phone.state.captureBlocked).toBe(false);
+});
+
+test('acceptance check 10: the capture block follows pushes, pops and tab changes', async () => {
+  const requestId = await signInAndFile(await samplePhoto());
+  const [file] = (await app.openAccount().api.request(requestId)).attachments;
+  await expectGuarded('Requests');
+  await push('RequestDetail', { requestId });
+  await push('Chat', { requestId });
+  await push('ImageViewer', { file });
+  for (const route of ['Chat', 'RequestDetail', 'Requests']) await popTo(route);
+
+  await changeTab('New');
+  for (const service of ['complaint', 'travelBan', 'detainee']) {
+    await push('Filing', { service });
+    await popTo('New');
+  }
+  await push('Confirmation', { requestId });
+  await popTo('New');
+
+  await changeTab('Notifications');
+  await changeTab('Help');
+  await push('Tutorial');
+  await popTo('Help');
+
+  await changeTab('Account');
+  await push('MyDetails');
+  for (const route of ['ChangePhone', 'ChangePassword', 'DeleteData', 'VerifyCode']) {
+    await push(route);
+    await popTo('MyDetails');
+  }
+  await popTo('Account');
+  await changeTab('Requests');
+});
+
+test('acceptance check 1: registering leads to the biometric offer, then to the list', async () => {
+  phone.state.sensor = 'strong';
+  await showAppAfterFirstLaunch();
+  await app.register({
+    fullName: 'Samira Haddad',
+    nationalId: null,
+    phone: '+963933000100',
+    password: 'olive tree 42',
+    locale: 'en',
+  });
+  await app.verifyCode(STAND_IN_CODE);
+  await expectGuarded('BiometricOffer');
+  await press(en.signIn.enable);
+  await expectGuarded('Requests');
+  expect(phone.state.prompts).toHaveLength(1);
+
+  await app.kill();
+  phone.willTouch('cancel');
+  await showApp();
+  await expectGuarded('Unlock');
+  await eventually(() => {
+    expect(phone.state.prompts).toHaveLength(2);
+    screen.getByRole('button', { name: en.signIn.unlock, busy: false, disabled: false });
+  });
+  await press(en.signIn.unlock);
+  await expectGuarded('Requests');
+});
+
+test('acceptance check 6: a tapped push opens its request, also from a closed app', async () => {
+  const requestId = await signInAndFile();
+  const { useLiveLink } = require('../../application/chat');
+  await eventually(() => expect(useLiveLink.getState().link.isConnected()).toBe(true));
+  await standIn.reviewer.assign(requestId, defaultDepartments[1].id);
+  await eventually(() => expect(phone.state.tray).toHaveLength(1));
+
+  phone.tapNotification();
+  await reach('RequestDetail');
+  expect(navigation.getCurrentRoute().params).toEqual({ requestId });
+
+  await app.kill();
+  phone.tapNotification();
+  await showApp();
+  await reach('RequestDetail');
+  expect(navigation.getCurrentRoute().params).toEqual({ requestId });
+});
+
+test('a 401 leads to Log in, which says why', async () => {
+  const requestId = await signInAndFile();
+  await push('RequestDetail', { requestId });
+  const { token, api } = app.openAccount();
+  await standIn.call('/auth/logout', { token, body: {} });
+  await expect(api.requests()).rejects.toBeDefined();
+  await expectGuarded('LogIn');
+  expect(screen.getByText(en.notice.expired)).toBeTruthy();
+  await press(en.app.back);
+  await reach('Welcome');
+});
