@@ -115,6 +115,8 @@ export class Citizen {
 
   async launch(language: Language = 'en') {
     await this.page.goto('/');
+    await this.button(languageNames[language]).waitFor();
+    await this.check('language');
     await this.press(languageNames[language]);
     this.language = language;
     await this.sees(this.words.help.tutorials);

@@ -1,7 +1,7 @@
 import type * as contract from '@complaints/contracts';
 import { create } from 'zustand';
 
-import { readStoredSession, storeSession } from '../db/storedSession';
+import { noteConfirmingDeletion } from '../db/storedSession';
 import { canUseBiometrics } from '../device/biometrics';
 import { asFailure } from '../domain/failure';
 import { publicApi, requireOnline } from './connection';
@@ -38,18 +38,13 @@ export async function resendCode(): Promise<void> {
   noteSent(await publicApi.resend(useChallenge.getState().id));
 }
 
-async function noteConfirmingDeletion(confirmingDeletion: boolean): Promise<void> {
-  const stored = await readStoredSession();
-  if (stored) await storeSession({ ...stored, confirmingDeletion });
-}
-
 async function spend(purpose: contract.CodePurpose, body: { challengeId: string; code: string }) {
   if (purpose === 'reset') {
     useChallenge.setState(await publicApi.verify<'reset'>(body));
   } else if (purpose === 'changePhone') {
     noteUser((await publicApi.verify<'changePhone'>(body)).user);
   } else if (purpose === 'delete') {
-    await noteConfirmingDeletion(true);
+    await noteConfirmingDeletion(Date.now());
     await publicApi.verify<'delete'>(body);
     await endSession('deleted');
   } else {
@@ -79,7 +74,7 @@ export async function verifyCode(code: string): Promise<'verified' | 'spent'> {
       const user = purpose === 'reset' ? null : await refreshProfile();
       if (purpose === 'changePhone' && user?.phone === phone) return 'verified';
     }
-    if (purpose === 'delete' && !failure.unanswered) await noteConfirmingDeletion(false);
+    if (purpose === 'delete' && !failure.unanswered) await noteConfirmingDeletion(undefined);
     throw error;
   }
 }

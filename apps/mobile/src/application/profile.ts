@@ -1,5 +1,6 @@
-import type { User } from '@complaints/contracts';
+import { limits, type User } from '@complaints/contracts';
 
+import { noteConfirmingDeletion, readStoredSession } from '../db/storedSession';
 import { accountStore, openAccount } from './openAccount';
 import { languageOf } from './preferences';
 
@@ -10,11 +11,20 @@ export function noteUser(user: User): void {
   void openAccount().copies.keep('user', user);
 }
 
+/** An account that outlives the code was not deleted, so a later 401 must spare its drafts. */
+async function forgetFailedDeletion(aliveAt: number): Promise<void> {
+  const since = (await readStoredSession())?.confirmingDeletionSince;
+  if (since && aliveAt - since > limits.codeLifetimeSeconds * 1000)
+    await noteConfirmingDeletion(undefined);
+}
+
 /** Also tells the server the app's language, in which it then sends codes. */
 export async function refreshProfile(): Promise<User> {
   const { api } = openAccount();
+  const askedAt = Date.now();
   const found = await api.account();
   const user = found.locale === languageOf() ? found : await api.setLocale(languageOf());
   noteUser(user);
+  await forgetFailedDeletion(askedAt);
   return user;
 }

@@ -74,7 +74,7 @@ export async function beginSession(token: string, user: User): Promise<void> {
 
 async function cleanUp(notice: SignInNotice | null): Promise<void> {
   const stored = await readStoredSession().catch(() => null);
-  if (stored?.confirmingDeletion && (notice === 'deleted' || notice === 'expired')) {
+  if (stored?.confirmingDeletionSince && (notice === 'deleted' || notice === 'expired')) {
     useSession.setState({ notice: 'deleted' });
     await eraseAccountStorage(stored.accountId).catch(ignoreFailure);
   }

@@ -7,8 +7,8 @@ export type StoredSession = Readonly<{
   accountId: string;
   /** Null while the token is kept behind biometrics. */
   token: string | null;
-  /** Set while a deletion code is on its way: a 401 then means that the deletion went through. */
-  confirmingDeletion?: boolean;
+  /** When a deletion code was sent unanswered: a 401 then means that the deletion went through. */
+  confirmingDeletionSince?: number;
 }>;
 
 const saves = createSaveQueue();
@@ -22,4 +22,9 @@ export function storeSession(session: StoredSession | null): Promise<unknown> {
   return saves.add(NAME, () =>
     session ? writeSecret(NAME, JSON.stringify(session)) : deleteSecret(NAME)
   );
+}
+
+export async function noteConfirmingDeletion(since: number | undefined): Promise<void> {
+  const stored = await readStoredSession();
+  if (stored) await storeSession({ ...stored, confirmingDeletionSince: since });
 }

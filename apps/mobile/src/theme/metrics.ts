@@ -3,7 +3,7 @@ export const GAP = 12;
 export const TOUCH = 48;
 export const PRESSED = { opacity: 0.6 };
 
-export const radii = { panel: 16, input: 12, sheet: 20, full: 999 };
+export const radii = { panel: 16, input: 12, full: 999 };
 
 // Arabic needs more room between lines than Latin does.
 export const typeScale = {

@@ -168,3 +168,20 @@ test('deleting the account erases its drafts, files and key', async () => {
   expect(names.filter((name) => name.includes(citizen.user.id))).toEqual([]);
   expect(app.useSession.getState()).toMatchObject({ phase: 'signedOut', notice: 'deleted' });
 });
+
+test('a deletion code that never arrived does not erase drafts at a later 401', async () => {
+  await writeInquiry();
+  await app.askDeletion();
+  const reachingFetch = globalThis.fetch;
+  globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  await expect(app.verifyCode(STAND_IN_CODE)).rejects.toMatchObject({ code: 'offline' });
+  globalThis.fetch = reachingFetch;
+
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
+  await app.refreshProfile();
+  later.mockRestore();
+  await expireSession();
+  await eventually(() => expect(app.phase()).toBe('signedOut'));
+  await app.signIn(citizen);
+  expectInquiryBack();
+});
