@@ -80,11 +80,14 @@ async function expectNothingLost({ DATA_DIR, DATA_KEY }, acknowledged) {
 test('SIGKILL at 50 seeded moments loses nothing acknowledged', { timeout: 300_000 }, async () => {
   const { settings, accounts, acknowledged } = await prepare(4);
 
-  for (const delay of fc.sample(fc.noBias(fc.nat(80)), { seed: 2027, numRuns: 50 })) {
+  const writes = () => Object.values(acknowledged).flat().length;
+  // Counted in writes, so that a slow machine also gets as far as the chat before it is killed.
+  const moments = fc.noBias(fc.tuple(fc.integer({ min: 1, max: 30 }), fc.nat(5)));
+  for (const [moreWrites, delay] of fc.sample(moments, { seed: 2027, numRuns: 50 })) {
     const server = await serverProcess('serve', settings);
-    const filesBefore = acknowledged.files.length;
+    const enough = writes() + moreWrites;
     const working = accounts.map((account) => work(server, account, acknowledged).catch((e) => e));
-    while (acknowledged.files.length === filesBefore) await sleep(2);
+    while (writes() < enough) await sleep(2);
     await sleep(delay);
     server.child.kill('SIGKILL');
     await server.exited;
