@@ -196,3 +196,34 @@ test('a 401 leads to Log in, which says why', async () => {
   await press(en.app.back);
   await reach('Welcome');
 });
+
+test('a rooted phone is warned and still allowed, and without a sensor has no toggle', async () => {
+  phone.state.rooted = true;
+  await signInAndFile();
+  expect(screen.getByText(en.app.rooted)).toBeTruthy();
+  await press(en.app.close);
+  await changeTab('Account');
+  expect(screen.queryByText(en.app.rooted)).toBeNull();
+  expect(screen.queryByLabelText(en.signIn.biometrics)).toBeNull();
+});
+
+test('the toggle locks the next launch, from which Use password leads to Log in', async () => {
+  await signInAndFile();
+  const { useSession } = require('../../application/session');
+  phone.state.sensor = 'strong';
+  await changeTab('Account');
+  await fireEvent(
+    await eventually(() => screen.getByLabelText(en.signIn.biometrics)),
+    'valueChange',
+    true
+  );
+  await eventually(() => expect(useSession.getState().biometricsOn).toBe(true));
+
+  await app.kill();
+  phone.willTouch('cancel');
+  await showApp();
+  await reach('Unlock');
+  await press(en.signIn.usePassword);
+  await reach('LogIn');
+  expect(screen.getByText(en.notice.usePassword)).toBeTruthy();
+});
