@@ -1,18 +1,25 @@
-import { typeScale } from '../apps/mobile/src/theme/metrics';
 import { pdf } from './support/files';
 import { fileRequest } from './support/filing';
 import { expect, test } from './support/test';
 
-const doubledText = Object.values(typeScale)
-  .map(
-    ({ fontSize, lineHeight }) =>
-      `[style*="Plex"][style*="font-size: ${fontSize}px"] { font-size: ${2 * fontSize}px !important; line-height: ${2 * lineHeight}px !important }`
-  )
-  .join('\n');
+/** Runs in the page: doubles all text as it appears, as a phone's text size would. */
+function doubleText() {
+  const double = () => {
+    for (const text of document.querySelectorAll<HTMLElement>('body *:not([data-doubled])')) {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
+      if (!fontFamily.includes('Plex') || text.closest('[data-doubled]')) continue;
+      text.dataset.doubled = '';
+      text.style.fontSize = `${2 * parseFloat(fontSize)}px`;
+      text.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
+    }
+  };
+  double();
+  new MutationObserver(double).observe(document.body, { childList: true, subtree: true });
+}
 
 /** Runs in the page: the texts that leave the screen or spill out of their own box. */
 function spillingTexts() {
-  return [...document.querySelectorAll('[style*="Plex"]:not(input, textarea)')]
+  return [...document.querySelectorAll('[data-doubled]:not(input, textarea)')]
     .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden="true"]'))
     .filter((text) => {
       const { left, right } = text.getBoundingClientRect();
@@ -29,7 +36,8 @@ for (const language of ['ar', 'en'] as const) {
   test(`nothing clips at 320 wide with text doubled, in ${language}`, async ({ citizen, page }) => {
     test.slow();
     await citizen.register(language);
-    await page.addStyleTag({ content: doubledText });
+    await page.evaluate(doubleText);
+    await expect(page.getByRole('heading').first()).toHaveCSS('font-size', '48px');
     const audit = citizen.check.bind(citizen);
     citizen.audited = true;
     citizen.check = async (screen) => {

@@ -91,7 +91,7 @@ export class Citizen {
     await this.press(this.words.app.back);
   }
 
-  async attach(source: 'camera' | 'gallery' | 'documents', files: Upload[]) {
+  async attach(source: 'camera' | 'gallery' | 'documents', files: Upload[] | string[]) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       this.press(this.words.files[source]),

@@ -20,6 +20,12 @@
       #root {
         display: flex;
       }
+      /* The navigators take covered screens out of the layout. A list there would measure its
+         rows as zero, draw them all, fetch every page and lose its place. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,7 +1,6 @@
 import { eraseAccountStorage } from '../db/accountStorage';
 import { dropAccountCopies } from '../db/repositories/accountCopies';
 import { readStoredSession } from '../db/storedSession';
-import { DatabaseInUse } from '../device/database';
 import { watchForeground, watchNetwork } from '../device/network';
 import { recoverPickedFiles } from '../device/pickers';
 import { sweepPlainFiles } from '../device/plainFiles';
@@ -10,7 +9,7 @@ import { noteReach, useConnection } from './connection';
 import { loadContent } from './content';
 import { wakeLiveUpdates } from './liveUpdates';
 import { loadPreferences } from './preferences';
-import { enterAccount, useSession } from './session';
+import { enterAccount, troubleFrom, useSession } from './session';
 
 export function watchDevice(): () => void {
   const stops = [
@@ -26,8 +25,10 @@ export async function launch(): Promise<void> {
   const { unopened } = useSession.getState();
   if (unopened) return enterAccount(unopened.id, unopened.token);
   try {
+    // Opens the database while the session is read. The bundled content serves if this fails.
+    loadContent().catch(ignoreFailure);
     await loadPreferences();
-    const [stored] = await Promise.all([readStoredSession(), loadContent()]);
+    const stored = await readStoredSession();
     const recoveredFiles = stored ? await recoverPickedFiles().catch(() => []) : [];
     await sweepPlainFiles().catch(ignoreFailure);
     useSession.setState({ recoveredFiles });
@@ -36,7 +37,7 @@ export async function launch(): Promise<void> {
     if (!stored) await dropAccountCopies();
     useSession.setState({ phase: stored ? 'locked' : 'signedOut', biometricsOn: !!stored });
   } catch (error) {
-    useSession.setState({ phase: error instanceof DatabaseInUse ? 'otherTab' : 'unreadable' });
+    useSession.setState({ phase: troubleFrom(error) });
   }
 }
 

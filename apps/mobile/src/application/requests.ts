@@ -21,7 +21,9 @@ function keepList(items: readonly RequestSummary[], syncedAt = useRequests.getSt
 }
 
 function noteSummary(request: RequestSummary): void {
-  keepList(mergeRequests(useRequests.getState().items, [request]));
+  const { items } = useRequests.getState();
+  const merged = mergeRequests(items, [request]);
+  if (merged !== items) keepList(merged);
 }
 
 function showDetail(detail: RequestDetail): boolean {
@@ -57,14 +59,17 @@ export async function refreshRequest(id: string): Promise<void> {
   noteDetail(await openAccount().api.request(id));
 }
 
-/** Paints the stored copy, then brings it up to date. */
-export async function openRequest(id: string): Promise<void> {
+async function showStoredDetail(id: string): Promise<void> {
   const account = openAccount();
-  if (!useRequests.getState().details[id]) {
-    const stored = await account.copies.read(`request/${id}`).catch(() => null);
-    if (stored && account === accountIfOpen()) showDetail(stored);
-  }
-  await refreshRequest(id);
+  if (useRequests.getState().details[id]) return;
+  const stored = await account.copies.read(`request/${id}`).catch(() => null);
+  if (stored && account === accountIfOpen()) showDetail(stored);
+}
+
+/** Paints the stored copy while the latest is on its way. */
+export async function openRequest(id: string): Promise<void> {
+  const stored = showStoredDetail(id);
+  await refreshRequest(id).finally(() => stored);
 }
 
 export async function markRead(id: string, kind: NotificationKind, upTo: string): Promise<void> {

@@ -2,9 +2,11 @@ import type { User } from '@complaints/contracts';
 import { create } from 'zustand';
 
 import { eraseAccountStorage, openAccountStorage } from '../db/accountStorage';
+import type { DraftStorage } from '../db/draftStorage';
 import { dropAccountCopies } from '../db/repositories/accountCopies';
 import { readStoredSession, storeSession } from '../db/storedSession';
 import { dropGuardedToken } from '../device/biometrics';
+import { DatabaseInUse } from '../device/database';
 import type { PickedFile } from '../device/pickers';
 import { sweepPlainFiles } from '../device/plainFiles';
 import { localPush } from '../device/pushGateway';
@@ -33,7 +35,17 @@ export const useSession = create(() => ({
   offerBiometrics: false,
 }));
 
+export function troubleFrom(error: unknown): Phase {
+  return error instanceof DatabaseInUse ? 'otherTab' : 'unreadable';
+}
+
 let cleaningUp: Promise<unknown> = Promise.resolve();
+
+async function readDrafts(storage: DraftStorage) {
+  const drafts = await storage.readAll();
+  await storage.deleteFilesOutside(Object.values(drafts)).catch(ignoreFailure);
+  return drafts;
+}
 
 /** Reads all that the account stored before anything may write over it. */
 export async function enterAccount(id: string, token: string, user?: User): Promise<void> {
@@ -41,12 +53,11 @@ export async function enterAccount(id: string, token: string, user?: User): Prom
   try {
     const storage = await openAccountStorage(id);
     const [drafts, storedUser, requests, notifications] = await Promise.all([
-      storage.drafts.readAll(),
+      readDrafts(storage.drafts),
       storage.copies.read('user'),
       storage.copies.read('requests'),
       storage.copies.read('notifications'),
     ]);
-    await storage.drafts.deleteFilesOutside(Object.values(drafts)).catch(ignoreFailure);
 
     const ending = new AbortController();
     const onUnauthorized = () => void endSession('expired');
@@ -56,8 +67,8 @@ export async function enterAccount(id: string, token: string, user?: User): Prom
     useProfile.setState({ user: storedUser });
     if (requests) useRequests.setState(requests);
     if (notifications) useNotifications.setState(notifications);
-  } catch {
-    return useSession.setState({ phase: 'unreadable', unopened: { id, token } });
+  } catch (error) {
+    return useSession.setState({ phase: troubleFrom(error), unopened: { id, token } });
   }
   if (user) noteUser(user);
   adoptRecoveredFiles(useSession.getState().recoveredFiles).catch(ignoreFailure);

@@ -47,7 +47,7 @@ export function ActionButton({
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
-        glyph && <Glyph name={glyph} tone={tone} size={20} />
+        glyph && <Glyph name={glyph} tone={tone} />
       )}
       <Copy size="strong" tone={tone} centred>
         {label}
@@ -66,7 +66,7 @@ type GlyphButtonProps = Readonly<{
 export function GlyphButton({ glyph, label, onPress, disabled }: GlyphButtonProps) {
   return (
     <Tap aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.glyph}>
-      <Glyph name={glyph} size={24} />
+      <Glyph name={glyph} />
     </Tap>
   );
 }

@@ -33,7 +33,7 @@ export function ChoiceChips({ label, options, value, onChange }: Props) {
                 : { borderColor: palette.outline },
             ]}
           >
-            {chosen && <Glyph name="check" tone="action" size={18} />}
+            {chosen && <Glyph name="check" tone="action" size="small" />}
             <Copy>{option.label}</Copy>
           </Tap>
         );

@@ -1,10 +1,11 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { textStartAlign } from '../device/direction';
 import { isolateNumbers, readsRightToLeft } from '../domain/textDirection';
 import { useWords } from '../i18n/words';
 import { typeScale } from '../theme/metrics';
-import { usePalette, type Tone } from '../theme/palette';
+import { usePaint } from '../theme/paint';
+import type { Tone } from '../theme/palette';
 
 type Props = Readonly<
   Omit<TextProps, 'children'> & {
@@ -27,21 +28,16 @@ export function Copy({
   ...rest
 }: Props) {
   const { rtl } = useWords();
-  const color = usePalette()[tone];
   const readsRtl = typed ? (readsRightToLeft(children) ?? false) : rtl;
-  const textAlign = centred ? 'center' : textStartAlign(rtl);
   return (
     <Text
       {...rest}
       style={[
-        typeScale[size],
-        {
-          color,
-          textAlign,
-          writingDirection: readsRtl ? 'rtl' : 'ltr',
-          flexShrink: 1,
-          maxWidth: '100%',
-        },
+        styles.copy,
+        sizes[size],
+        usePaint().text[tone],
+        styles[centred ? 'centre' : textStartAlign(rtl)],
+        readsRtl ? styles.rtl : styles.ltr,
         style,
       ]}
     >
@@ -49,3 +45,14 @@ export function Copy({
     </Text>
   );
 }
+
+const sizes = StyleSheet.create(typeScale);
+
+const styles = StyleSheet.create({
+  copy: { flexShrink: 1, maxWidth: '100%' },
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+  centre: { textAlign: 'center' },
+  rtl: { writingDirection: 'rtl' },
+  ltr: { writingDirection: 'ltr' },
+});

@@ -1,23 +1,38 @@
-import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
-import createIconSet from '@expo/vector-icons/createIconSet';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { useWords } from '../i18n/words';
 import { glyphs } from '../theme/glyphs';
-import { usePalette, type Tone } from '../theme/palette';
+import { usePaint } from '../theme/paint';
+import type { Tone } from '../theme/palette';
 
 export type GlyphName = keyof typeof glyphs;
 
-const FontGlyph = createIconSet(glyphs, 'material-community', iconFont);
-
-type Props = Readonly<{ name: GlyphName; tone?: Tone; size?: number }>;
+type Props = Readonly<{ name: GlyphName; tone?: Tone; size?: keyof typeof sizes }>;
 
 const pointsAlongText: GlyphName[] = ['arrow-left', 'chevron-right', 'send', 'logout'];
 
-export function Glyph({ name, tone = 'ink', size = 22 }: Props) {
+/** Plain text in the icon font: the library's component draws each icon twice as its font loads. */
+export function Glyph({ name, tone = 'ink', size = 'regular' }: Props) {
   const mirrored = useWords().rtl && pointsAlongText.includes(name);
-  const color = usePalette()[tone];
-  return <FontGlyph aria-hidden {...{ name, size, color }} style={mirrored && styles.mirrored} />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.glyph, sizes[size], usePaint().text[tone], mirrored && styles.mirrored]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
 
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });
+const sizes = StyleSheet.create({
+  small: { fontSize: 16 },
+  regular: { fontSize: 22 },
+  large: { fontSize: 26 },
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: 'material-community' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

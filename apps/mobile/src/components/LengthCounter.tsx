@@ -1,4 +1,5 @@
 import { countCharacters, tidyText } from '@complaints/contracts';
+import { useDeferredValue } from 'react';
 
 import { useWords } from '../i18n/words';
 import { Copy } from './Copy';
@@ -6,7 +7,8 @@ import { Copy } from './Copy';
 /** Counts as the server does. The text itself is never cut. */
 export function LengthCounter({ text, limit }: Readonly<{ text: string; limit: number }>) {
   const { t } = useWords();
-  const used = countCharacters(tidyText(text));
+  // The letter is painted first; its count follows.
+  const used = countCharacters(tidyText(useDeferredValue(text)));
   return used > limit ? (
     <Copy size="tag" tone="alarm">
       {t('form.tooMany', { extra: used - limit })}

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -19,13 +19,16 @@ type Props = Readonly<{
   onBack?(): void;
   /** For a page that holds its own list. */
   fixed?: boolean;
+  /** For a page with nothing to type, which opens faster by not following the keyboard. */
+  readOnly?: boolean;
   scroller?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }>;
 
-export function Page({ title, onBack, fixed, scroller, children }: Props) {
+export function Page({ title, onBack, fixed, readOnly, scroller, children }: Props) {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
+  const content = [styles.content, { paddingBottom: 2 * GUTTER + bottom }];
   return (
     <View
       style={[
@@ -41,12 +44,14 @@ export function Page({ title, onBack, fixed, scroller, children }: Props) {
       </Row>
       {fixed ? (
         children
+      ) : readOnly ? (
+        <ScrollView contentContainerStyle={content}>{children}</ScrollView>
       ) : (
         <KeyboardAwareScrollView
           ref={scroller}
           bottomOffset={64}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: 2 * GUTTER + bottom }]}
+          contentContainerStyle={content}
         >
           {children}
         </KeyboardAwareScrollView>

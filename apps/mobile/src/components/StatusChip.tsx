@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { useWords } from '../i18n/words';
 import { radii } from '../theme/metrics';
-import { usePalette, type Tone } from '../theme/palette';
+import { usePaint } from '../theme/paint';
+import type { Tone } from '../theme/palette';
 import { Copy } from './Copy';
 import { Glyph, type GlyphName } from './Glyph';
 import { Row } from './layout';
@@ -20,8 +21,8 @@ export const statusLooks: Record<Status, { name: GlyphName; tone: Tone }> = {
 export function StatusChip({ status }: Readonly<{ status: Status }>) {
   const look = statusLooks[status];
   return (
-    <Row style={[styles.chip, { borderColor: usePalette()[look.tone] }]}>
-      <Glyph {...look} size={16} />
+    <Row style={[styles.chip, usePaint().edge[look.tone]]}>
+      <Glyph {...look} size="small" />
       <Copy size="tag" tone={look.tone}>
         {useWords().t(`status.${status}`)}
       </Copy>

@@ -9,10 +9,10 @@ import {
 } from 'react-native';
 
 import { GAP, GUTTER, PRESSED, radii, TOUCH } from '../theme/metrics';
-import { usePalette } from '../theme/palette';
+import { usePaint } from '../theme/paint';
 
 export function Panel({ style, ...rest }: ViewProps) {
-  return <View {...rest} style={[styles.panel, { backgroundColor: usePalette().panel }, style]} />;
+  return <View {...rest} style={[styles.panel, usePaint().fill.panel, style]} />;
 }
 
 export function Row({ wrap, style, ...rest }: ViewProps & Readonly<{ wrap?: boolean }>) {

@@ -1,5 +1,5 @@
-/** About 200 dots an inch across an A4 page, at which small print still reads. */
-const MOST_PIXELS = 4_000_000;
+/** About 190 dots an inch along an A4 page, at which small print still reads. */
+const MOST_PIXELS = 3_600_000;
 
 export const JPEG_QUALITY = 0.8;
 

@@ -240,6 +240,8 @@ export const en = {
       'The app is not allowed to use the camera. Allow it in settings, or choose a document instead.',
     openSettings: 'Open settings',
     open: 'Open',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
     leavesApp: 'This file will open in another app, which may keep a copy.',
   },
   refusal: {

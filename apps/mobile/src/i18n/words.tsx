@@ -27,10 +27,15 @@ i18n.pluralization.register('ar', (_, count) => {
 function wordsIn(language: Locale) {
   const rtl = language === 'ar';
   const dates = rtl ? { locale: arabicDates } : {};
+  const translate = (key: WordKey, values?: object): string =>
+    i18n.t(key, { ...values, locale: language });
+  // A lookup is slow enough to show in a list, whose rows repeat the same few words.
+  const looked: Partial<Record<WordKey, string>> = {};
   return {
     language,
     rtl,
-    t: (key: WordKey, values?: object): string => i18n.t(key, { ...values, locale: language }),
+    t: (key: WordKey, values?: object): string =>
+      values ? translate(key, values) : (looked[key] ??= translate(key)),
     /** The one of a server text's two versions to show. */
     either: (arabic: string, english: string) => (rtl ? arabic : english),
     moment: (at: string) => format(at, rtl ? 'd MMMM yyyy، HH:mm' : 'd MMM yyyy, HH:mm', dates),

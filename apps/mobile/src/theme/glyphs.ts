@@ -34,6 +34,8 @@ export const glyphs = {
   'information-outline': 0xf02fd,
   'lock-outline': 0xf0341,
   logout: 0xf0343,
+  'magnify-minus-outline': 0xf06ec,
+  'magnify-plus-outline': 0xf06ed,
   'message-alert-outline': 0xf0a04,
   'message-text-outline': 0xf036a,
   paperclip: 0xf03e2,

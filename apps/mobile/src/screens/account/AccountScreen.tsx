@@ -28,7 +28,7 @@ export function AccountScreen() {
   const changed = useRoute<RouteProp<TabRoutes, 'Account'>>().params?.changed;
   const appearance = usePreferences((preferences) => preferences.appearance);
   return (
-    <Page title={t('tabs.Account')}>
+    <Page title={t('tabs.Account')} readOnly>
       {changed && <Notice tone="action" text={t(`account.${changed}`)} />}
       <Panel style={styles.menu}>
         <MenuRow

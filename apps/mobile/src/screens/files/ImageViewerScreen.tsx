@@ -1,27 +1,19 @@
-import { Image, StyleSheet } from 'react-native';
-
 import { Page } from '../../components/Page';
 import type { ScreenProps } from '../../navigation/routes';
 import { LoadState } from '../shared/LoadState';
 import { useImage } from './useImage';
+import { ZoomableImage } from './ZoomableImage';
 
 export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewer'>) {
   const { file } = route.params;
   const { uri, failure = null, retry } = useImage(file);
   return (
-    <Page title={file.fileName} onBack={navigation.goBack}>
+    <Page title={file.fileName} onBack={navigation.goBack} fixed={!!uri} readOnly>
       {uri ? (
-        <Image
-          aria-label={file.fileName}
-          source={{ uri }}
-          resizeMode="contain"
-          style={styles.image}
-        />
+        <ZoomableImage uri={uri} label={file.fileName} />
       ) : (
         <LoadState busy failure={failure} retry={retry} run={retry} />
       )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ image: { flex: 1 } });

@@ -30,7 +30,7 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
   }
 
   return (
-    <Page title={t('filing.received')}>
+    <Page title={t('filing.received')} readOnly>
       <Poster picture="tracking">
         <Panel>
           <Copy size="detail" tone="mutedInk" centred>

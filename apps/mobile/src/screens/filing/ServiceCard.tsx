@@ -40,7 +40,7 @@ export function ServiceCard({ service }: Readonly<{ service: Service }>) {
     <Panel style={styles.card}>
       <Row>
         <View style={[styles.badge, { backgroundColor: usePalette().actionTint }]}>
-          <Glyph name={serviceGlyphs[service]} tone="action" size={26} />
+          <Glyph name={serviceGlyphs[service]} tone="action" size="large" />
         </View>
         <Copy role="heading" size="header">
           {name}

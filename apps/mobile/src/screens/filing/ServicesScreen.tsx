@@ -6,7 +6,7 @@ import { ServiceCard } from './ServiceCard';
 
 export function ServicesScreen() {
   return (
-    <Page title={useWords().t('filing.title')}>
+    <Page title={useWords().t('filing.title')} readOnly>
       {services.map((service) => (
         <ServiceCard key={service} service={service} />
       ))}

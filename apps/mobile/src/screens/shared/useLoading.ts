@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useCatchUps } from '../../application/liveUpdates';
 import { useAction } from './useAction';
@@ -7,7 +7,13 @@ import { useAction } from './useAction';
 export function useLoading(load: () => Promise<unknown>) {
   const loading = useAction(load);
   const catchUps = useCatchUps(({ count }) => count);
+  const loadedAt = useRef<number>(null);
   const reload = useEffectEvent(loading.run);
-  useEffect(() => void reload(), [catchUps]);
+  // A load under way may be stuck on the link that dropped, so another follows it.
+  useEffect(() => {
+    if (loading.busy || loadedAt.current === catchUps) return;
+    loadedAt.current = catchUps;
+    void reload();
+  }, [catchUps, loading.busy]);
   return loading;
 }

@@ -1,25 +1,22 @@
-import type { RequestDetail } from '@complaints/contracts';
+import type { Status, StatusEvent } from '@complaints/contracts';
 
 import { ActionButton } from '../../components/ActionButton';
 import { Copy } from '../../components/Copy';
 import { Panel, Row } from '../../components/layout';
 import { StatusChip } from '../../components/StatusChip';
-import { leadingEvent } from '../../domain/timeline';
 import { useWords } from '../../i18n/words';
 import { usePalette } from '../../theme/palette';
 
-export function WhatMattersNow({
-  request,
-  onReply,
-}: Readonly<{ request: RequestDetail; onReply(): void }>) {
+type Props = Readonly<{ status: Status; leading?: StatusEvent; onReply(): void }>;
+
+export function WhatMattersNow({ status, leading, onReply }: Props) {
   const { t } = useWords();
   const { actionTint } = usePalette();
-  const leading = leadingEvent(request);
-  const asking = request.status === 'needsInfo';
+  const asking = status === 'needsInfo';
   return (
     <Panel style={leading?.toStatus === 'resolved' && { backgroundColor: actionTint }}>
       <Row>
-        <StatusChip status={request.status} />
+        <StatusChip status={status} />
       </Row>
       {leading?.note ? (
         <>
@@ -31,7 +28,7 @@ export function WhatMattersNow({
           </Copy>
         </>
       ) : (
-        <Copy>{t(`meaning.${request.status}`)}</Copy>
+        <Copy>{t(`meaning.${status}`)}</Copy>
       )}
       {asking && <ActionButton label={t('tracking.reply')} onPress={onReply} />}
     </Panel>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Citizen } from '../support/citizen';
-import { ADMIN_TOKEN } from '../support/standIn';
+import type { Citizen } from './citizen';
+import { ADMIN_TOKEN } from './standIn';
 
 export const INQUIRY = {
   fullName: 'Samer Haddad',

@@ -1,0 +1,110 @@
+import { pdf } from './support/files';
+import { continueTo, fileRequest, fillForm, startForm, submit } from './support/filing';
+import { expect, test } from './support/test';
+
+const LONGER_THAN_THE_TIMEOUT_MS = 16_000;
+
+test.beforeEach(async ({ citizen, page }) => {
+  await page.clock.install();
+  await citizen.register();
+});
+
+test('a submission whose reply never comes times out, and Retry files it once', async ({
+  citizen,
+  page,
+}) => {
+  const { app, failure, filing } = citizen.words;
+  await startForm(citizen, 'detainee');
+  await fillForm.detainee(citizen);
+  await continueTo(citizen, 'attachments');
+  await continueTo(citizen, 'review');
+
+  let refNo = '';
+  await page.route('**/requests', async (route) => {
+    if (route.request().method() !== 'POST') return route.continue();
+    ({ refNo } = await (await route.fetch()).json());
+  });
+  await citizen.press(filing.submit);
+  await expect.poll(() => refNo).not.toBe('');
+  await page.clock.fastForward(LONGER_THAN_THE_TIMEOUT_MS);
+  await citizen.sees(failure.timeout);
+  await citizen.sees(filing.unconfirmed);
+
+  await page.route('**/requests', (route) => route.continue());
+  await citizen.press(app.retry);
+  await citizen.sees(refNo);
+  await citizen.press(filing.track);
+  await citizen.goBack();
+  await expect(citizen.button(/R-\d{4}/)).toHaveCount(1);
+});
+
+test('a stalled upload fails with Retry, and then goes with the request', async ({
+  citizen,
+  page,
+  reviewer,
+}) => {
+  const { app, failure, files } = citizen.words;
+  await startForm(citizen, 'detainee');
+  await fillForm.detainee(citizen);
+  await continueTo(citizen, 'attachments');
+  await page.route('**/attachments', () => {}, { times: 1 });
+  await Promise.all([
+    page.waitForRequest('**/attachments'),
+    citizen.attach('documents', [pdf('order.pdf')]),
+  ]);
+  await page.clock.fastForward(LONGER_THAN_THE_TIMEOUT_MS);
+  await citizen.sees(failure.timeout);
+
+  await citizen.press(`${app.retry}: order.pdf`);
+  await citizen.sees(files.uploaded);
+  await continueTo(citizen, 'review');
+  expect((await reviewer.read(await submit(citizen))).attachments).toHaveLength(1);
+});
+
+test('a message written offline is kept, and Retry sends it once', async ({
+  citizen,
+  context,
+  reviewer,
+}) => {
+  const { app, chat, tracking } = citizen.words;
+  const reference = await fileRequest(citizen, 'detainee');
+  await reviewer.assign(reference, 'prisons');
+  await citizen.press(tracking.openChat);
+  await citizen.type(chat.message, 'Any news?');
+  await context.setOffline(true);
+  await citizen.sees(app.offline);
+  await citizen.press(chat.send);
+  await citizen.sees(chat.failed);
+
+  await context.setOffline(false);
+  await expect(citizen.text(app.offline)).toHaveCount(0);
+  await citizen.press(app.retry);
+  await citizen.sees(chat.sent);
+  expect((await reviewer.read(reference)).messages).toMatchObject([{ body: 'Any news?' }]);
+});
+
+test('a request whose detail cannot be fetched shows the status that the list knows', async ({
+  citizen,
+  page,
+  reviewer,
+}) => {
+  const { app, failure, meaning, status } = citizen.words;
+  const reference = await fileRequest(citizen, 'detainee');
+  await citizen.goBack();
+  await page.goto('about:blank');
+  await reviewer.assign(reference, 'prisons');
+  await reviewer.move(reference, 'resolved', 'He was released in May.');
+
+  await page.route('**/requests/*', () => {});
+  await page.goto('/');
+  await citizen.press(new RegExp(status.resolved));
+  await citizen.sees(meaning.resolved);
+  await expect(async () => {
+    await page.clock.fastForward(LONGER_THAN_THE_TIMEOUT_MS);
+    await expect(citizen.text(failure.timeout)).toBeVisible({ timeout: 500 });
+  }).toPass();
+
+  await page.route('**/requests/*', (route) => route.continue());
+  await citizen.press(app.retry);
+  await citizen.sees('He was released in May.');
+});

@@ -1,0 +1,55 @@
+import { registered, seed } from './support/seed';
+import { png } from './support/files';
+import { fileRequest } from './support/filing';
+import { expect, test } from './support/test';
+
+test('a date of birth entered at UTC+3 reads the same at UTC-8', async ({ citizen, page }) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Riyadh' });
+  await citizen.register();
+  const reference = await fileRequest(citizen, 'travelBan');
+  await citizen.sees('1 January 1990');
+
+  await devTools.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Los_Angeles' });
+  await page.reload();
+  expect(await page.evaluate(() => new Date(1990, 0, 1).getTimezoneOffset())).toBe(480);
+  await citizen.press(new RegExp(reference));
+  await citizen.sees('1 January 1990');
+});
+
+test('a long list keeps its place, and draws few rows, behind an opened request', async ({
+  citizen,
+  page,
+  standIn,
+}) => {
+  await seed(standIn.url, await registered(citizen), 60, 0);
+  await page.reload();
+  const rows = page.locator('[aria-label^="Detainee inquiry, R-"]');
+  const first = await rows.first().getAttribute('aria-label');
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, 4000);
+  await expect(citizen.button(first ?? '')).toHaveCount(0);
+
+  const rowInTheMiddle = () =>
+    page.evaluate(() => document.elementFromPoint(195, 400)?.closest('button')?.ariaLabel);
+  await expect.poll(rowInTheMiddle).toBeTruthy();
+  const opened = await rowInTheMiddle();
+  await page.mouse.click(195, 400);
+  await citizen.sees(citizen.words.tracking.timeline);
+  expect(await rows.count()).toBeLessThan(20);
+  await citizen.goBack();
+  await expect.poll(rowInTheMiddle).toContain(/R-[\d-]+/.exec(opened ?? '')?.[0]);
+});
+
+test('an image opens inside the app, and can be enlarged', async ({ citizen, page }) => {
+  const { files } = citizen.words;
+  await citizen.register();
+  await fileRequest(citizen, 'detainee', [await png('order.png')]);
+  await citizen.press(`${files.open}: order.png`);
+  const image = page.getByRole('img', { name: 'order.png' });
+  await expect.poll(() => image.boundingBox()).toMatchObject({ width: 390, height: 260 });
+  await citizen.press(files.zoomIn);
+  await expect.poll(() => image.boundingBox()).toMatchObject({ width: 780, height: 520 });
+  citizen.audited = true;
+  await citizen.check('zoomed');
+});
