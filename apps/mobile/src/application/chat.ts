@@ -83,7 +83,7 @@ export async function sendMessage(id: string): Promise<void> {
   if (useSending.getState()[id] === 'sending') return;
   useSending.setState({ [id]: 'sending' });
   try {
-    await filesPrepared();
+    await filesPrepared(id);
     const draft = messageDraft(id);
     if (!draft) return;
     const { requestId } = draft;

@@ -2,27 +2,24 @@ import { limits } from '@complaints/contracts';
 
 import { pickFiles, type PickedFile, type PickSource } from '../device/pickers';
 import { isFrozen, keyOf } from '../domain/drafts';
-import { ignoreFailure } from '../domain/failure';
-import type { FileRefusal } from '../domain/fileKinds';
+import { Failure, ignoreFailure } from '../domain/failure';
 import { allDrafts, changeFiles, draftAt, dropDraft, saveDraft } from './drafts';
-import { accountIfOpen, accountStore, openAccount, type OpenAccount } from './openAccount';
+import { accountIfOpen, openAccount, type OpenAccount } from './openAccount';
+import { forgetPicks, notePicks, picksOf } from './picks';
 import { prepareFile } from './prepareFile';
-import { runUploads, useUploads } from './uploads';
+import { uploadNewFile, useUploads } from './uploads';
 
 export { openSystemSettings, type PickSource } from '../device/pickers';
-
-export type PickReport = {
-  denied: boolean;
-  refused: { fileName: string; refusal: FileRefusal }[];
-};
-
-/** How many picked files each draft is still preparing. */
-export const usePreparing = accountStore<Record<string, number | undefined>>({});
 
 // One photo at a time, for the memory of a cheap phone.
 let preparing: Promise<unknown> = Promise.resolve();
 
-export const filesPrepared = () => preparing;
+/** Fails if a file is refused meanwhile, since the user meant to send it. */
+export async function filesPrepared(key: string): Promise<void> {
+  const refusedBefore = picksOf(key).refused.length;
+  await preparing;
+  if (picksOf(key).refused.length > refusedBefore) throw new Failure('fileLeftOut');
+}
 
 async function attach(account: OpenAccount, key: string, picked: PickedFile) {
   const start = draftAt(key);
@@ -36,25 +33,24 @@ async function attach(account: OpenAccount, key: string, picked: PickedFile) {
   if (account !== accountIfOpen() || draft?.requestId !== start.requestId) return null;
   if (isFrozen(draft)) return 'notSaved';
   await changeFiles(key, (files) => [...files, result.file]).catch(ignoreFailure);
-  void runUploads();
+  uploadNewFile(result.file.id);
   return null;
 }
 
 async function attachAll(account: OpenAccount, key: string, files: PickedFile[]) {
-  const count = (change: number) =>
-    usePreparing.setState((counts) => ({ [key]: Math.max(0, (counts[key] ?? 0) + change) }));
-  const refused: PickReport['refused'] = [];
-  count(files.length);
+  const note: typeof notePicks = (...change) => account === accountIfOpen() && notePicks(...change);
+  note(key, (picks) => ({ preparing: picks.preparing + files.length }));
   for (const picked of files) {
     preparing = preparing.then(async () => {
       const refusal = await attach(account, key, picked).catch(() => 'notSaved' as const);
-      if (refusal) refused.push({ fileName: picked.name, refusal });
-      count(-1);
+      note(key, (picks) => ({
+        preparing: picks.preparing - 1,
+        refused: refusal ? [...picks.refused, { fileName: picked.name, refusal }] : picks.refused,
+      }));
       await Promise.resolve().then(picked.discard).catch(ignoreFailure);
     });
   }
   await preparing;
-  return refused;
 }
 
 async function setAwaitsCamera(key: string, awaitsCamera: boolean): Promise<void> {
@@ -62,13 +58,15 @@ async function setAwaitsCamera(key: string, awaitsCamera: boolean): Promise<void
   if (draft) await saveDraft({ ...draft, awaitsCamera }).catch(ignoreFailure);
 }
 
-export async function addFiles(key: string, source: PickSource): Promise<PickReport> {
+export async function addFiles(key: string, source: PickSource): Promise<void> {
   const account = openAccount();
+  forgetPicks(key);
   if (source === 'camera') await setAwaitsCamera(key, true);
-  const result = await pickFiles(source);
+  const result = await pickFiles(source).catch(() => ({ outcome: 'failed' as const }));
   if (source === 'camera') await setAwaitsCamera(key, false);
-  const refused = result.outcome === 'picked' ? await attachAll(account, key, result.files) : [];
-  return { denied: result.outcome === 'denied', refused };
+  const { outcome } = result;
+  if (outcome === 'picked') await attachAll(account, key, result.files);
+  else if (outcome !== 'cancelled') notePicks(key, () => ({ trouble: outcome }));
 }
 
 /** Gives a photo taken while Android had killed the app to the draft that asked for it. */

@@ -1,11 +1,21 @@
 import { keyOf, type Draft, type DraftFile } from '../domain/drafts';
 import { Failure, ignoreFailure } from '../domain/failure';
 import { accountIfOpen, accountStore, openAccount } from './openAccount';
+import { forgetPicks } from './picks';
 
 export const useDrafts = accountStore({
   drafts: {} as Record<string, Draft | undefined>,
-  saveFailed: false,
+  /** The keys of drafts whose latest change is not on disk. */
+  unsaved: [] as readonly string[],
 });
+
+function noteSaved(key: string, saved: boolean): void {
+  const { unsaved } = useDrafts.getState();
+  if (saved !== unsaved.includes(key)) return;
+  useDrafts.setState({
+    unsaved: saved ? unsaved.filter((each) => each !== key) : [...unsaved, key],
+  });
+}
 
 export const draftAt = (key: string) => useDrafts.getState().drafts[key];
 
@@ -21,13 +31,13 @@ export async function saveDraft(changed: Draft): Promise<void> {
   const account = openAccount();
   const draft = { ...changed, updatedAt: new Date().toISOString() };
   showDraft(draft);
-  const saveFailed = await account.drafts.save(draft).then(
-    () => false,
-    () => true
+  const saved = await account.drafts.save(draft).then(
+    () => true,
+    () => false
   );
   if (account !== accountIfOpen()) throw new Failure('cancelled');
-  if (saveFailed !== useDrafts.getState().saveFailed) useDrafts.setState({ saveFailed });
-  if (saveFailed) throw new Failure('phoneStorage');
+  if (draftAt(keyOf(draft))) noteSaved(keyOf(draft), saved);
+  if (!saved) throw new Failure('phoneStorage');
 }
 
 export async function saveAllDrafts(): Promise<void> {
@@ -48,6 +58,8 @@ export async function dropDraft(key: string): Promise<void> {
   const { [key]: draft, ...drafts } = useDrafts.getState().drafts;
   if (!draft) return;
   useDrafts.setState({ drafts });
+  noteSaved(key, true);
+  forgetPicks(key);
   // Files go last: a draft that comes back after a kill must still have them.
   await storage
     .remove(draft)

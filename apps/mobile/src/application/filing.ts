@@ -11,7 +11,7 @@ import { draftAt, dropDraft, saveDraft, showDraft, useDrafts } from './drafts';
 import { accountIfOpen, accountStore, openAccount } from './openAccount';
 import { useProfile } from './profile';
 import { noteDetail } from './requests';
-import { finishUploads, sendWithFiles } from './uploads';
+import { sendWithFiles } from './uploads';
 
 /** The submission under way for each service. A second tap joins it. */
 export const useSubmissions = accountStore<Partial<Record<Service, Promise<string>>>>({});
@@ -69,21 +69,27 @@ async function send(service: Service): Promise<string> {
     return draft;
   };
 
-  await requireOnline();
-  await filesPrepared();
-  if (!latest().frozenBody) await finishUploads(service);
-  const frozenBody = latest().frozenBody ?? bodyOf(latest());
-  await saveDraft({ ...latest(), step: 'review', frozenBody });
-  try {
-    noteDetail(await sendWithFiles(service, () => account.api.submit(frozenBody)));
-  } catch (error) {
-    // Only these two prove that the server does not hold the request.
-    const { status } = asFailure(error);
-    if (status === 409 || status === 422) await saveDraft({ ...latest(), frozenBody: null });
-    throw error;
+  async function freezeAndSubmit() {
+    const before = latest().frozenBody;
+    const frozenBody = before ?? bodyOf(latest());
+    await saveDraft({ ...latest(), step: 'review', frozenBody }).catch((error) => {
+      // Nothing has left the phone, and the user may need to remove a file to make room.
+      showDraft({ ...latest(), frozenBody: before });
+      throw error;
+    });
+    return account.api.submit(frozenBody).catch(async (error) => {
+      // Only these two prove that the server does not hold the request.
+      const { status } = asFailure(error);
+      if (status === 409 || status === 422) await saveDraft({ ...latest(), frozenBody: null });
+      throw error;
+    });
   }
+
+  await Promise.all([requireOnline(), filesPrepared(service)]);
+  const request = await sendWithFiles(service, freezeAndSubmit);
+  noteDetail(request);
   await dropDraft(service);
-  return frozenBody.id;
+  return request.id;
 }
 
 /** Files the draft exactly once, and gives the request's id. */

@@ -43,7 +43,11 @@ export async function launch(): Promise<void> {
 
 /** The way on when a key is lost for good. Filed requests come back from the server. */
 export async function eraseUnreadableData(): Promise<void> {
+  // If only the stored copy is damaged, the drafts need not go.
+  await dropAccountCopies().catch(ignoreFailure);
+  await launch();
   const { unopened } = useSession.getState();
-  if (unopened) await eraseAccountStorage(unopened.id);
+  if (!unopened) return;
+  await eraseAccountStorage(unopened.id);
   await launch();
 }

@@ -1,6 +1,6 @@
 import { keyOf, type Draft, type DraftFile } from '../domain/drafts';
 import { asFailure, Failure, ignoreFailure } from '../domain/failure';
-import { uploadAttachment } from '../sync/files';
+import { serverHasFile, uploadAttachment } from '../sync/files';
 import { requireOnline, useConnection } from './connection';
 import { allDrafts, changeFiles, draftAt } from './drafts';
 import { accountIfOpen, accountStore, openAccount } from './openAccount';
@@ -13,6 +13,9 @@ export const useUploads = accountStore({
   failures: {} as Record<string, Failure | undefined>,
   tries: {} as Record<string, number | undefined>,
 });
+
+// Any other file may have arrived on an earlier try, or before a restart.
+const neverSent = new Set<string>();
 
 let draining: Promise<void> | null = null;
 
@@ -37,10 +40,13 @@ async function upload(draft: Draft, file: DraftFile): Promise<void> {
     useUploads.setState(({ tries }) => ({
       tries: { ...tries, [file.id]: (tries[file.id] ?? 0) + 1 },
     }));
-    const bytes = await account.drafts.readFile(file.id).catch(() => null);
-    if (!bytes) throw new Failure('phoneStorage');
-    const sending = { requestId: draft.requestId, file, bytes };
-    await uploadAttachment(account.caller, sending, { cancel: cancel.signal, onProgress });
+    const { caller } = account;
+    if (neverSent.delete(file.id) || !(await serverHasFile(caller, file.id, cancel.signal))) {
+      const bytes = await account.drafts.readFile(file.id).catch(() => null);
+      if (!bytes) throw new Failure('fileLost');
+      const sending = { requestId: draft.requestId, file, bytes };
+      await uploadAttachment(caller, sending, { cancel: cancel.signal, onProgress });
+    }
     await changeFiles(keyOf(draft), (files) =>
       files.map((each) => (each.id === file.id ? { ...each, uploaded: true } : each))
     ).catch(ignoreFailure);
@@ -65,6 +71,11 @@ export function runUploads(): Promise<void> {
   return (draining ??= drain());
 }
 
+export function uploadNewFile(fileId: string): void {
+  neverSent.add(fileId);
+  void runUploads();
+}
+
 function retry(isChosen: (fileId: string, failure: Failure) => boolean): Promise<void> {
   const failed = Object.entries(useUploads.getState().failures);
   const staying = failed.filter(([id, failure]) => failure && !isChosen(id, failure));
@@ -83,7 +94,7 @@ export function resumeUploads(): Promise<void> {
 }
 
 /** Resolves once all of a draft's files are on the server, or fails as one of them did. */
-export async function finishUploads(key: string): Promise<void> {
+async function finishUploads(key: string): Promise<void> {
   const unsent = () => draftAt(key)?.files.filter((file) => !file.uploaded) ?? [];
   if (unsent().length === 0) return;
   await retry((id) => unsent().some((file) => file.id === id));

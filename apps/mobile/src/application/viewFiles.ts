@@ -9,7 +9,7 @@ export type Viewable = Pick<Attachment, 'id' | 'fileName' | 'mime' | 'sizeBytes'
 async function bytesOf({ id }: Viewable): Promise<Uint8Array> {
   const account = openAccount();
   const inDraft = await account.drafts.readFile(id);
-  return inDraft ?? downloadAttachment(account.caller, id, { onProgress() {} });
+  return inDraft ?? downloadAttachment(account.caller, id);
 }
 
 /** A plain copy to draw. The caller releases it. */

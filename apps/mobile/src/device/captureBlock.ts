@@ -1,12 +1,12 @@
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
-// The library keeps a set of keys, not a count, so the whole app uses one.
-const KEY = 'current-route';
 const RETRY_MS = 250;
 const FULL_BLUR = 1;
 
 let wanted = false;
+// The library keeps a set of keys, not a count, so the whole app holds one.
+let key = 0;
 let blurred = false;
 let turns = Promise.resolve();
 let retry: ReturnType<typeof setTimeout> | undefined;
@@ -21,13 +21,22 @@ export function setCaptureBlocked(blocked: boolean): Promise<void> {
 async function applyWanted(): Promise<void> {
   clearTimeout(retry);
   try {
-    if (wanted) await ScreenCapture.preventScreenCaptureAsync(KEY);
-    else await ScreenCapture.allowScreenCaptureAsync(KEY);
+    if (wanted) await block();
+    else await ScreenCapture.allowScreenCaptureAsync(`${key}`);
     await blurSwitcher(wanted);
   } catch {
     // The library rejects while the app has no window: at launch, or behind another app.
     retry = setTimeout(() => void setCaptureBlocked(wanted), RETRY_MS);
   }
+}
+
+async function block(): Promise<void> {
+  // Android may have replaced the window, as it does when the text size changes. The library
+  // ignores a key that it holds, so only a new one puts the flag on the new window.
+  const [old, next] = [key, Platform.OS === 'android' ? key + 1 : key];
+  await ScreenCapture.preventScreenCaptureAsync(`${next}`);
+  key = next;
+  if (old !== next) await ScreenCapture.allowScreenCaptureAsync(`${old}`);
 }
 
 // Android's flag also blanks the app switcher, and these calls throw there.

@@ -1,9 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-/** Ours, then the folders in which the pickers and the manipulator leave their copies. */
+/** Ours, then the folders in which the pickers, the manipulator and iOS uploads leave their copies. */
 const PLAIN_FOLDER = 'plain';
-const CACHE_FOLDERS = [PLAIN_FOLDER, 'ImagePicker', 'DocumentPicker', 'ImageManipulator'];
+const CACHE_FOLDERS = [
+  PLAIN_FOLDER,
+  'ImagePicker',
+  'DocumentPicker',
+  'ImageManipulator',
+  'uploads',
+];
 
 const spared = new Set<string>();
 
@@ -14,6 +21,12 @@ export function removeIfPresent(entry: File | Directory): void {
 
 export function listIfPresent(folder: Directory): (File | Directory)[] {
   return folder.exists ? folder.list() : [];
+}
+
+/** On a nearly full disk, Android writes what fits and reports no error. */
+export function writeWhole(file: File, bytes: Uint8Array): void {
+  file.write(bytes);
+  if (file.size !== bytes.length) throw new Error('Only part of the file was written.');
 }
 
 /** A folder for one plain file, so that equal names never collide. */
@@ -27,6 +40,14 @@ export function spareFromNextSweep(file: File): void {
   spared.add(file.name);
 }
 
+/** iOS makes its own copy of each picked document, which the picker copies and leaves. */
+export function sweepInbox(): void {
+  if (Platform.OS !== 'ios') return;
+  for (const entry of listIfPresent(new Directory(Paths.document, '..', 'tmp'))) {
+    if (entry.name.endsWith('-Inbox')) listIfPresent(entry as Directory).forEach(removeIfPresent);
+  }
+}
+
 export function sweepCache(): void {
   for (const name of CACHE_FOLDERS) {
     for (const entry of listIfPresent(new Directory(Paths.cache, name))) {
@@ -34,4 +55,5 @@ export function sweepCache(): void {
     }
   }
   spared.clear();
+  sweepInbox();
 }

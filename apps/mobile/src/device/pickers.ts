@@ -3,7 +3,8 @@ import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
-import { removeIfPresent, spareFromNextSweep } from './disk';
+import { ignoreFailure } from '../domain/failure';
+import { removeIfPresent, spareFromNextSweep, sweepInbox } from './disk';
 import { pickableTypes } from './pickableTypes';
 import type { PickedFile, PickResult, PickSource } from './types';
 
@@ -31,8 +32,17 @@ export async function pickFiles(source: PickSource): Promise<PickResult> {
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     return { outcome: 'denied' };
   }
-  const { assets } = await launchers[source]();
-  return assets ? { outcome: 'picked', files: assets.map(toPickedFile) } : { outcome: 'cancelled' };
+  try {
+    const { assets } = await launchers[source]();
+    await Promise.resolve().then(sweepInbox).catch(ignoreFailure);
+    if (!assets) return { outcome: 'cancelled' };
+    return { outcome: 'picked', files: assets.map(toPickedFile) };
+  } catch (error) {
+    // Below Android 10 the camera also asks for storage, and rejects when that is refused.
+    const { code } = error as { code?: string };
+    if (code === 'ERR_USER_REJECTED_PERMISSIONS') return { outcome: 'denied' };
+    throw error;
+  }
 }
 
 /** The photo taken while Android had killed the app. It outlives the sweep at launch. */

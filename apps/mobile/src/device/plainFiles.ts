@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { newPlainFolder, removeIfPresent, sweepCache } from './disk';
+import { newPlainFolder, removeIfPresent, sweepCache, writeWhole } from './disk';
 import type { PlainFile } from './types';
 
 export type { PlainFile };
@@ -26,7 +26,7 @@ export async function exposeFile(
   try {
     const file = new File(folder, diskName(fileName));
     file.create();
-    file.write(bytes);
+    writeWhole(file, bytes);
     return { uri: file.uri, release };
   } catch (error) {
     release();

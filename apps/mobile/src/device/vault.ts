@@ -1,7 +1,7 @@
 // Durable bytes, which the caller has already encrypted.
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { listIfPresent, removeIfPresent } from './disk';
+import { listIfPresent, removeIfPresent, writeWhole } from './disk';
 
 // Worked out at each use: on iOS the documents path changes with every update.
 const folderOf = (accountId: string) => new Directory(Paths.document, 'vault', accountId);
@@ -14,7 +14,7 @@ export async function writeVaultFile(
 ): Promise<void> {
   const file = fileOf(accountId, name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
+  writeWhole(file, bytes);
 }
 
 export async function readVaultFile(accountId: string, name: string): Promise<Uint8Array | null> {

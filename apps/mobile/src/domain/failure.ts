@@ -1,7 +1,8 @@
 import { errorStatuses, type ErrorBody, type ErrorCode } from '@complaints/contracts';
 
 /** What can go wrong on the phone's side of a call. */
-type LocalCode = 'offline' | 'timeout' | 'cancelled' | 'phoneStorage' | 'unexpected';
+type LocalCode =
+  'offline' | 'timeout' | 'cancelled' | 'phoneStorage' | 'fileLost' | 'fileLeftOut' | 'unexpected';
 
 export type FailureCode = ErrorCode | LocalCode;
 

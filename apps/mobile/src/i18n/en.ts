@@ -72,6 +72,8 @@ export const en = {
     offline: 'The server cannot be reached. Check your connection and retry.',
     timeout: 'The server is taking too long to answer.',
     phoneStorage: 'This phone could not save or read the data. Free some space and retry.',
+    fileLost: 'This phone’s copy of a file cannot be read. Remove the file and add it again.',
+    fileLeftOut: 'Nothing was sent, because a file could not be added. Retry to send without it.',
     unexpected: 'Something went wrong. Nothing that you typed is lost.',
     wrongCredentials: 'The phone number or password is wrong.',
     notFound: 'This could not be found.',

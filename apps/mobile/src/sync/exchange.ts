@@ -13,7 +13,12 @@ export type Caller = Readonly<{
   onUnauthorized?(): void;
 }>;
 
-type Attempt = Readonly<{ headers: Record<string, string>; signal: AbortSignal; onLife(): void }>;
+type Attempt = Readonly<{
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  /** Starts the 15 seconds again, after `unseenMs` in which progress would not show. */
+  onLife(unseenMs?: number): void;
+}>;
 
 /** `answer` is the parsed body: the wanted value on success, else an error. */
 type Reply = Readonly<{ status: number; answer: unknown }>;
@@ -41,9 +46,9 @@ export async function exchange<Answer>(
   });
   let timer = setTimeout(abort, PATIENCE_MS);
   let settled = false;
-  const onLife = () => {
+  const onLife = (unseenMs = 0) => {
     clearTimeout(timer);
-    if (!settled) timer = setTimeout(abort, PATIENCE_MS);
+    if (!settled) timer = setTimeout(abort, unseenMs + PATIENCE_MS);
   };
   stops.forEach((signal) => signal?.addEventListener('abort', abort));
 
@@ -51,7 +56,11 @@ export async function exchange<Answer>(
     ? { Authorization: `Bearer ${caller.token}` }
     : {};
   const reply = await Promise.race([send({ headers, signal: attempt.signal, onLife }), aborted])
-    .catch(() => null)
+    .catch((error) => {
+      // The phone's own trouble says nothing about the link.
+      if (error instanceof Failure) throw error;
+      return null;
+    })
     .finally(() => {
       settled = true;
       clearTimeout(timer);

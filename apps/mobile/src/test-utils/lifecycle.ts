@@ -21,6 +21,7 @@ export async function killApp() {
   }
   Object.assign(state(), {
     captureBlocked: false,
+    captureKeys: new Set(),
     switcherBlurred: false,
     notificationHandler: null,
     netInfoSettings: null,

@@ -49,7 +49,7 @@ export const phone = {
     emit('tap', state().lastTap);
   },
 
-  cacheFiles: () => [...state().files.keys()].filter((uri) => uri.includes('/cache/')),
+  cacheFiles: () => [...state().files.keys()].filter((uri) => /\/(cache|tmp)\//.test(uri)),
 
   /** Everything at rest outside the keychain, names included, as text to search. */
   rawStorage() {

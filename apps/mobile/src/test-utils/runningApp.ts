@@ -19,6 +19,7 @@ const USE_CASES = [
   'launch',
   'notifications',
   'openAccount',
+  'picks',
   'profile',
   'requests',
   'session',
@@ -97,9 +98,10 @@ export function withRunningApp() {
       app.editFiling(service, { values, step });
       await app.saveAllDrafts();
     },
-    attach(service, ...files) {
+    async attach(service, ...files) {
       phone.willPick(...files);
-      return app.addFiles(service, 'documents');
+      await app.addFiles(service, 'documents');
+      return app.picksOf(service);
     },
   };
 

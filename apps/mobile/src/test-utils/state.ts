@@ -6,7 +6,9 @@ function newState() {
     locale: { languageCode: 'en', regionCode: 'DE' },
     sensor: 'none' as 'none' | 'notEnrolled' | 'weak' | 'strong',
     rooted: false as boolean | 'throws',
-    allows: { camera: true, notifications: true },
+    allows: { camera: true, storage: true, notifications: true },
+    /** A longer write is cut short, with no error. */
+    roomPerFile: Infinity,
     /** How many of the next calls fail. */
     failing: { secretReads: 0, storageWrites: 0, fileWrites: 0, captureCalls: 0 },
 
@@ -29,6 +31,7 @@ function newState() {
     keychain: new Map(),
     asyncStorage: new Map(),
     databases: new Map(),
+    captureKeys: new Set(),
     channels: new Map(),
     direction: { allowed: true, forced: false },
     touches: [],

@@ -135,7 +135,7 @@ test('a body that cannot be read gets its own code', async () => {
   expect((await owner.send('POST', '/auth/logout', '', JSON_TYPE)).status).toBe(204);
 });
 
-test('calls are limited per session, and per address without one', async () => {
+test('calls are limited per session, and per address without one, public pages apart', async () => {
   const { signUp, staff, nobody, url } = await standIn({ CALLS_PER_MINUTE: '6' });
   const [busy, quiet] = [await signUp(), await signUp()];
   const phone = await busy.connect();
@@ -144,7 +144,9 @@ test('calls are limited per session, and per address without one', async () => {
   for (let call = 0; call < 5; call++) await ok(busy.get('/requests'));
   expect(await busy.get('/requests')).toMatchObject(limited);
   expect(await phone.join('any')).toEqual({ error: limited.body });
-  await ok(nobody.get('/health'));
+  for (let call = 0; call < 6; call++) await ok(nobody.get('/health'));
+  expect(await nobody.get('/faq')).toMatchObject(limited);
+  await ok(nobody.post('/auth/password/reset', { phone: quiet.user.phone }));
   expect((await caller(url, 'guess').get('/admin/requests')).status).toBe(401);
   expect(await caller(url, 'another guess').get('/admin/requests')).toMatchObject(limited);
   await ok(quiet.get('/requests'));

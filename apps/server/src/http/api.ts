@@ -52,6 +52,8 @@ export function addEndpoint(
   endpoint: Endpoint
 ) {
   const admit = admitters[endpoint.audience];
+  // Apps poll the public pages, which must not use up the sign-ins of a shared address.
+  const allowance = endpoint.audience === 'anyone' && endpoint.method === 'GET' ? 'reading ' : '';
   const usualStatus = endpoint.answers[0]![0];
   app.route<{ Params: { id?: string } }>({
     method: endpoint.method,
@@ -61,7 +63,10 @@ export function addEndpoint(
     // Before the body is read, so that a stranger's costs nothing.
     async onRequest(request) {
       const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      request.session = await admit(context, { token, address: () => addressOf(request.raw) });
+      request.session = await admit(context, {
+        token,
+        address: () => allowance + addressOf(request.raw),
+      });
     },
 
     async handler(request, reply) {

@@ -38,3 +38,12 @@ test('a retry does not undo a later call', async () => {
   await jest.runAllTimersAsync();
   expect(phone.state.captureBlocked).toBe(true);
 });
+
+const onAndroid = Platform.OS === 'android' ? test : test.skip;
+
+onAndroid('a window that the system has made anew is blocked again', async () => {
+  await setCaptureBlocked(true);
+  phone.state.captureBlocked = false;
+  await setCaptureBlocked(true);
+  expect(phone.state.captureBlocked).toBe(true);
+});

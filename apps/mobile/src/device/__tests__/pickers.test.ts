@@ -28,6 +28,11 @@ test('a refused camera leaves the settings and the document picker', async () =>
   expect((await pickFiles('documents')).outcome).toBe('picked');
 });
 
+test('refusing the storage that an old Android camera asks for is a refused camera', async () => {
+  phone.state.allows.storage = false;
+  expect(await pickFiles('camera')).toEqual({ outcome: 'denied' });
+});
+
 test('a purged file is unreadable, not empty, and spoils no other', async () => {
   phone.willPick({ name: 'gone.pdf', bytes: null }, samplePdf({ sizeBytes: 50 }));
   const [gone, fine] = (await pickFiles('documents')).files;

@@ -1,4 +1,5 @@
 import { phone, samplePdf } from '../../test-utils';
+import { leaveInCache } from '../../test-utils/native/disk';
 import { pickFiles } from '../pickers';
 import { exposeFile, handToOtherApp, sweepPlainFiles } from '../plainFiles';
 
@@ -30,13 +31,14 @@ test('another app gets the bytes under their own name', async () => {
   ]);
 });
 
-test("a sweep empties our folder and the pickers'", async () => {
+test("a sweep empties our folder, the pickers' and an interrupted upload's", async () => {
   await handToOtherApp(bytes, 'a.pdf', 'application/pdf');
   for (const source of ['gallery', 'documents']) {
     phone.willPick(samplePdf());
     await pickFiles(source);
   }
-  expect(phone.cacheFiles()).toHaveLength(3);
+  leaveInCache('uploads', 'body', bytes);
+  expect(phone.cacheFiles()).toHaveLength(4);
 
   await sweepPlainFiles();
   expect(phone.cacheFiles()).toEqual([]);

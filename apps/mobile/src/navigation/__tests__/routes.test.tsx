@@ -39,7 +39,15 @@ const SENSITIVE = [
 let navigation;
 
 async function showApp() {
-  for (const name of ['challenge', 'credentials', 'draftFiles', 'drafts', 'filing', 'uploads']) {
+  for (const name of [
+    'challenge',
+    'credentials',
+    'draftFiles',
+    'drafts',
+    'filing',
+    'picks',
+    'uploads',
+  ]) {
     Object.assign(app, require(`../../application/${name}`));
   }
   Object.assign(app, require('../../application/openAccount'));
@@ -226,4 +234,21 @@ test('the toggle locks the next launch, from which Use password leads to Log in'
   await press(en.signIn.usePassword);
   await reach('LogIn');
   expect(screen.getByText(en.notice.usePassword)).toBeTruthy();
+});
+
+test('a refused camera explains itself, offers settings and leaves documents working', async () => {
+  await signInAndFile();
+  await app.type('detainee', {}, 'attachments');
+  await push('Filing', { service: 'detainee' });
+  phone.state.allows.camera = false;
+  expect(phone.state.asked).not.toContain('camera');
+  await press(en.files.camera);
+  await press(en.files.openSettings);
+  expect(phone.state.announced).toContain(en.files.denied);
+  expect(phone.state.settingsOpened).toBe(1);
+
+  phone.willPick(await samplePhoto());
+  await press(en.files.documents);
+  await eventually(() => screen.getByText(en.files.uploaded));
+  expect(screen.queryByText(en.files.denied)).toBeNull();
 });

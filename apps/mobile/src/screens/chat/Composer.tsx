@@ -17,6 +17,7 @@ import { Notice } from '../../components/Notice';
 import { useWords } from '../../i18n/words';
 import { DraftFileRow } from '../files/DraftFileRow';
 import { FileAdder } from '../files/FileAdder';
+import { PickNotices } from '../files/PickNotices';
 
 export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
   const { t } = useWords();
@@ -39,6 +40,7 @@ export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
         {draft.files.map((file) => (
           <DraftFileRow key={file.id} draftKey={draft.id} file={file} />
         ))}
+        <PickNotices draftKey={draft.id} />
         {attaching && !block && <FileAdder draftKey={draft.id} />}
       </ScrollView>
       <Row style={styles.row}>

@@ -6,6 +6,7 @@ import { Copy } from '../../components/Copy';
 import { useWords } from '../../i18n/words';
 import { DraftFileRow } from '../files/DraftFileRow';
 import { FileAdder } from '../files/FileAdder';
+import { PickNotices } from '../files/PickNotices';
 
 export function AttachmentsStep({
   service,
@@ -22,6 +23,7 @@ export function AttachmentsStep({
       {files?.map((file) => (
         <DraftFileRow key={file.id} draftKey={service} file={file} />
       ))}
+      <PickNotices draftKey={service} />
       <FileAdder draftKey={service} />
       <ActionButton label={t('app.continue')} onPress={onDone} />
     </>

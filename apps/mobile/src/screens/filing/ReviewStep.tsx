@@ -10,6 +10,7 @@ import type { FilingDraft } from '../../domain/drafts';
 import { asFailure } from '../../domain/failure';
 import { useWords } from '../../i18n/words';
 import { DraftFileRow } from '../files/DraftFileRow';
+import { PickNotices } from '../files/PickNotices';
 import { useAction } from '../shared/useAction';
 import { useAnswers } from '../shared/useAnswers';
 import type { Detour } from './DetailsStep';
@@ -63,6 +64,7 @@ export function ReviewStep({ draft, onDetour, onChangeFiles }: Props) {
       {files.map((file) => (
         <DraftFileRow key={file.id} draftKey={service} file={file} locked={locked} />
       ))}
+      <PickNotices draftKey={service} />
       <Notice text={t('filing.whoSees')} />
       {frozenBody && !busy && <Notice tone="attention" text={t('filing.unconfirmed')} />}
       <FailureNotice {...submitting} />

@@ -35,7 +35,7 @@ export function Banner({
 export function AppBanners() {
   const { t } = useWords();
   const online = useConnection((connection) => connection.online);
-  const saveFailed = useDrafts((drafts) => drafts.saveFailed);
+  const saveFailed = useDrafts(({ unsaved }) => unsaved.length > 0);
   const [rooted, setRooted] = useState(false);
   useEffect(() => void isRooted().then(setRooted), []);
   return (

@@ -16,7 +16,7 @@ export function makeFolders(uri) {
 
 /** The copy that a picker or the manipulator leaves. With no bytes, it is already purged. */
 export function leaveInCache(folder, name, bytes) {
-  const uri = `${CACHE}/${folder}/${randomUUID()}${posix.extname(name)}`;
+  const uri = new URL(`${CACHE}/${folder}/${randomUUID()}${posix.extname(name)}`).href;
   makeFolders(posix.dirname(uri));
   if (bytes) state().files.set(uri, new Uint8Array(bytes));
   return uri;

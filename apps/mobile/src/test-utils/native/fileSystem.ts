@@ -69,7 +69,7 @@ export class File extends Entry {
   write(bytes) {
     failIfDue('fileWrites');
     this.prepare({ overwrite: true });
-    state().files.set(this.uri, new Uint8Array(bytes));
+    state().files.set(this.uri, new Uint8Array(bytes).slice(0, state().roomPerFile));
   }
 
   bytes = nativeCall(() => {

@@ -19,12 +19,23 @@ export const requestCameraPermissionsAsync = nativeCall(() => {
 
 export const launchCameraAsync = nativeCall(() => {
   if (!state().allows.camera) throw new Error('Missing camera permission.');
+  if (!state().allows.storage) {
+    throw Object.assign(new Error('User rejected permissions'), {
+      code: 'ERR_USER_REJECTED_PERMISSIONS',
+    });
+  }
   return pick('ImagePicker', 'fileName');
 });
 
 export const launchImageLibraryAsync = nativeCall(() => pick('ImagePicker', 'fileName'));
 
-export const getDocumentAsync = nativeCall(() => pick('DocumentPicker', 'name'));
+export const getDocumentAsync = nativeCall(() => {
+  if (process.env.EXPO_OS === 'ios') {
+    for (const { name, bytes } of state().picks[0] ?? [])
+      leaveInCache('../tmp/app-Inbox', name, bytes);
+  }
+  return pick('DocumentPicker', 'name');
+});
 
 export const getPendingResultAsync = nativeCall(() => {
   const assets = state().pendingPick;

@@ -1,13 +1,12 @@
 import { failIfDue, nativeCall, state } from '../state';
 
 // A set, not a count.
-const keys = new Set();
+const keys = () => state().captureKeys;
 
-function setBlocked(change) {
+function flagWindow(blocked) {
   // As before the window is ready.
   failIfDue('captureCalls');
-  change();
-  state().captureBlocked = keys.size > 0;
+  state().captureBlocked = blocked;
 }
 
 function setBlurred(blurred) {
@@ -16,7 +15,13 @@ function setBlurred(blurred) {
   state().switcherBlurred = blurred;
 }
 
-export const preventScreenCaptureAsync = nativeCall((key) => setBlocked(() => keys.add(key)));
-export const allowScreenCaptureAsync = nativeCall((key) => setBlocked(() => keys.delete(key)));
+export const preventScreenCaptureAsync = nativeCall((key) => {
+  if (!keys().has(key)) flagWindow(true);
+  keys().add(key);
+});
+export const allowScreenCaptureAsync = nativeCall((key) => {
+  keys().delete(key);
+  if (keys().size === 0) flagWindow(false);
+});
 export const enableAppSwitcherProtectionAsync = nativeCall(() => setBlurred(true));
 export const disableAppSwitcherProtectionAsync = nativeCall(() => setBlurred(false));
