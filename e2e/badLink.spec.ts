@@ -27,8 +27,7 @@ test('a submission whose reply never comes times out, and Retry files it once', 
   await citizen.press(filing.submit);
   await expect.poll(() => refNo).not.toBe('');
   await page.clock.fastForward(LONGER_THAN_THE_TIMEOUT_MS);
-  await citizen.sees(failure.timeout);
-  await citizen.sees(filing.unconfirmed);
+  await citizen.sees(`${failure.timeout} ${filing.unconfirmed}`);
 
   await page.route('**/requests', (route) => route.continue());
   await citizen.press(app.retry);
@@ -66,7 +65,7 @@ test('a message written offline is kept, and Retry sends it once', async ({
   context,
   reviewer,
 }) => {
-  const { app, chat, tracking } = citizen.words;
+  const { app, chat, files, tracking } = citizen.words;
   const reference = await fileRequest(citizen, 'detainee');
   await reviewer.assign(reference, 'prisons');
   await citizen.press(tracking.openChat);
@@ -76,8 +75,15 @@ test('a message written offline is kept, and Retry sends it once', async ({
   await citizen.press(chat.send);
   await citizen.sees(chat.failed);
 
+  await citizen.press(files.remove);
+  await citizen.sees(chat.discardBody);
+  await citizen.press(app.cancel);
+  await citizen.goBack();
+  await citizen.sees(tracking.unsent);
+
   await context.setOffline(false);
   await expect(citizen.text(app.offline)).toHaveCount(0);
+  await citizen.press(tracking.openChat);
   await citizen.press(app.retry);
   await citizen.sees(chat.sent);
   expect((await reviewer.read(reference)).messages).toMatchObject([{ body: 'Any news?' }]);
@@ -107,4 +113,28 @@ test('a request whose detail cannot be fetched shows the status that the list kn
   await page.route('**/requests/*', (route) => route.continue());
   await citizen.press(app.retry);
   await citizen.sees('He was released in May.');
+});
+
+test('an answer given while the app was closed can be read offline after one look at the list', async ({
+  citizen,
+  context,
+  page,
+  reviewer,
+}) => {
+  const reference = await fileRequest(citizen, 'detainee');
+  await page.goto('about:blank');
+  await reviewer.assign(reference, 'prisons');
+  await reviewer.write(reference, 'Bring your ID.');
+  await reviewer.move(reference, 'resolved', 'He was released in May.');
+
+  const fetched = page.waitForEvent('requestfinished', (call) =>
+    /requests\/[^/]+$/.test(call.url())
+  );
+  await page.goto('/');
+  await fetched;
+  await context.setOffline(true);
+  await citizen.press(new RegExp(reference));
+  await citizen.sees('He was released in May.');
+  await citizen.press(new RegExp(citizen.words.tracking.openChat));
+  await citizen.sees('Bring your ID.');
 });

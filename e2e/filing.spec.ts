@@ -40,6 +40,8 @@ test('Change returns to the review, and the changed answer is what is filed', as
   await citizen.type(label, '<b>hi</b> =1+1');
   await citizen.press(filing.backToReview);
   await citizen.sees('<b>hi</b> =1+1');
+  await citizen.press(`${filing.change}: ${label}`);
+  await citizen.goBack();
 
   const filed = await reviewer.read(await submit(citizen));
   expect(filed.fields).toMatchObject({ fullName: 'Layla Haddad', motherName: '<b>hi</b> =1+1' });
@@ -74,4 +76,26 @@ test('a file sent in the chat comes back under its own name', async ({
   await citizen.sees(files.leavesApp);
   const [download] = await Promise.all([page.waitForEvent('download'), citizen.press(files.open)]);
   expect(download.suggestedFilename()).toBe(name);
+});
+
+test('after a restart the list leads back to the draft', async ({ citizen, page }) => {
+  const { field, filing } = citizen.words;
+  await startForm(citizen, 'detainee');
+  await citizen.type(field.detainee.fullName, 'Samer');
+  await citizen.goBack();
+  await page.reload();
+  await citizen.sees(filing.draft);
+  citizen.audited = true;
+  await citizen.check('list-with-draft');
+  await citizen.press(new RegExp(filing.draft));
+  await expect(citizen.box(field.detainee.fullName)).toHaveValue('Samer');
+});
+
+test('the review still reports a file that was refused', async ({ citizen }) => {
+  await startForm(citizen, 'detainee');
+  await fillForm.detainee(citizen);
+  await continueTo(citizen, 'attachments');
+  await citizen.attach('documents', [pdf('scan.pdf', 12 * 1024 * 1024)]);
+  await continueTo(citizen, 'review');
+  await citizen.sees(new RegExp(citizen.words.refusal.tooLarge));
 });

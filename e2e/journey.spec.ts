@@ -2,12 +2,20 @@ import { docx, pdf, png } from './support/files';
 import { fileRequest, story } from './support/filing';
 import { expect, test } from './support/test';
 
-for (const language of ['ar', 'en'] as const) {
-  test(`all three services, through to an answer, on accessible screens (${language})`, async ({
+for (const [language, colorScheme, width] of [
+  ['ar', 'light', 320],
+  ['ar', 'dark', 390],
+  ['en', 'light', 390],
+  ['en', 'dark', 320],
+] as const) {
+  test(`all three services, through to an answer, on accessible screens (${language}, ${colorScheme}, ${width})`, async ({
     citizen,
+    page,
     reviewer,
   }) => {
     test.slow();
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height: 760 });
     citizen.audited = true;
     await citizen.register(language);
     const { account, chat, files, help, notifications, service, tracking } = citizen.words;
@@ -22,7 +30,7 @@ for (const language of ['ar', 'en'] as const) {
       description: story(citizen),
     });
     await citizen.press(`${files.open}: scan.png`);
-    await expect(citizen.page.getByRole('img', { name: 'scan.png' }).first()).toBeVisible();
+    await expect(page.getByRole('img', { name: 'scan.png' }).first()).toBeVisible();
     await citizen.check('image');
     await citizen.goBack();
     await citizen.goBack();

@@ -30,10 +30,15 @@ function spillingTexts() {
     .map((text) => text.textContent);
 }
 
-test.use({ viewport: { width: 320, height: 700 }, colorScheme: 'dark' });
+test.use({ viewport: { width: 320, height: 640 }, colorScheme: 'dark' });
 
 for (const language of ['ar', 'en'] as const) {
-  test(`nothing clips at 320 wide with text doubled, in ${language}`, async ({ citizen, page }) => {
+  test(`nothing clips at 320 wide with text doubled, in ${language}`, async ({
+    citizen,
+    context,
+    page,
+    reviewer,
+  }) => {
     test.slow();
     await citizen.register(language);
     await page.evaluate(doubleText);
@@ -45,8 +50,19 @@ for (const language of ['ar', 'en'] as const) {
       await audit(`large-${screen}`);
     };
 
-    await fileRequest(citizen, 'complaint', [pdf('جواز السفر (١).PDF')]);
+    const reference = await fileRequest(citizen, 'complaint', [pdf('جواز السفر (١).PDF')]);
     await citizen.check('detail');
+
+    const { app, chat, tracking } = citizen.words;
+    await reviewer.assign(reference, 'traffic');
+    await reviewer.move(reference, 'needsInfo', citizen.either('أي مكتب؟', 'Which office?'));
+    await citizen.press(tracking.reply);
+    await citizen.press(chat.attach);
+    await context.setOffline(true);
+    await citizen.sees(app.offline);
+    await expect(citizen.button(chat.send)).toBeInViewport({ ratio: 1 });
+    await citizen.check('crowded-chat');
+    await citizen.goBack();
     await citizen.goBack();
     for (const tab of ['Requests', 'New', 'Notifications', 'Help', 'Account'] as const) {
       await citizen.openTab(tab);

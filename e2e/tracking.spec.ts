@@ -53,3 +53,24 @@ test('an image opens inside the app, and can be enlarged', async ({ citizen, pag
   citizen.audited = true;
   await citizen.check('zoomed');
 });
+
+test('Reply shows the question, and a rejection is still named once closed', async ({
+  citizen,
+  reviewer,
+}) => {
+  const { status, tracking } = citizen.words;
+  await citizen.register();
+  const reference = await fileRequest(citizen, 'detainee');
+  await reviewer.assign(reference, 'prisons');
+  await reviewer.move(reference, 'needsInfo', 'Which checkpoint?');
+  await citizen.press(tracking.reply);
+  await citizen.sees('You are writing to: Prisons and Detention');
+  await citizen.sees('Which checkpoint?');
+
+  await citizen.goBack();
+  await reviewer.move(reference, 'underReview');
+  await reviewer.move(reference, 'rejected', 'No record was found.');
+  await reviewer.move(reference, 'closed');
+  await citizen.sees(status.closed);
+  await citizen.sees(status.rejected);
+});

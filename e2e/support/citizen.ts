@@ -58,6 +58,10 @@ export class Citizen {
     await expect(this.text(text).first()).toBeVisible();
   }
 
+  async hears(text: string) {
+    await expect(this.page.locator('[aria-live]', { hasText: text })).toBeAttached();
+  }
+
   async press(name: string | RegExp) {
     await this.button(name).click();
   }
@@ -104,7 +108,8 @@ export class Citizen {
     if (!this.audited) return;
     const { page, language } = this;
     const folder = process.env.SCREENSHOT_DIR;
-    if (folder) await page.screenshot({ path: join(folder, `${language}-${screen}.png`) });
+    const name = `${language}-${page.viewportSize()?.width}-${screen}.png`;
+    if (folder) await page.screenshot({ path: join(folder, name) });
     await expect(page.locator('html')).toHaveAttribute('dir', this.either('rtl', 'ltr'));
     const axe = new AxeBuilder({ page }).withTags(WCAG_22_AA).setLegacyMode();
     const faults = (await axe.analyze()).violations.flatMap(({ id, nodes }) =>

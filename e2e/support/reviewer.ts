@@ -36,6 +36,10 @@ export class Reviewer {
     await this.call(`${await this.pathOf(reference)}/messages`, { body });
   }
 
+  async wait(advanceSeconds: number) {
+    await this.call('/admin/clock', { advanceSeconds });
+  }
+
   private async pathOf(reference: string) {
     const { items }: { items: Filed[] } = await (await this.call('/admin/requests')).json();
     return `/admin/requests/${items.find(({ refNo }) => refNo === reference)?.id}`;

@@ -26,6 +26,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Titles take focus only to be spoken. */
+      [tabindex='-1']:focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

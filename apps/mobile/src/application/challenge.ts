@@ -1,6 +1,7 @@
 import type * as contract from '@complaints/contracts';
 import { create } from 'zustand';
 
+import { readLiveChallenge, storeChallenge } from '../db/storedChallenge';
 import { noteConfirmingDeletion } from '../db/storedSession';
 import { canUseBiometrics } from '../device/biometrics';
 import { asFailure } from '../domain/failure';
@@ -16,11 +17,16 @@ export const useChallenge = create(() => ({
   resendAt: 0,
   /** A try went unanswered, so the code may already be spent. */
   replyLost: false,
+  resumed: false,
   resetToken: '',
 }));
 
-function noteSent({ challengeId, resendInSeconds }: contract.Challenge): void {
-  useChallenge.setState({ id: challengeId, resendAt: Date.now() + resendInSeconds * 1000 });
+async function noteSent(purpose: contract.CodePurpose, phone: string, sent: contract.Challenge) {
+  const after = (seconds: number) => Date.now() + seconds * 1000;
+  const challenge = { id: sent.challengeId, purpose, phone, resendAt: after(sent.resendInSeconds) };
+  useChallenge.setState(challenge);
+  if (useSession.getState().phase !== 'signedOut') return;
+  await storeChallenge({ ...challenge, expiresAt: after(sent.expiresInSeconds) });
 }
 
 export async function startChallenge(
@@ -29,13 +35,25 @@ export async function startChallenge(
   ask: () => Promise<contract.Challenge>
 ): Promise<void> {
   await requireOnline();
-  noteSent(await ask());
-  useChallenge.setState({ purpose, phone, replyLost: false });
+  await noteSent(purpose, phone, await ask());
+  useChallenge.setState({ replyLost: false });
 }
 
 export async function resendCode(): Promise<void> {
   await requireOnline();
-  noteSent(await publicApi.resend(useChallenge.getState().id));
+  const { id, purpose, phone } = useChallenge.getState();
+  await noteSent(purpose, phone, await publicApi.resend(id));
+}
+
+/** Takes up a code that was on its way when the app was ended. It may even have been tried. */
+export async function resumeChallenge(): Promise<void> {
+  const challenge = await readLiveChallenge();
+  if (challenge) useChallenge.setState({ ...challenge, replyLost: true, resumed: true });
+}
+
+export function forgetChallenge(): Promise<unknown> {
+  useChallenge.setState({ resumed: false });
+  return storeChallenge(null);
 }
 
 async function spend(purpose: contract.CodePurpose, body: { challengeId: string; code: string }) {
@@ -61,6 +79,7 @@ export async function verifyCode(code: string): Promise<'verified' | 'spent'> {
   try {
     await spend(purpose, { challengeId: id, code });
     useChallenge.setState({ phone: '' });
+    void forgetChallenge();
     return 'verified';
   } catch (error) {
     const failure = asFailure(error);

@@ -112,3 +112,8 @@ export function useMessageDrafts(requestId: string, which: 'composing' | 'queued
     )
   );
 }
+
+export function useHasUnsentMessage(requestId: string): boolean {
+  const queued = useMessageDrafts(requestId, 'queued');
+  return useSending((states) => queued.some(({ id }) => states[id] !== 'sending'));
+}

@@ -5,6 +5,7 @@ import { watchForeground, watchNetwork } from '../device/network';
 import { recoverPickedFiles } from '../device/pickers';
 import { sweepPlainFiles } from '../device/plainFiles';
 import { ignoreFailure } from '../domain/failure';
+import { resumeChallenge } from './challenge';
 import { noteReach, useConnection } from './connection';
 import { loadContent } from './content';
 import { wakeLiveUpdates } from './liveUpdates';
@@ -35,6 +36,7 @@ export async function launch(): Promise<void> {
     if (stored?.token) return await enterAccount(stored.accountId, stored.token);
     // A kill during logout may have left these behind.
     if (!stored) await dropAccountCopies();
+    if (!stored) await resumeChallenge().catch(ignoreFailure);
     useSession.setState({ phase: stored ? 'locked' : 'signedOut', biometricsOn: !!stored });
   } catch (error) {
     useSession.setState({ phase: troubleFrom(error) });

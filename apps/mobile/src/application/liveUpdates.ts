@@ -1,27 +1,11 @@
 import { ignoreFailure } from '../domain/failure';
 import { connectLive } from '../sync/socket';
-import { noteMessage, refreshThread, useLiveLink, useThreads } from './chat';
+import { catchUp } from './catchUp';
+import { noteMessage, refreshThread, useLiveLink } from './chat';
 import { noteReach, probe } from './connection';
-import { refreshContent } from './content';
-import { noteNotification, refreshNotifications } from './notifications';
-import { accountStore, openAccount } from './openAccount';
-import { refreshProfile } from './profile';
-import { noteStatusChange, refreshRequest, refreshRequests } from './requests';
-import { resumeUploads } from './uploads';
-
-/** Counts the moments at which events may have been missed, so that open screens refetch. */
-export const useCatchUps = accountStore({ count: 0 });
-
-export function catchUp(): void {
-  useCatchUps.setState(({ count }) => ({ count: count + 1 }));
-  void resumeUploads();
-  void Promise.allSettled([
-    refreshRequests(),
-    refreshNotifications(),
-    refreshProfile(),
-    refreshContent('departments'),
-  ]);
-}
+import { noteNotification } from './notifications';
+import { openAccount } from './openAccount';
+import { noteStatusChange, refreshRequest } from './requests';
 
 export function startLiveUpdates(): void {
   const link = connectLive(openAccount().caller, {
@@ -35,11 +19,9 @@ export function startLiveUpdates(): void {
     'notification:new': (notification) => {
       const { requestId, kind } = notification;
       noteNotification(notification);
-      // Also stores the answer, to be read offline.
+      // Also stores the answer or message, to be read offline.
       refreshRequest(requestId).catch(ignoreFailure);
-      if (kind === 'message' && useThreads.getState()[requestId]) {
-        refreshThread(requestId).catch(ignoreFailure);
-      }
+      if (kind === 'message') refreshThread(requestId).catch(ignoreFailure);
     },
   });
   useLiveLink.setState({ link });

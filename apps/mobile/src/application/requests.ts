@@ -1,8 +1,11 @@
-import type {
-  NotificationKind,
-  RequestDetail,
-  RequestSummary,
-  StatusChange,
+import {
+  isOpen,
+  limits,
+  type NotificationKind,
+  type RequestDetail,
+  type RequestSummary,
+  type Service,
+  type StatusChange,
 } from '@complaints/contracts';
 
 import { mergeRequests } from '../domain/requestList';
@@ -14,6 +17,13 @@ export const useRequests = accountStore({
   syncedAt: null as string | null,
   details: {} as Record<string, RequestDetail | undefined>,
 });
+
+export function useOpenLimitReached(service: Service): boolean {
+  return useRequests(({ items }) => {
+    const open = items.filter(({ type, status }) => type === service && isOpen(status));
+    return open.length >= limits.openRequestsPerService;
+  });
+}
 
 function keepList(items: readonly RequestSummary[], syncedAt = useRequests.getState().syncedAt) {
   useRequests.setState({ items, syncedAt });
@@ -64,6 +74,11 @@ async function showStoredDetail(id: string): Promise<void> {
   if (useRequests.getState().details[id]) return;
   const stored = await account.copies.read(`request/${id}`).catch(() => null);
   if (stored && account === accountIfOpen()) showDetail(stored);
+}
+
+export async function hasLatestDetail({ id, updatedAt }: RequestSummary): Promise<boolean> {
+  await showStoredDetail(id);
+  return (useRequests.getState().details[id]?.updatedAt ?? '') >= updatedAt;
 }
 
 /** Paints the stored copy while the latest is on its way. */

@@ -13,6 +13,15 @@ type Props = Readonly<{
   onChange(value: string): void;
 }>;
 
+/** In a browser only a button is pressed by the space bar, but a radio should be too. */
+const pressedBySpace = (press: () => void) => ({
+  onKeyDown(event: { key?: string; preventDefault(): void }) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    press();
+  },
+});
+
 export function ChoiceChips({ label, options, value, onChange }: Props) {
   const palette = usePalette();
   return (
@@ -26,6 +35,7 @@ export function ChoiceChips({ label, options, value, onChange }: Props) {
             aria-label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
+            {...pressedBySpace(() => onChange(option.value))}
             style={[
               styles.chip,
               chosen

@@ -1,5 +1,8 @@
+import { useRef } from 'react';
+import type { Text } from 'react-native';
 import Modal from 'react-native-modal';
 
+import { moveFocusTo } from '../device/screenReader';
 import { useWords } from '../i18n/words';
 import { ActionButton } from './ActionButton';
 import { Copy } from './Copy';
@@ -16,6 +19,7 @@ type Props = Readonly<{
 /** Render it only while open. It may escape the capture block, so it holds nothing personal. */
 export function ConfirmDialog({ action, body, danger, onConfirm, onClose }: Props) {
   const { t } = useWords();
+  const question = useRef<Text>(null);
   const confirm = () => {
     onClose();
     onConfirm();
@@ -23,13 +27,15 @@ export function ConfirmDialog({ action, body, danger, onConfirm, onClose }: Prop
   return (
     <Modal
       isVisible
+      aria-label={action}
+      onModalShow={() => moveFocusTo(question.current)}
       animationIn="fadeIn"
       animationInTiming={1}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
     >
       <Panel>
-        <Copy>{body}</Copy>
+        <Copy ref={question}>{body}</Copy>
         <ActionButton label={action} danger={danger} onPress={confirm} />
         <ActionButton look="outlined" label={t('app.cancel')} onPress={onClose} />
       </Panel>

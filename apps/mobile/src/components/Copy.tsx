@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { textStartAlign } from '../device/direction';
@@ -9,6 +10,7 @@ import type { Tone } from '../theme/palette';
 
 type Props = Readonly<
   Omit<TextProps, 'children'> & {
+    ref?: Ref<Text>;
     children: string;
     size?: keyof typeof typeScale;
     tone?: Tone;
@@ -31,6 +33,7 @@ export function Copy({
   const readsRtl = typed ? (readsRightToLeft(children) ?? false) : rtl;
   return (
     <Text
+      aria-level={rest.role === 'heading' ? 2 : undefined}
       {...rest}
       style={[
         styles.copy,

@@ -21,7 +21,7 @@ type Props = Readonly<{ text: string; tone?: keyof typeof glyphs; children?: Rea
 
 export function Notice({ text, tone = 'mutedInk', children }: Props) {
   useEffect(() => {
-    if (tone === 'alarm' || tone === 'action') announce(text);
+    if (tone !== 'mutedInk') announce(text);
   }, [text, tone]);
   return (
     <Panel style={styles.notice}>

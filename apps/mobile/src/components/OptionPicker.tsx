@@ -1,11 +1,13 @@
-import { useMemo, useState } from 'react';
-import { FlatList, Modal, StyleSheet } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, Modal, StyleSheet, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { announce, moveFocusTo } from '../device/screenReader';
 import { searchOver } from '../domain/search';
 import type { Option } from '../i18n/options';
 import { useWords } from '../i18n/words';
 import { GUTTER } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { usePalette } from '../theme/palette';
 import { Copy } from './Copy';
 import { Glyph } from './Glyph';
@@ -43,11 +45,15 @@ function OptionSearch({
   onClose,
 }: Props & Readonly<{ onClose(): void }>) {
   const { t } = useWords();
+  const { edge } = usePaint();
   const [query, setQuery] = useState('');
   const search = useMemo(
     () => searchOver(options, (each) => each.aliases ?? each.label),
     [options]
   );
+  const matches = search(query);
+  const outcome = query && t('app.matches', { found: matches.length });
+  useEffect(() => void (outcome && announce(outcome)), [outcome]);
   const pick = (option: Option) => {
     onChange(option.value);
     onClose();
@@ -55,7 +61,7 @@ function OptionSearch({
   return (
     <Modal aria-label={label} onRequestClose={onClose} statusBarTranslucent>
       <Grow style={{ paddingTop: useSafeAreaInsets().top, backgroundColor: usePalette().ground }}>
-        <Page title={label} onBack={onClose} fixed>
+        <Page title={t('form.choose')} onBack={onClose} fixed>
           <InputBox
             aria-label={t('app.search')}
             placeholder={t('app.search')}
@@ -64,7 +70,8 @@ function OptionSearch({
             style={styles.search}
           />
           <FlatList
-            data={search(query)}
+            data={matches}
+            ListHeaderComponent={query ? null : <Copy size="strong">{label}</Copy>}
             initialNumToRender={16}
             keyExtractor={(option) => option.value}
             keyboardShouldPersistTaps="handled"
@@ -72,7 +79,7 @@ function OptionSearch({
             contentContainerStyle={styles.list}
             ListEmptyComponent={<Copy tone="mutedInk">{t('app.noMatches')}</Copy>}
             renderItem={({ item }) => (
-              <Tap onPress={() => pick(item)}>
+              <Tap onPress={() => pick(item)} style={[styles.option, edge.field]}>
                 <OptionLine option={item} />
               </Tap>
             )}
@@ -87,11 +94,17 @@ function OptionSearch({
 export function OptionPicker(props: Props) {
   const { t } = useWords();
   const [open, setOpen] = useState(false);
+  const opener = useRef<View>(null);
+  useEffect(() => {
+    const button = opener.current;
+    if (open) return () => moveFocusTo(button);
+  }, [open]);
   const chosen = props.options.find((option) => option.value === props.value);
   const shown = chosen ?? { value: '', label: t('form.choose') };
   return (
     <>
       <Tap
+        ref={opener}
         aria-label={`${props.label}: ${shown.label}`}
         onPress={() => setOpen(true)}
         style={useBoxStyle(props.wrong)}
@@ -110,5 +123,6 @@ export function OptionPicker(props: Props) {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: GUTTER },
+  option: { paddingVertical: 8, borderBottomWidth: 1 },
   list: { padding: GUTTER },
 });

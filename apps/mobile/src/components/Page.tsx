@@ -1,11 +1,13 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, View, type Text } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { moveFocusTo } from '../device/screenReader';
 import { useWords } from '../i18n/words';
 import { GUTTER } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
@@ -25,8 +27,21 @@ type Props = Readonly<{
   children: ReactNode;
 }>;
 
+/** A screen reader starts at the title of a page that opens, or that the user comes back to. */
+function useFocusedTitle() {
+  const navigation = use(NavigationContext);
+  const title = useRef<Text>(null);
+  // Before the fields' own effects, so that one of them can take the focus instead.
+  useLayoutEffect(() => {
+    moveFocusTo(title.current);
+    return navigation?.addListener('focus', () => moveFocusTo(title.current));
+  }, [navigation]);
+  return title;
+}
+
 export function Page({ title, onBack, fixed, readOnly, scroller, children }: Props) {
   const { t } = useWords();
+  const heading = useFocusedTitle();
   const { bottom } = useSafeAreaInsets();
   const content = [styles.content, { paddingBottom: 2 * GUTTER + bottom }];
   return (
@@ -38,7 +53,7 @@ export function Page({ title, onBack, fixed, readOnly, scroller, children }: Pro
     >
       <Row style={onBack ? styles.slim : styles.large}>
         {onBack && <GlyphButton glyph="arrow-left" label={t('app.back')} onPress={onBack} />}
-        <Copy role="heading" size={onBack ? 'header' : 'title'}>
+        <Copy ref={heading} role="heading" aria-level={1} size={onBack ? 'header' : 'title'}>
           {title}
         </Copy>
       </Row>

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -24,7 +25,8 @@ export function Grow({ style, ...rest }: ViewProps) {
   return <View {...rest} style={[styles.grow, style]} />;
 }
 
-type TapProps = Omit<PressableProps, 'style'> & Readonly<{ style?: StyleProp<ViewStyle> }>;
+type TapProps = Omit<PressableProps, 'style'> &
+  Readonly<{ ref?: Ref<View>; style?: StyleProp<ViewStyle> }>;
 
 /** Anything pressable: large enough for a thumb, and it shows the press. */
 export function Tap({ style, ...rest }: TapProps) {

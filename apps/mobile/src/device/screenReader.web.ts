@@ -1,4 +1,4 @@
-import type { View } from 'react-native';
+import type { HostInstance } from 'react-native';
 
 const SPOKEN_FOR_MS = 5000;
 
@@ -15,7 +15,7 @@ export function announce(text: string): void {
   setTimeout(() => line.remove(), SPOKEN_FOR_MS);
 }
 
-export function moveFocusTo(view: View | null): void {
+export function moveFocusTo(view: HostInstance | null): void {
   if (!(view instanceof HTMLElement)) return;
   // Makes a plain View focusable without adding it to the tab order.
   if (view.tabIndex < 0) view.tabIndex = -1;

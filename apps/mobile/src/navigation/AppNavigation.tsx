@@ -4,11 +4,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 
+import type { Push } from '../application/notifications';
 import { useWords } from '../i18n/words';
 import { PushBanner } from '../screens/shared/PushBanner';
 import { usePalette } from '../theme/palette';
 import { guardCapture } from './captureGuard';
-import type { RouteName } from './routes';
+import type { RouteName, StackRoutes } from './routes';
 import { ScreenStack, useStage } from './ScreenStack';
 
 export function AppNavigation() {
@@ -17,6 +18,14 @@ export function AppNavigation() {
   const stage = useStage();
   const colors = { ...DefaultTheme.colors, background: usePalette().ground };
   const guard = () => guardCapture(container.getCurrentRoute()?.name as RouteName | undefined);
+  const isInOpenChat = ({ kind, requestId }: Push) => {
+    const { name, params } = container.getCurrentRoute() ?? {};
+    return (
+      kind === 'message' &&
+      name === 'Chat' &&
+      (params as StackRoutes['Chat']).requestId === requestId
+    );
+  };
   return (
     <NavigationContainer
       ref={container}
@@ -26,7 +35,7 @@ export function AppNavigation() {
       onReady={guard}
       onStateChange={guard}
     >
-      {stage === 'signedIn' && <PushBanner />}
+      {stage === 'signedIn' && <PushBanner isOnScreen={isInOpenChat} />}
       <ScreenStack />
     </NavigationContainer>
   );

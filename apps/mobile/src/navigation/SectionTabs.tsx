@@ -82,7 +82,7 @@ export function SectionTabs() {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap' },
-  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 7, paddingHorizontal: 2 },
+  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 7, paddingHorizontal: 5 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -127,12 +127,17 @@ test('after a lost reply and a restart, the draft is frozen and files once', asy
   };
   await expect(app.submitFiling('detainee')).rejects.toMatchObject({ code: 'offline' });
   globalThis.fetch = send;
+  phone.goOffline();
   await app.restart();
 
   app.editFiling('detainee', { values: {} });
-  expect(app.draftAt('detainee').values.description).toBe(TEXT);
-  const id = await app.submitFiling('detainee');
-  expect(await filed()).toMatchObject([{ id }]);
+  const { values, requestId } = app.draftAt('detainee');
+  expect(values.description).toBe(TEXT);
+
+  // Once the list shows that it arrived, the user has nothing left to do.
+  phone.goOnline();
+  await eventually(() => expect(app.allDrafts()).toEqual([]));
+  expect(await filed()).toMatchObject([{ id: requestId }]);
 });
 
 test('a file that the server has dropped is uploaded again', async () => {

@@ -21,7 +21,7 @@ export function DateField({ calendar, ...field }: FieldProps & Readonly<{ calend
   const [open, setOpen] = useState(false);
   return (
     <FieldFrame<DateParts> {...field} empty={emptyDate}>
-      {({ value, onChange, wrong, input }) => (
+      {({ value, onChange, wrong, described, input }) => (
         <>
           <Row style={styles.parts}>
             {(['day', 'month', 'year'] as const).map((part) => (
@@ -32,6 +32,7 @@ export function DateField({ calendar, ...field }: FieldProps & Readonly<{ calend
                 <InputBox
                   ref={part === 'day' ? input : undefined}
                   aria-label={`${field.label}: ${t(`form.${part}`)}`}
+                  {...described}
                   digits
                   inputMode="numeric"
                   wrong={wrong}

@@ -52,5 +52,5 @@ export function ErrorSummary({ form, labels, attempt }: Props) {
 
 const styles = StyleSheet.create({
   summary: { borderWidth: 2, gap: 0 },
-  entry: { textDecorationLine: 'underline' },
+  entry: { textDecorationLine: 'underline', paddingVertical: 8 },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { useEffect, useId, useRef, type ReactNode, type RefObject } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -13,6 +13,8 @@ type Control<Value> = Readonly<{
   value: Value;
   onChange(value: Value): void;
   wrong: boolean;
+  /** Spread on a box, so that its hint and error are spoken with it. */
+  described: Readonly<{ accessibilityHint: string; 'aria-describedby': string }>;
   /** The box that takes focus when the form leads to this field. */
   input: RefObject<TextInput | null>;
 }>;
@@ -28,6 +30,11 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
   const frame = useRef<View>(null);
   const input = useRef<TextInput>(null);
   const error = fieldState.error?.message;
+  const id = useId();
+  const described = {
+    accessibilityHint: [error, hint].filter(Boolean).join(' '),
+    'aria-describedby': id,
+  };
 
   useEffect(() => {
     register({ focus: () => (input.current ? input.current.focus() : moveFocusTo(frame.current)) });
@@ -41,18 +48,20 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
     <View ref={frame} style={styles.field}>
       <View>
         <Copy size="strong">{label}</Copy>
-        {hint && (
-          <Copy size="detail" tone="mutedInk">
-            {hint}
-          </Copy>
-        )}
-        {error && (
-          <Copy size="tag" tone="alarm">
-            {error}
-          </Copy>
-        )}
+        <View id={id}>
+          {hint && (
+            <Copy size="detail" tone="mutedInk">
+              {hint}
+            </Copy>
+          )}
+          {error && (
+            <Copy size="tag" tone="alarm">
+              {error}
+            </Copy>
+          )}
+        </View>
       </View>
-      {children({ value: (value ?? empty) as Value, onChange, wrong: !!error, input })}
+      {children({ value: (value ?? empty) as Value, onChange, wrong: !!error, described, input })}
     </View>
   );
 }

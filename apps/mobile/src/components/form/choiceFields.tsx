@@ -1,3 +1,5 @@
+import { toE164 } from '@complaints/contracts';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { useMemo } from 'react';
 
 import { phoneCountry } from '../../device/direction';
@@ -38,22 +40,26 @@ export function PickerField({
   );
 }
 
+/** A number that starts with + or 00 names its own country, whichever is picked. */
+const countryDialled = (typed: string) => parsePhoneNumberFromString(toE164(typed) ?? '')?.country;
+
 export function PhoneField(field: FieldProps) {
   const words = useWords();
   const options = useMemo(() => diallingOptions(words), [words]);
   return (
     <FieldFrame<PhoneParts> {...field} empty={{ country: phoneCountry() ?? '', number: '' }}>
-      {({ value, onChange, wrong, input }) => (
+      {({ value, onChange, wrong, described, input }) => (
         <>
           <OptionPicker
             label={words.t('form.countryCode')}
             options={options}
-            value={value.country}
+            value={countryDialled(value.number) ?? value.country}
             onChange={(country) => onChange({ ...value, country })}
           />
           <InputBox
             ref={input}
             aria-label={field.label}
+            {...described}
             digits
             inputMode="tel"
             autoComplete="tel"

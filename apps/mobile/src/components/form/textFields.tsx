@@ -16,13 +16,13 @@ export function TextField({ box, long, secret, ...field }: Props) {
   const [hidden, setHidden] = useState(true);
   return (
     <FieldFrame<string> {...field} empty="">
-      {({ value, onChange, wrong, input }) => (
+      {({ value, onChange, wrong, described, input }) => (
         <>
           <Row style={styles.row}>
             <InputBox
               ref={input}
               aria-label={field.label}
-              accessibilityHint={field.hint}
+              {...described}
               {...{ value, wrong, multiline: long }}
               {...(secret && { secureTextEntry: hidden, autoCapitalize: 'none' })}
               onChangeText={onChange}

@@ -1,12 +1,14 @@
 import type { Message } from '@complaints/contracts';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sendMessage, useSending } from '../../application/chat';
 import { discardDraft } from '../../application/draftFiles';
 import { ActionButton } from '../../components/ActionButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Copy } from '../../components/Copy';
 import { Panel, Row } from '../../components/layout';
+import type { Question } from '../../domain/conversation';
 import type { MessageDraft } from '../../domain/drafts';
 import { failureText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/words';
@@ -14,17 +16,15 @@ import { usePalette } from '../../theme/palette';
 import { FileLine } from '../files/FileLine';
 import { SentFile } from '../files/SentFile';
 
-function Bubble({
-  mine,
-  text,
-  children,
-}: Readonly<{ mine: boolean; text: string; children: ReactNode }>) {
+type Props = Readonly<{ mine?: boolean; from?: string; text: string; children: ReactNode }>;
+
+function Bubble({ mine, from, text, children }: Props) {
   const { t } = useWords();
   const backgroundColor = usePalette().actionTint;
   return (
     <Panel style={[styles.bubble, mine && { backgroundColor, alignSelf: 'flex-end' }]}>
       <Copy size="tag" tone="mutedInk">
-        {t(mine ? 'chat.you' : 'chat.department')}
+        {from ?? t(mine ? 'chat.you' : 'chat.department')}
       </Copy>
       {text !== '' && (
         <Copy typed selectable>
@@ -58,10 +58,22 @@ export function SentBubble({ message }: Readonly<{ message: Message }>) {
   );
 }
 
+export function QuestionBubble({ question }: Readonly<{ question: Question }>) {
+  const { t, moment } = useWords();
+  return (
+    <Bubble from={t('tracking.question')} text={question.note}>
+      <Copy size="detail" tone="mutedInk">
+        {moment(question.at)}
+      </Copy>
+    </Bubble>
+  );
+}
+
 export function UnsentBubble({ draft }: Readonly<{ draft: MessageDraft }>) {
   const words = useWords();
   const { t } = words;
   const state = useSending((states) => states[draft.id]);
+  const [asking, setAsking] = useState(false);
   return (
     <Bubble mine text={draft.text}>
       {draft.files.map((file) => (
@@ -83,13 +95,18 @@ export function UnsentBubble({ draft }: Readonly<{ draft: MessageDraft }>) {
               label={t('app.retry')}
               onPress={() => sendMessage(draft.id)}
             />
-            <ActionButton
-              look="plain"
-              label={t('files.remove')}
-              onPress={() => discardDraft(draft.id)}
-            />
+            <ActionButton look="plain" label={t('files.remove')} onPress={() => setAsking(true)} />
           </Row>
         </>
+      )}
+      {asking && (
+        <ConfirmDialog
+          danger
+          action={t('files.remove')}
+          body={t('chat.discardBody')}
+          onConfirm={() => discardDraft(draft.id)}
+          onClose={() => setAsking(false)}
+        />
       )}
     </Bubble>
   );

@@ -1,3 +1,4 @@
+import type { Message } from '@complaints/contracts';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -7,45 +8,65 @@ import {
   useMessageDrafts,
   useThreads,
 } from '../../application/chat';
-import { useRequests } from '../../application/requests';
+import { openRequest, useRequests } from '../../application/requests';
 import { Copy } from '../../components/Copy';
 import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
+import { conversationOf, type Question } from '../../domain/conversation';
+import type { MessageDraft } from '../../domain/drafts';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
 import { LoadState } from '../shared/LoadState';
 import { useAction } from '../shared/useAction';
+import { useDepartmentName } from '../shared/useDepartmentName';
 import { useLoading } from '../shared/useLoading';
 import { useMarkRead } from '../shared/useMarkRead';
-import { SentBubble, UnsentBubble } from './Bubble';
+import { QuestionBubble, SentBubble, UnsentBubble } from './Bubble';
 import { Composer } from './Composer';
+import { useSpokenMessages } from './useSpokenMessages';
 
 const keepAtBottom = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+
+function renderEntry({ item }: { item: Message | Question | MessageDraft }) {
+  if ('kind' in item) return <UnsentBubble draft={item} />;
+  return 'sentAt' in item ? <SentBubble message={item} /> : <QuestionBubble question={item} />;
+}
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const { t } = useWords();
   const { requestId } = route.params;
+  const department = useDepartmentName();
   const request = useRequests(({ items }) => items.find(({ id }) => id === requestId));
+  const events = useRequests(({ details }) => details[requestId]?.events);
   const thread = useThreads((threads) => threads[requestId]);
   const queued = useMessageDrafts(requestId, 'queued');
-  const loading = useLoading(() => openThread(requestId));
+  const loading = useLoading(() => Promise.all([openThread(requestId), openRequest(requestId)]));
   const older = useAction(() => loadOlderMessages(requestId));
   useMarkRead(requestId, 'message', thread?.items[0]?.sentAt);
+  useSpokenMessages(thread?.items);
 
-  const sent = [...(thread?.items ?? [])].reverse();
-  const unsent = queued.filter((draft) => !sent.some(({ id }) => id === draft.id));
+  // Questions wait for the messages, so that the list starts at its true end.
+  const said = thread || loading.failure ? conversationOf(thread, events ?? []) : [];
+  const unsent = queued.filter((draft) => !said.some(({ id }) => id === draft.id));
   return (
     <Page title={`${t('chat.title')} ${request?.refNo ?? ''}`} onBack={navigation.goBack} fixed>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.chat}>
         <PagedList
-          data={[...sent, ...unsent]}
-          renderItem={({ item }) =>
-            'kind' in item ? <UnsentBubble draft={item} /> : <SentBubble message={item} />
-          }
+          data={[...said, ...unsent]}
+          renderItem={renderEntry}
           maintainVisibleContentPosition={keepAtBottom}
           onStartReached={older.run}
-          ListHeaderComponent={<FailureNotice {...older} />}
+          ListHeaderComponent={
+            <>
+              {request?.departmentId && (
+                <Copy size="detail" tone="mutedInk" centred>
+                  {t('chat.writingTo', { department: department(request.departmentId) })}
+                </Copy>
+              )}
+              <FailureNotice {...older} />
+            </>
+          }
           ListEmptyComponent={
             thread ? (
               <Copy tone="mutedInk" centred>

@@ -5,8 +5,8 @@ import {
   tidyText,
   type RequestSummary,
 } from '@complaints/contracts';
-import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
 import { beginMessage, editMessage, sendMessage, useMessageDrafts } from '../../application/chat';
 import { GlyphButton } from '../../components/ActionButton';
@@ -14,6 +14,7 @@ import { InputBox } from '../../components/InputBox';
 import { Row } from '../../components/layout';
 import { LengthCounter } from '../../components/LengthCounter';
 import { Notice } from '../../components/Notice';
+import { moveFocusTo } from '../../device/screenReader';
 import { useWords } from '../../i18n/words';
 import { DraftFileRow } from '../files/DraftFileRow';
 import { FileAdder } from '../files/FileAdder';
@@ -22,6 +23,7 @@ import { PickNotices } from '../files/PickNotices';
 export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
   const { t } = useWords();
   const [attaching, setAttaching] = useState(false);
+  const box = useRef<TextInput>(null);
   const [draft] = useMessageDrafts(request.id, 'composing');
   useEffect(() => beginMessage(request.id), [request.id]);
   if (!draft) return null;
@@ -29,19 +31,24 @@ export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
   const block = chatBlock(request);
   const length = countCharacters(tidyText(draft.text));
   const sendable = !block && length <= limits.messageLength && length + draft.files.length > 0;
-  const send = () => {
+  // The button just pressed is about to go, and would take the screen reader's place with it.
+  const closeTray = () => {
     setAttaching(false);
+    moveFocusTo(box.current);
+  };
+  const send = () => {
+    closeTray();
     void sendMessage(draft.id);
   };
   return (
     <View style={styles.composer}>
-      {block && <Notice text={t(`failure.${block}`)} />}
       <ScrollView style={styles.tray} contentContainerStyle={styles.files}>
+        {block && <Notice text={t(`failure.${block}`)} />}
         {draft.files.map((file) => (
           <DraftFileRow key={file.id} draftKey={draft.id} file={file} />
         ))}
         <PickNotices draftKey={draft.id} />
-        {attaching && !block && <FileAdder draftKey={draft.id} />}
+        {attaching && !block && <FileAdder draftKey={draft.id} onChoose={closeTray} />}
       </ScrollView>
       <Row style={styles.row}>
         <GlyphButton
@@ -51,6 +58,7 @@ export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
           onPress={() => setAttaching(!attaching)}
         />
         <InputBox
+          ref={box}
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           multiline
@@ -70,8 +78,9 @@ export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
 }
 
 const styles = StyleSheet.create({
-  composer: { padding: 8, gap: 6 },
-  tray: { maxHeight: 280, flexGrow: 0 },
+  // Where room is short the tray gives way, never the message box.
+  composer: { padding: 8, gap: 6, flexShrink: 1 },
+  tray: { maxHeight: 280, flexGrow: 0, flexShrink: 1 },
   files: { gap: 8 },
   row: { columnGap: 4 },
   box: { flex: 1, maxHeight: 140 },

@@ -32,7 +32,10 @@ export function DraftFileRow({ draftKey, file, locked }: Props) {
     spoken.current = outcome;
   }, [outcome, file.fileName]);
 
-  const remove = () => removeFile(draftKey, file.id).catch(ignoreFailure);
+  const remove = () => {
+    removeFile(draftKey, file.id).catch(ignoreFailure);
+    announce(`${file.fileName}: ${t('files.removed')}`);
+  };
   return (
     <Panel style={styles.row}>
       <FileLine file={file} thumbnail>

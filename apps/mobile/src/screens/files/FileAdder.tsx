@@ -8,7 +8,10 @@ const sources = [
   ['documents', 'file-document-outline'],
 ] as const;
 
-export function FileAdder({ draftKey }: Readonly<{ draftKey: string }>) {
+export function FileAdder({
+  draftKey,
+  onChoose,
+}: Readonly<{ draftKey: string; onChoose?(): void }>) {
   const { t } = useWords();
   return sources.map(([source, glyph]) => (
     <ActionButton
@@ -16,7 +19,10 @@ export function FileAdder({ draftKey }: Readonly<{ draftKey: string }>) {
       look="outlined"
       glyph={glyph}
       label={t(`files.${source}`)}
-      onPress={() => addFiles(draftKey, source)}
+      onPress={() => {
+        void addFiles(draftKey, source);
+        onChoose?.();
+      }}
     />
   ));
 }

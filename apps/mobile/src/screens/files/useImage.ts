@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useCatchUps } from '../../application/catchUp';
 import { exposeImage, type Viewable } from '../../application/viewFiles';
 import { asFailure, ignoreFailure, type Failure } from '../../domain/failure';
 
@@ -19,5 +20,7 @@ export function useImage({ id, fileName, mime, sizeBytes }: Viewable) {
     setState({});
     setAttempt(attempt + 1);
   };
+  const retryIfFailed = useEffectEvent(() => state.failure && void retry());
+  useEffect(() => useCatchUps.subscribe(() => retryIfFailed()), []);
   return { ...state, retry };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { copyText } from '../../application/deviceActions';
 import { useRequests } from '../../application/requests';
@@ -23,6 +23,8 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
     setCopied(true);
     announce(t('filing.copied'));
   });
+
+  useEffect(() => announce(`${t('tracking.reference')}: ${refNo}`), [refNo, t]);
 
   function track() {
     navigation.popTo('Tabs', { screen: 'Requests' });

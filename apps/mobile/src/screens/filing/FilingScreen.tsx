@@ -3,8 +3,15 @@ import { useEffect, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { watchBackButton } from '../../application/deviceActions';
-import { editFiling, useFilingDraft, useSubmissions } from '../../application/filing';
-import { useRequests } from '../../application/requests';
+import {
+  editFiling,
+  filingDraft,
+  readFiling,
+  useFilingDraft,
+  useSubmissions,
+} from '../../application/filing';
+import { useOpenLimitReached, useRequests } from '../../application/requests';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { filingSteps, type FilingStep } from '../../domain/drafts';
 import { useWords } from '../../i18n/words';
@@ -23,6 +30,7 @@ export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
   // Only the review follows the whole draft, so that typing redraws one field.
   const reviewed = useFilingDraft(service, (draft) => (draft?.step === 'review' ? draft : null));
   const submitting = useSubmissions((submissions) => !!submissions[service]);
+  const atLimit = useOpenLimitReached(service);
   const [requestId] = useState(useFilingDraft(service, (draft) => draft?.requestId ?? ''));
   const filed = useRequests(({ details }) => !!details[requestId]) && !step;
 
@@ -36,7 +44,9 @@ export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
   }
 
   function goBack() {
-    const earlier = step && filingSteps[filingSteps.indexOf(step) - 1];
+    const draft = filingDraft(service);
+    const fromReview = detour && draft && readFiling(draft).ok;
+    const earlier = fromReview ? 'review' : step && filingSteps[filingSteps.indexOf(step) - 1];
     if (earlier && !submitting && !reviewed?.frozenBody) goTo(earlier);
     else navigation.goBack();
     return true;
@@ -47,6 +57,7 @@ export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
   return (
     <Page key={step} scroller={scroller} title={t(`service.${service}.name`)} onBack={goBack}>
       {step && <StepProgress step={step} />}
+      {step === 'details' && atLimit && <Notice tone="attention" text={t('failure.openLimit')} />}
       {step === 'details' && (
         <DetailsStep
           service={service}
@@ -62,7 +73,8 @@ export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
         <ReviewStep
           draft={reviewed}
           onDetour={(reason) => goTo('details', reason)}
-          onChangeFiles={() => goTo('attachments')}
+          onChangeFiles={() => goTo('attachments', {})}
+          onFailed={() => requestAnimationFrame(() => scroller.current?.scrollToEnd())}
         />
       )}
     </Page>

@@ -5,9 +5,10 @@ import { ActionButton } from '../../components/ActionButton';
 import { Copy } from '../../components/Copy';
 import { Fact } from '../../components/Fact';
 import { Grow, Panel, Row } from '../../components/layout';
-import { FailureNotice, Notice } from '../../components/Notice';
+import { Notice } from '../../components/Notice';
 import type { FilingDraft } from '../../domain/drafts';
 import { asFailure } from '../../domain/failure';
+import { failureText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/words';
 import { DraftFileRow } from '../files/DraftFileRow';
 import { PickNotices } from '../files/PickNotices';
@@ -19,10 +20,12 @@ type Props = Readonly<{
   draft: FilingDraft;
   onDetour(detour: Detour): void;
   onChangeFiles(): void;
+  onFailed(): void;
 }>;
 
-export function ReviewStep({ draft, onDetour, onChangeFiles }: Props) {
-  const { t } = useWords();
+export function ReviewStep({ draft, onDetour, onChangeFiles, onFailed }: Props) {
+  const words = useWords();
+  const { t } = words;
   const { service, files, frozenBody } = draft;
   const reading = readFiling(draft);
   const answers = useAnswers(service, frozenBody?.fields ?? (reading.ok ? reading.value : {}));
@@ -31,10 +34,16 @@ export function ReviewStep({ draft, onDetour, onChangeFiles }: Props) {
   const submitting = useAction(() =>
     submitFiling(service).catch((error) => {
       const refused = asFailure(error).details.fields;
-      if (!answers.some(({ name }) => refused?.[name])) throw error;
-      onDetour({ refused });
+      if (answers.some(({ name }) => refused?.[name])) return onDetour({ refused });
+      onFailed();
+      throw error;
     })
   );
+  const { failure } = submitting;
+  const trouble = [
+    failure && failure.code !== 'cancelled' && failureText(words, failure),
+    frozenBody && !busy && t('filing.unconfirmed'),
+  ].filter(Boolean);
   const changeLink = (about: string, onPress: () => void) =>
     !locked && (
       <ActionButton look="plain" label={t('filing.change')} about={about} onPress={onPress} />
@@ -62,13 +71,18 @@ export function ReviewStep({ draft, onDetour, onChangeFiles }: Props) {
       </Row>
       {files.length === 0 && <Copy tone="mutedInk">{t('filing.noFiles')}</Copy>}
       {files.map((file) => (
-        <DraftFileRow key={file.id} draftKey={service} file={file} locked={locked} />
+        <DraftFileRow key={file.id} draftKey={service} file={file} locked={!!frozenBody} />
       ))}
       <PickNotices draftKey={service} />
       <Notice text={t('filing.whoSees')} />
-      {frozenBody && !busy && <Notice tone="attention" text={t('filing.unconfirmed')} />}
-      <FailureNotice {...submitting} />
-      <ActionButton label={t('filing.submit')} busy={busy} onPress={submitting.run} />
+      {trouble.length > 0 && (
+        <Notice tone={frozenBody ? 'attention' : 'alarm'} text={trouble.join(' ')} />
+      )}
+      <ActionButton
+        label={t(failure?.code === 'timeout' ? 'app.retry' : 'filing.submit')}
+        busy={busy}
+        onPress={submitting.run}
+      />
     </>
   );
 }

@@ -1,11 +1,11 @@
-import { isOpen, limits, type Service } from '@complaints/contracts';
+import type { Service } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { discardDraft } from '../../application/draftFiles';
 import { beginFiling, useFilingDraft } from '../../application/filing';
-import { useRequests } from '../../application/requests';
+import { useOpenLimitReached } from '../../application/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Copy } from '../../components/Copy';
@@ -21,9 +21,7 @@ export function ServiceCard({ service }: Readonly<{ service: Service }>) {
   const [asking, setAsking] = useState(false);
   const hasDraft = useFilingDraft(service, (draft) => !!draft?.updatedAt);
   const unconfirmed = useFilingDraft(service, (draft) => !!draft?.frozenBody);
-  const openCount = useRequests(
-    ({ items }) => items.filter(({ type, status }) => type === service && isOpen(status)).length
-  );
+  const atLimit = useOpenLimitReached(service);
   const name = t(`service.${service}.name`);
 
   function open() {
@@ -55,7 +53,7 @@ export function ServiceCard({ service }: Readonly<{ service: Service }>) {
           {t('filing.unconfirmed')}
         </Copy>
       )}
-      {!unconfirmed && openCount >= limits.openRequestsPerService && (
+      {!unconfirmed && atLimit && (
         <Copy size="tag" tone="attention">
           {t('failure.openLimit')}
         </Copy>

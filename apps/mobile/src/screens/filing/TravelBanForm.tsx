@@ -12,7 +12,7 @@ export function TravelBanForm({ field }: ServiceFormProps) {
   const countries = useMemo(() => countryOptions(words), [words]);
   return (
     <>
-      <TextField {...field('fullName')} />
+      <TextField {...field('fullName')} hint={words.t('hint.applicant')} />
       <TextField {...field('motherName')} />
       <DateField {...field('dateOfBirth')} />
       <IdNumberField {...field('nationalId')} />

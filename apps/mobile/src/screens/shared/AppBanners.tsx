@@ -7,24 +7,34 @@ import { saveAllDrafts, useDrafts } from '../../application/drafts';
 import { ActionButton, GlyphButton } from '../../components/ActionButton';
 import { Copy } from '../../components/Copy';
 import { Glyph, type GlyphName } from '../../components/Glyph';
-import { Grow, Row } from '../../components/layout';
+import { Grow, Row, Tap } from '../../components/layout';
 import { announce } from '../../device/screenReader';
 import { ignoreFailure } from '../../domain/failure';
 import { useWords } from '../../i18n/words';
 import { GUTTER } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
-export function Banner({
-  glyph,
-  text,
-  children,
-}: Readonly<{ glyph: GlyphName; text: string; children?: ReactNode }>) {
+type Props = Readonly<{ glyph: GlyphName; text: string; onOpen?(): void; children?: ReactNode }>;
+
+export function Banner({ glyph, text, onOpen, children }: Props) {
+  const { t } = useWords();
   useEffect(() => announce(text), [text]);
+  const words = (
+    <Copy size="tag" tone={onOpen ? 'action' : 'ink'}>
+      {text}
+    </Copy>
+  );
   return (
     <Row style={[styles.banner, { backgroundColor: usePalette().field }]}>
       <Glyph name={glyph} tone="attention" />
       <Grow>
-        <Copy size="tag">{text}</Copy>
+        {onOpen ? (
+          <Tap aria-label={`${t('files.open')}: ${text}`} onPress={onOpen}>
+            {words}
+          </Tap>
+        ) : (
+          words
+        )}
       </Grow>
       {children}
     </Row>

@@ -7,7 +7,7 @@ import {
   registerForPush,
   type Push,
 } from '../../application/notifications';
-import { ActionButton } from '../../components/ActionButton';
+import { GlyphButton } from '../../components/ActionButton';
 import { ignoreFailure } from '../../domain/failure';
 import { useWords } from '../../i18n/words';
 import { Banner } from './AppBanners';
@@ -15,7 +15,7 @@ import { Banner } from './AppBanners';
 const SHOWN_FOR_MS = 8000;
 
 /** Mounted only once signed in and unlocked, so that a tap on a push waits until then. */
-export function PushBanner() {
+export function PushBanner({ isOnScreen }: Readonly<{ isOnScreen(push: Push): boolean }>) {
   const { t } = useWords();
   const navigation = useNavigation();
   const [push, setPush] = useState<Push | null>(null);
@@ -24,9 +24,10 @@ export function PushBanner() {
     navigation.navigate('RequestDetail', { requestId });
   };
   const onTap = useEffectEvent(open);
+  const onArrival = useEffectEvent((arrived: Push) => isOnScreen(arrived) || setPush(arrived));
 
   useEffect(() => void registerForPush(t('notifications.channel')).catch(ignoreFailure), [t]);
-  useEffect(() => onPushReceived(setPush), []);
+  useEffect(() => onPushReceived((arrived) => onArrival(arrived)), []);
   // The navigator takes up its signed-in screens just after this mounts.
   useEffect(() => onPushOpened((tapped) => void setTimeout(() => onTap(tapped))), []);
   useEffect(() => {
@@ -36,13 +37,8 @@ export function PushBanner() {
 
   return (
     push && (
-      <Banner glyph="bell-outline" text={push.text}>
-        <ActionButton
-          look="plain"
-          label={t('files.open')}
-          about={push.text}
-          onPress={() => open(push)}
-        />
+      <Banner glyph="bell-outline" text={push.text} onOpen={() => open(push)}>
+        <GlyphButton glyph="close" label={t('app.close')} onPress={() => setPush(null)} />
       </Banner>
     )
   );

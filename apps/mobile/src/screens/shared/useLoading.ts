@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useCatchUps } from '../../application/liveUpdates';
+import { useCatchUps } from '../../application/catchUp';
 import { useAction } from './useAction';
 
 /** Loads when the screen opens, and again whenever live events may have been missed. */

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useCatchUps } from '../../application/liveUpdates';
+import { useCatchUps } from '../../application/catchUp';
 import { markRead, useRequests } from '../../application/requests';
 import { ignoreFailure } from '../../domain/failure';
 

@@ -23,7 +23,7 @@ export function LogInScreen({ navigation, route }: ScreenProps<'LogIn'>) {
   });
   return (
     <Page title={t('signIn.logIn')} onBack={() => navigation.popTo('Welcome')}>
-      {notice && <Notice text={t(`notice.${notice}`)} />}
+      {notice && <Notice tone="attention" text={t(`notice.${notice}`)} />}
       <PhoneField form={form} name="phone" label={t('signIn.phone')} />
       <TextField
         form={form}

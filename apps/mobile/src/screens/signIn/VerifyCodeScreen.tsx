@@ -1,7 +1,7 @@
 import { VerifyBody } from '@complaints/contracts';
 import { useEffect, useState } from 'react';
 
-import { resendCode, useChallenge, verifyCode } from '../../application/challenge';
+import { forgetChallenge, resendCode, useChallenge, verifyCode } from '../../application/challenge';
 import { ActionButton } from '../../components/ActionButton';
 import { Copy } from '../../components/Copy';
 import { TextField } from '../../components/form/textFields';
@@ -42,6 +42,7 @@ function ResendButton() {
 export function VerifyCodeScreen({ navigation }: ScreenProps<'VerifyCode'>) {
   const { t } = useWords();
   const { id, purpose, phone } = useChallenge();
+  useEffect(() => navigation.addListener('beforeRemove', forgetChallenge), [navigation]);
   const { form, footer, submit } = useShortForm({
     label: t('signIn.verify'),
     read(values) {

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+
+import { useChallenge } from '../../application/challenge';
 import { useSession } from '../../application/session';
 import { ActionButton } from '../../components/ActionButton';
 import { Notice } from '../../components/Notice';
@@ -9,6 +12,9 @@ import type { ScreenProps } from '../../navigation/routes';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useWords();
   const deleted = useSession(({ notice }) => notice === 'deleted');
+  useEffect(() => {
+    if (useChallenge.getState().resumed) navigation.navigate('VerifyCode');
+  }, [navigation]);
   return (
     <Page title={t('app.name')}>
       {deleted && <Notice tone="action" text={t('notice.deleted')} />}

@@ -6,6 +6,7 @@ import {
   refreshNotifications,
   useNotifications,
 } from '../../application/notifications';
+import { useRequests } from '../../application/requests';
 import { Copy } from '../../components/Copy';
 import { Glyph } from '../../components/Glyph';
 import { Grow, Panel, Row, Tap } from '../../components/layout';
@@ -20,6 +21,10 @@ import { SyncState } from './SyncState';
 function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notification) {
   const { t, either, moment } = useWords();
   const navigation = useNavigation();
+  const service = useRequests(({ items }) => items.find(({ id }) => id === requestId)?.type);
+  // On a line of its own, the reference is never split at a hyphen.
+  const title = either(titleAr, titleEn).replace(' R-', '\nR-');
+  const about = [service && t(`service.${service}.name`), t(`notifications.${kind}`), moment(at)];
   return (
     <Tap
       onPress={() =>
@@ -33,11 +38,10 @@ function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notifi
             tone={read ? 'mutedInk' : 'action'}
           />
           <Grow>
-            <Copy size={read ? 'body' : 'strong'}>{either(titleAr, titleEn)}</Copy>
-            <Copy
-              size="detail"
-              tone="mutedInk"
-            >{`${t(`notifications.${kind}`)} · ${moment(at)}`}</Copy>
+            <Copy size={read ? 'body' : 'strong'}>{title}</Copy>
+            <Copy size="detail" tone="mutedInk">
+              {about.filter(Boolean).join(' · ')}
+            </Copy>
             {!read && (
               <Copy size="tag" tone="action">
                 {t('notifications.unread')}

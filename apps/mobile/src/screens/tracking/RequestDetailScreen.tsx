@@ -1,7 +1,9 @@
+import { useHasUnsentMessage } from '../../application/chat';
 import { useNotifications } from '../../application/notifications';
 import { openRequest, useRequests } from '../../application/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { Fact } from '../../components/Fact';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { leadingEvent } from '../../domain/timeline';
 import { useWords } from '../../i18n/words';
@@ -38,6 +40,7 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
   const detail = useRequests(({ details }) => details[requestId]);
   const listed = useRequests(({ items }) => items.find(({ id }) => id === requestId));
   const loading = useLoading(() => openRequest(requestId));
+  const unsent = useHasUnsentMessage(requestId);
   useMarkRead(requestId, 'status', detail?.updatedAt);
 
   // The list's row is at hand before the detail, and may know of a later status.
@@ -51,6 +54,19 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
       readOnly
     >
       {current && <SyncState {...loading} />}
+      {detail && detail !== latest && loading.failure && (
+        <Notice tone="attention" text={t('tracking.newerUpdate')} />
+      )}
+      {unsent && (
+        <Notice tone="attention" text={t('tracking.unsent')}>
+          <ActionButton
+            look="outlined"
+            label={t('files.open')}
+            about={t('chat.title')}
+            onPress={openChat}
+          />
+        </Notice>
+      )}
       {latest && (
         <>
           <WhatMattersNow

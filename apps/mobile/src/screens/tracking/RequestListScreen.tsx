@@ -1,4 +1,4 @@
-import type { RequestSummary } from '@complaints/contracts';
+import { services, type RequestSummary } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
 import { refreshRequests, useRequests } from '../../application/requests';
@@ -10,6 +10,7 @@ import { useWords } from '../../i18n/words';
 import { LoadState } from '../shared/LoadState';
 import { useAction } from '../shared/useAction';
 import { useLoading } from '../shared/useLoading';
+import { DraftRow } from './DraftRow';
 import { RequestRow } from './RequestRow';
 import { SyncState } from './SyncState';
 
@@ -40,7 +41,14 @@ export function RequestListScreen() {
         renderItem={renderRow}
         refreshing={pulling.busy}
         onRefresh={pulling.run}
-        ListHeaderComponent={<SyncState {...pulling} />}
+        ListHeaderComponent={
+          <>
+            <SyncState {...pulling} />
+            {services.map((service) => (
+              <DraftRow key={service} service={service} />
+            ))}
+          </>
+        }
         ListEmptyComponent={synced ? empty : <FirstLoad />}
       />
     </Page>

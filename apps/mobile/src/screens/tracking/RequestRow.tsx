@@ -2,6 +2,7 @@ import type { RequestSummary } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { useHasUnsentMessage } from '../../application/chat';
 import { Copy } from '../../components/Copy';
 import { Glyph } from '../../components/Glyph';
 import { Grow, Panel, Row, Tap } from '../../components/layout';
@@ -18,12 +19,12 @@ export function RequestRow({ request }: Readonly<{ request: RequestSummary }>) {
   const service = t(`service.${type}.name`);
   const department = useDepartmentName()(request.departmentId);
   const updated = moment(request.updatedAt);
-  const unread = unreadCount > 0 ? [t('tracking.unread', { count: unreadCount })] : [];
+  const unread = unreadCount > 0 && t('tracking.unread', { count: unreadCount });
+  const unsent = useHasUnsentMessage(id) && t('tracking.unsent');
+  const spoken = [service, refNo, t(`status.${status}`), department, updated, unread, unsent];
   return (
     <Tap
-      aria-label={[service, refNo, t(`status.${status}`), department, updated, ...unread].join(
-        ', '
-      )}
+      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('RequestDetail', { requestId: id })}
     >
       <Panel style={styles.row}>
@@ -46,6 +47,11 @@ export function RequestRow({ request }: Readonly<{ request: RequestSummary }>) {
             {updated}
           </Copy>
         </Row>
+        {unsent && (
+          <Copy size="tag" tone="alarm">
+            {unsent}
+          </Copy>
+        )}
       </Panel>
     </Tap>
   );

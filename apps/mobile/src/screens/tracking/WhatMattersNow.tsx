@@ -15,7 +15,8 @@ export function WhatMattersNow({ status, leading, onReply }: Props) {
   const asking = status === 'needsInfo';
   return (
     <Panel style={leading?.toStatus === 'resolved' && { backgroundColor: actionTint }}>
-      <Row>
+      <Row wrap>
+        {status === 'closed' && leading && <StatusChip status={leading.toStatus} />}
         <StatusChip status={status} />
       </Row>
       {leading?.note ? (

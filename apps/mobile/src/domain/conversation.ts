@@ -1,0 +1,20 @@
+import type { Message, StatusEvent } from '@complaints/contracts';
+
+import type { Feed } from './feed';
+import { newestFirst } from './requestList';
+
+export type Question = StatusEvent & { note: string };
+
+const timeOf = (entry: Message | Question) => ('sentAt' in entry ? entry.sentAt : entry.at);
+
+/** The messages and the department's questions, which a reply answers, oldest first. */
+export function conversationOf(thread: Feed<Message> | undefined, events: readonly StatusEvent[]) {
+  const messages = thread?.items ?? [];
+  // A question from before the loaded pages would hide the gap.
+  const since = (thread?.next && messages.at(-1)?.sentAt) || '';
+  const questions = events.filter(
+    (event): event is Question =>
+      event.toStatus === 'needsInfo' && !!event.note && event.at >= since
+  );
+  return [...messages, ...questions].sort((a, b) => newestFirst(timeOf(b), timeOf(a)));
+}
