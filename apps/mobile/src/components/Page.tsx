@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { moveFocusTo } from '../device/screenReader';
 import { useWords } from '../i18n/words';
-import { GUTTER } from '../theme/metrics';
+import { FIXED_TEXT_SCALE, GUTTER } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 import { GlyphButton } from './ActionButton';
 import { Copy } from './Copy';
@@ -53,7 +53,13 @@ export function Page({ title, onBack, fixed, readOnly, scroller, children }: Pro
     >
       <Row style={onBack ? styles.slim : styles.large}>
         {onBack && <GlyphButton glyph="arrow-left" label={t('app.back')} onPress={onBack} />}
-        <Copy ref={heading} role="heading" aria-level={1} size={onBack ? 'header' : 'title'}>
+        <Copy
+          ref={heading}
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+          size={onBack ? 'header' : 'title'}
+        >
           {title}
         </Copy>
       </Row>
@@ -78,6 +84,6 @@ export function Page({ title, onBack, fixed, readOnly, scroller, children }: Pro
 const styles = StyleSheet.create({
   page: { flex: 1 },
   slim: { padding: 4, columnGap: 4 },
-  large: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4 },
+  large: { paddingStart: GUTTER, paddingTop: GUTTER, paddingBottom: 4 },
   content: { flexGrow: 1, padding: GUTTER, paddingTop: 8, gap: GUTTER },
 });

@@ -12,3 +12,8 @@ export function readsRightToLeft(text: string): boolean | null {
 export function isolateNumbers(text: string): string {
   return text.replace(PHONE_OR_REFERENCE, '\u2066$&\u2069');
 }
+
+/** On a line of its own, a reference is never split at a hyphen. */
+export function referenceOnOwnLine(title: string): string {
+  return title.replace(' R-', '\nR-');
+}

@@ -12,7 +12,7 @@ import { ServicesScreen } from '../screens/filing/ServicesScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { NotificationsScreen } from '../screens/tracking/NotificationsScreen';
 import { RequestListScreen } from '../screens/tracking/RequestListScreen';
-import { radii } from '../theme/metrics';
+import { FIXED_TEXT_SCALE, radii } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
 import type { TabRoutes } from './routes';
 
@@ -54,7 +54,11 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
               <Glyph name={glyphs[name]} tone={selected ? 'action' : 'mutedInk'} />
               <UnreadBadge count={count} />
             </View>
-            <Copy size="tab" tone={selected ? 'action' : 'mutedInk'}>
+            <Copy
+              size="tab"
+              maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+              tone={selected ? 'action' : 'mutedInk'}
+            >
               {label}
             </Copy>
           </Tap>

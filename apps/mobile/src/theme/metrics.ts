@@ -3,6 +3,9 @@ export const GAP = 12;
 export const TOUCH = 48;
 export const PRESSED = { opacity: 0.6 };
 
+/** Bars that do not scroll grow no further with the system's text size, to leave room. */
+export const FIXED_TEXT_SCALE = 2;
+
 export const radii = { panel: 16, input: 12, full: 999 };
 
 // Arabic needs more room between lines than Latin does.

@@ -9,6 +9,7 @@ import {
 } from '../../application/notifications';
 import { GlyphButton } from '../../components/ActionButton';
 import { ignoreFailure } from '../../domain/failure';
+import { referenceOnOwnLine } from '../../domain/textDirection';
 import { useWords } from '../../i18n/words';
 import { Banner } from './AppBanners';
 
@@ -37,7 +38,7 @@ export function PushBanner({ isOnScreen }: Readonly<{ isOnScreen(push: Push): bo
 
   return (
     push && (
-      <Banner glyph="bell-outline" text={push.text} onOpen={() => open(push)}>
+      <Banner glyph="bell-outline" text={referenceOnOwnLine(push.text)} onOpen={() => open(push)}>
         <GlyphButton glyph="close" label={t('app.close')} onPress={() => setPush(null)} />
       </Banner>
     )

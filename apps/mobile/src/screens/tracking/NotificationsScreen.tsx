@@ -14,6 +14,7 @@ import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
 import { Poster } from '../../components/Poster';
+import { referenceOnOwnLine } from '../../domain/textDirection';
 import { useWords } from '../../i18n/words';
 import { useAction } from '../shared/useAction';
 import { SyncState } from './SyncState';
@@ -22,9 +23,8 @@ function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notifi
   const { t, either, moment } = useWords();
   const navigation = useNavigation();
   const service = useRequests(({ items }) => items.find(({ id }) => id === requestId)?.type);
-  // On a line of its own, the reference is never split at a hyphen.
-  const title = either(titleAr, titleEn).replace(' R-', '\nR-');
-  const about = [service && t(`service.${service}.name`), t(`notifications.${kind}`), moment(at)];
+  const title = referenceOnOwnLine(either(titleAr, titleEn));
+  const about = [service && t(`service.${service}.name`), t(`notifications.${kind}`)];
   return (
     <Tap
       onPress={() =>
@@ -40,7 +40,7 @@ function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notifi
           <Grow>
             <Copy size={read ? 'body' : 'strong'}>{title}</Copy>
             <Copy size="detail" tone="mutedInk">
-              {about.filter(Boolean).join(' · ')}
+              {`${about.filter(Boolean).join(' · ')}\n${moment(at)}`}
             </Copy>
             {!read && (
               <Copy size="tag" tone="action">
