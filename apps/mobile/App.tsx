@@ -23,7 +23,8 @@ enableScreens();
 export function App() {
   const [fontsLoaded, fontError] = useFonts(bundledFonts);
   const preferences = usePreferences();
-  const phase = useSession((session) => session.phase);
+  const launching = useSession(({ phase }) => phase === 'launching');
+  const troubled = useSession(({ phase }) => phase === 'unreadable' || phase === 'otherTab');
   const systemScheme = useColorScheme();
   const language = languageOf(preferences);
   const dark =
@@ -35,8 +36,7 @@ export function App() {
     return watchDevice();
   }, []);
 
-  const ready = phase !== 'launching' && (fontsLoaded || !!fontError);
-  const troubled = phase === 'unreadable' || phase === 'otherTab';
+  const ready = !launching && (fontsLoaded || !!fontError);
   return (
     <SafeAreaProvider style={{ backgroundColor: palette.ground }}>
       <KeyboardProvider>

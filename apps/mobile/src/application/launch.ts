@@ -30,6 +30,7 @@ export async function launch(): Promise<void> {
     loadContent().catch(ignoreFailure);
     await loadPreferences();
     const stored = await readStoredSession();
+    if (stored?.token) useSession.setState({ phase: 'opening' });
     const recoveredFiles = stored ? await recoverPickedFiles().catch(() => []) : [];
     await sweepPlainFiles().catch(ignoreFailure);
     useSession.setState({ recoveredFiles });

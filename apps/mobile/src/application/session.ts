@@ -24,7 +24,9 @@ import { useRequests } from './requests';
 
 export type SignInNotice = 'expired' | 'deleted' | 'codeUsed' | 'passwordReset' | 'usePassword';
 
-type Phase = 'launching' | 'signedOut' | 'locked' | 'signedIn' | 'unreadable' | 'otherTab';
+/** While `opening`, the tabs are drawn empty, as the account's data is read. */
+type Phase =
+  'launching' | 'opening' | 'signedOut' | 'locked' | 'signedIn' | 'unreadable' | 'otherTab';
 
 export const useSession = create(() => ({
   phase: 'launching' as Phase,

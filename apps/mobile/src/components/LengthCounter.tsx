@@ -1,5 +1,4 @@
 import { countCharacters, tidyText } from '@complaints/contracts';
-import { useDeferredValue } from 'react';
 
 import { useWords } from '../i18n/words';
 import { Copy } from './Copy';
@@ -7,8 +6,7 @@ import { Copy } from './Copy';
 /** Counts as the server does. The text itself is never cut. */
 export function LengthCounter({ text, limit }: Readonly<{ text: string; limit: number }>) {
   const { t } = useWords();
-  // The letter is painted first; its count follows.
-  const used = countCharacters(tidyText(useDeferredValue(text)));
+  const used = countCharacters(tidyText(text));
   return used > limit ? (
     <Copy size="tag" tone="alarm">
       {t('form.tooMany', { extra: used - limit })}

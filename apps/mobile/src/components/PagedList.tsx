@@ -1,7 +1,14 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GAP, GUTTER } from '../theme/metrics';
+
+const SCREENFUL = 10;
+const DRAWN_AHEAD = 250;
+const SETTLING_MS = 300;
+
+const inOneBatch = { initialDrawBatchSize: SCREENFUL };
 
 const idOf = (item: { id: string }) => item.id;
 
@@ -12,17 +19,33 @@ function Gap() {
   return <View style={styles.gap} />;
 }
 
+/** A list first draws only the rows on screen, and takes in the rest a moment later. */
+function useSettled(hasRows: boolean): boolean {
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const settling = hasRows ? setTimeout(() => setSettled(true), SETTLING_MS) : undefined;
+    return () => clearTimeout(settling);
+  }, [hasRows]);
+  return settled;
+}
+
 export function PagedList<Item extends { id: string }>(props: FlashListProps<Item>) {
+  const { data, onEndReached, maintainVisibleContentPosition: keeping } = props;
+  const settled = useSettled(!!data?.length);
+  const whole = settled || keeping?.startRenderingFromBottom;
   return (
     <FlashList
       keyExtractor={idOf}
       tabIndex={0}
-      drawDistance={250}
+      drawDistance={settled ? DRAWN_AHEAD : 0}
+      overrideProps={inOneBatch}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={noPositionKeeping}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       {...props}
+      data={whole ? data : data?.slice(0, SCREENFUL)}
+      onEndReached={whole ? onEndReached : undefined}
     />
   );
 }

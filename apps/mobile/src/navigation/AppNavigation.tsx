@@ -6,6 +6,7 @@ import {
 
 import type { Push } from '../application/notifications';
 import { useWords } from '../i18n/words';
+import { OnceOpen } from '../screens/shared/OnceOpen';
 import { PushBanner } from '../screens/shared/PushBanner';
 import { usePalette } from '../theme/palette';
 import { guardCapture } from './captureGuard';
@@ -35,7 +36,11 @@ export function AppNavigation() {
       onReady={guard}
       onStateChange={guard}
     >
-      {stage === 'signedIn' && <PushBanner isOnScreen={isInOpenChat} />}
+      {stage === 'signedIn' && (
+        <OnceOpen>
+          <PushBanner isOnScreen={isInOpenChat} />
+        </OnceOpen>
+      )}
       <ScreenStack />
     </NavigationContainer>
   );

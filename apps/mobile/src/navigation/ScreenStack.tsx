@@ -61,11 +61,12 @@ const stages = {
 
 export function useStage(): keyof typeof stages {
   const { language, tutorialSeen } = usePreferences();
-  const { phase, offerBiometrics } = useSession();
-  if (phase === 'locked') return phase;
-  if (phase === 'signedIn') return offerBiometrics ? 'offer' : phase;
-  if (!language) return 'language';
-  return tutorialSeen ? 'signedOut' : 'tutorial';
+  return useSession(({ phase, offerBiometrics }) => {
+    if (phase === 'locked') return phase;
+    if (phase === 'signedIn' || phase === 'opening') return offerBiometrics ? 'offer' : 'signedIn';
+    if (!language) return 'language';
+    return tutorialSeen ? 'signedOut' : 'tutorial';
+  });
 }
 
 export function ScreenStack() {

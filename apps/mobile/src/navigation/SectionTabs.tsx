@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRequests } from '../application/requests';
@@ -10,6 +11,7 @@ import { useWords } from '../i18n/words';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ServicesScreen } from '../screens/filing/ServicesScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
+import { OnceOpen } from '../screens/shared/OnceOpen';
 import { NotificationsScreen } from '../screens/tracking/NotificationsScreen';
 import { RequestListScreen } from '../screens/tracking/RequestListScreen';
 import { FIXED_TEXT_SCALE, radii } from '../theme/metrics';
@@ -68,6 +70,8 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+const onceOpen = ({ children }: { children: ReactNode }) => <OnceOpen>{children}</OnceOpen>;
+
 export function SectionTabs() {
   return (
     <Sections.Navigator
@@ -76,10 +80,12 @@ export function SectionTabs() {
       detachInactiveScreens
     >
       <Sections.Screen name="Requests" component={RequestListScreen} />
-      <Sections.Screen name="New" component={ServicesScreen} />
-      <Sections.Screen name="Notifications" component={NotificationsScreen} />
-      <Sections.Screen name="Help" component={HelpScreen} />
-      <Sections.Screen name="Account" component={AccountScreen} />
+      <Sections.Group screenLayout={onceOpen}>
+        <Sections.Screen name="New" component={ServicesScreen} />
+        <Sections.Screen name="Notifications" component={NotificationsScreen} />
+        <Sections.Screen name="Help" component={HelpScreen} />
+        <Sections.Screen name="Account" component={AccountScreen} />
+      </Sections.Group>
     </Sections.Navigator>
   );
 }

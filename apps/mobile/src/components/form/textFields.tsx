@@ -1,5 +1,5 @@
 import { limits } from '@complaints/contracts';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
@@ -14,6 +14,8 @@ type Props = FieldProps & Readonly<{ box?: InputBoxProps; long?: boolean; secret
 export function TextField({ box, long, secret, ...field }: Props) {
   const { t } = useWords();
   const [hidden, setHidden] = useState(true);
+  // The box keeps its own text, so a letter is painted without waiting for the form to redraw.
+  const [initial] = useState(() => field.form.getValues(field.name) as string | undefined);
   return (
     <FieldFrame<string> {...field} empty="">
       {({ value, onChange, wrong, described, input }) => (
@@ -23,9 +25,9 @@ export function TextField({ box, long, secret, ...field }: Props) {
               ref={input}
               aria-label={field.label}
               {...described}
-              {...{ value, wrong, multiline: long }}
+              {...{ defaultValue: initial, text: value, wrong, multiline: long }}
               {...(secret && { secureTextEntry: hidden, autoCapitalize: 'none' })}
-              onChangeText={onChange}
+              onChangeText={(text) => startTransition(() => onChange(text))}
               style={[styles.box, long && styles.long]}
               {...box}
             />

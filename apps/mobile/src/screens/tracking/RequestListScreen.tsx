@@ -8,6 +8,7 @@ import { PagedList } from '../../components/PagedList';
 import { Poster } from '../../components/Poster';
 import { useWords } from '../../i18n/words';
 import { LoadState } from '../shared/LoadState';
+import { OnceOpen } from '../shared/OnceOpen';
 import { useAction } from '../shared/useAction';
 import { useLoading } from '../shared/useLoading';
 import { DraftRow } from './DraftRow';
@@ -49,7 +50,15 @@ export function RequestListScreen() {
             ))}
           </>
         }
-        ListEmptyComponent={synced ? empty : <FirstLoad />}
+        ListEmptyComponent={
+          synced ? (
+            empty
+          ) : (
+            <OnceOpen>
+              <FirstLoad />
+            </OnceOpen>
+          )
+        }
       />
     </Page>
   );
