@@ -21,5 +21,13 @@ module.exports = {
   testTimeout: 30_000,
   collectCoverageFrom: ['src/**/*.{ts,tsx}', '!**/*.web.*', '!**/{__tests__,test-utils}/**'],
   coverageReporters: ['text-summary'],
-  coverageThreshold: { './src/device/': { lines: 90 } },
+  // Screens and components are mostly tested in the browser, which this does not count.
+  coverageThreshold: {
+    './src/application/': { lines: 85 },
+    './src/db/': { lines: 90 },
+    './src/device/': { lines: 95 },
+    './src/domain/': { lines: 90 },
+    './src/sync/': { lines: 85 },
+    './src/validation/': { lines: 95 },
+  },
 };

@@ -37,6 +37,9 @@ const SENSITIVE = [
 ];
 
 let navigation;
+let walked;
+
+beforeEach(() => (walked = new Set(['Tabs'])));
 
 async function showApp() {
   for (const name of [
@@ -71,10 +74,17 @@ const press = async (name, role = 'button') =>
 
 async function expectGuarded(route) {
   await reach(route);
+  walked.add(route);
   const blocked = SENSITIVE.includes(route);
   // Lifting is put off, so a block counts only if it outlasts that delay.
   if (blocked) await pause(LONGER_THAN_A_TRANSITION_MS);
   await eventually(() => expect([route, phone.state.captureBlocked]).toEqual([route, blocked]));
+}
+
+function expectEveryRouteWalked() {
+  const { routeNames, routes } = navigation.getRootState();
+  const all = [...routeNames, ...(routes[0].state?.routeNames ?? [])];
+  expect(all.filter((name) => !walked.has(name))).toEqual([]);
 }
 
 async function push(route, params?) {
@@ -113,6 +123,7 @@ test('acceptance check 10: the screens before sign-in may be captured', async ()
   }
   await pause(LONGER_THAN_A_TRANSITION_MS);
   expect(phone.state.captureBlocked).toBe(false);
+  expectEveryRouteWalked();
 });
 
 test('acceptance check 10: the capture block follows pushes, pops and tab changes', async () => {
@@ -145,6 +156,7 @@ test('acceptance check 10: the capture block follows pushes, pops and tab change
   }
   await popTo('Account');
   await changeTab('Requests');
+  expectEveryRouteWalked();
 });
 
 test('acceptance check 1: registering leads to the biometric offer, then to the list', async () => {
