@@ -41,15 +41,18 @@ test('a long list keeps its place, and draws few rows, behind an opened request'
   await expect.poll(rowInTheMiddle).toContain(/R-[\d-]+/.exec(opened ?? '')?.[0]);
 });
 
-test('an image opens inside the app, and can be enlarged', async ({ citizen, page }) => {
+test('an image opens inside the app, and is enlarged about its middle', async ({
+  citizen,
+  page,
+}) => {
+  await citizen.register('ar');
   const { files } = citizen.words;
-  await citizen.register();
   await fileRequest(citizen, 'detainee', [await png('order.png')]);
   await citizen.press(`${files.open}: order.png`);
   const image = page.getByRole('img', { name: 'order.png' });
   await expect.poll(() => image.boundingBox()).toMatchObject({ width: 390, height: 260 });
   await citizen.press(files.zoomIn);
-  await expect.poll(() => image.boundingBox()).toMatchObject({ width: 780, height: 520 });
+  await expect.poll(() => image.boundingBox()).toMatchObject({ x: -195, width: 780, height: 520 });
   citizen.audited = true;
   await citizen.check('zoomed');
 });
@@ -73,4 +76,44 @@ test('Reply shows the question, and a rejection is still named once closed', asy
   await reviewer.move(reference, 'closed');
   await citizen.sees(status.closed);
   await citizen.sees(status.rejected);
+});
+
+test('a long chat pages back, and returns to its end for a new or failed message', async ({
+  citizen,
+  context,
+  page,
+  reviewer,
+  standIn,
+}) => {
+  const { app, chat, tracking } = citizen.words;
+  const reference = await seed(standIn.url, await registered(citizen), 1, 70);
+  await page.reload();
+  await citizen.press(new RegExp(reference));
+  await citizen.press(new RegExp(tracking.openChat));
+  await expect(citizen.text('The last word')).toBeInViewport();
+
+  async function scrollBackTo(text: string) {
+    await page.mouse.move(195, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, -600);
+      await expect(citizen.text(text)).toBeInViewport({ timeout: 150 });
+    }).toPass({ intervals: [0] });
+  }
+  await scrollBackTo('Note 70');
+  await reviewer.write(reference, 'One more thing');
+  await expect(citizen.text('One more thing')).toBeInViewport();
+
+  await scrollBackTo('Note 70');
+  await context.setOffline(true);
+  await citizen.type(chat.message, 'Any news?');
+  await citizen.press(chat.send);
+  await expect(citizen.button(app.retry)).toBeInViewport({ ratio: 1 });
+});
+
+test('a second tab says so, and offers only Retry', async ({ citizen, context }) => {
+  await citizen.register();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText(citizen.words.app.otherTab).first()).toBeVisible();
+  await expect(second.getByRole('button')).toHaveText([citizen.words.app.retry]);
 });

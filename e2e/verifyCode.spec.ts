@@ -38,3 +38,19 @@ test('a number typed with its own code shows its own country', async ({ citizen 
   await citizen.type(signIn.phone, '+49 0151-23456789');
   await expect(citizen.button(`${form.countryCode}: Germany`)).toBeVisible();
 });
+
+test('a code that expires after a restart can be sent again', async ({
+  citizen,
+  page,
+  reviewer,
+}) => {
+  const { failure, signIn } = citizen.words;
+  await citizen.launch();
+  await citizen.askToRegister();
+  await citizen.sees(signIn.verifyTitle);
+  await page.reload();
+  await reviewer.wait(301);
+  await citizen.enterCode();
+  await citizen.sees(failure.codeExpired);
+  await expect(citizen.button(new RegExp(signIn.resend))).toBeVisible();
+});

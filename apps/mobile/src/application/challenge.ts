@@ -15,18 +15,23 @@ export const useChallenge = create(() => ({
   phone: '',
   /** A moment rather than a count, since timers pause in the background. */
   resendAt: 0,
+  expiresAt: 0,
   /** A try went unanswered, so the code may already be spent. */
   replyLost: false,
   resumed: false,
   resetToken: '',
 }));
 
-async function noteSent(purpose: contract.CodePurpose, phone: string, sent: contract.Challenge) {
-  const after = (seconds: number) => Date.now() + seconds * 1000;
-  const challenge = { id: sent.challengeId, purpose, phone, resendAt: after(sent.resendInSeconds) };
-  useChallenge.setState(challenge);
+async function keepForRestart(replyLost = useChallenge.getState().replyLost): Promise<void> {
+  const { id, purpose, phone, resendAt, expiresAt } = useChallenge.getState();
   if (useSession.getState().phase !== 'signedOut') return;
-  await storeChallenge({ ...challenge, expiresAt: after(sent.expiresInSeconds) });
+  await storeChallenge({ id, purpose, phone, resendAt, expiresAt, replyLost });
+}
+
+function noteSent({ challengeId, resendInSeconds, expiresInSeconds }: contract.Challenge): void {
+  const after = (seconds: number) => Date.now() + seconds * 1000;
+  const [resendAt, expiresAt] = [after(resendInSeconds), after(expiresInSeconds)];
+  useChallenge.setState({ id: challengeId, resendAt, expiresAt });
 }
 
 export async function startChallenge(
@@ -35,20 +40,21 @@ export async function startChallenge(
   ask: () => Promise<contract.Challenge>
 ): Promise<void> {
   await requireOnline();
-  await noteSent(purpose, phone, await ask());
-  useChallenge.setState({ replyLost: false });
+  noteSent(await ask());
+  useChallenge.setState({ purpose, phone, replyLost: false });
+  await keepForRestart();
 }
 
 export async function resendCode(): Promise<void> {
   await requireOnline();
-  const { id, purpose, phone } = useChallenge.getState();
-  await noteSent(purpose, phone, await publicApi.resend(id));
+  noteSent(await publicApi.resend(useChallenge.getState().id));
+  await keepForRestart();
 }
 
-/** Takes up a code that was on its way when the app was ended. It may even have been tried. */
+/** Takes up a code that was on its way when the app was ended. */
 export async function resumeChallenge(): Promise<void> {
   const challenge = await readLiveChallenge();
-  if (challenge) useChallenge.setState({ ...challenge, replyLost: true, resumed: true });
+  if (challenge) useChallenge.setState({ ...challenge, resumed: true });
 }
 
 export function forgetChallenge(): Promise<unknown> {
@@ -76,6 +82,7 @@ async function spend(purpose: contract.CodePurpose, body: { challengeId: string;
 export async function verifyCode(code: string): Promise<'verified' | 'spent'> {
   await requireOnline();
   const { id, purpose, phone, replyLost } = useChallenge.getState();
+  await keepForRestart(true);
   try {
     await spend(purpose, { challengeId: id, code });
     useChallenge.setState({ phone: '' });
@@ -93,6 +100,7 @@ export async function verifyCode(code: string): Promise<'verified' | 'spent'> {
       const user = purpose === 'reset' ? null : await refreshProfile();
       if (purpose === 'changePhone' && user?.phone === phone) return 'verified';
     }
+    await keepForRestart();
     if (purpose === 'delete' && !failure.unanswered) await noteConfirmingDeletion(undefined);
     throw error;
   }

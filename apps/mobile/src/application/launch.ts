@@ -8,15 +8,15 @@ import { ignoreFailure } from '../domain/failure';
 import { resumeChallenge } from './challenge';
 import { noteReach, useConnection } from './connection';
 import { loadContent } from './content';
-import { wakeLiveUpdates } from './liveUpdates';
+import { wakeOnForeground, wakeOnReconnect } from './liveUpdates';
 import { loadPreferences } from './preferences';
 import { enterAccount, troubleFrom, useSession } from './session';
 
 export function watchDevice(): () => void {
   const stops = [
     watchNetwork(noteReach),
-    watchForeground(wakeLiveUpdates),
-    useConnection.subscribe(({ online }) => online && wakeLiveUpdates()),
+    watchForeground(wakeOnForeground),
+    useConnection.subscribe(({ online }) => online && wakeOnReconnect()),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,4 +1,5 @@
 import { ignoreFailure } from '../domain/failure';
+import { spacedOut } from '../domain/spacedOut';
 import { connectLive } from '../sync/socket';
 import { catchUp } from './catchUp';
 import { noteMessage, refreshThread, useLiveLink } from './chat';
@@ -27,10 +28,19 @@ export function startLiveUpdates(): void {
   useLiveLink.setState({ link });
 }
 
-/** For a return to the foreground or to the network. */
-export function wakeLiveUpdates(): void {
-  const { link } = useLiveLink.getState();
-  if (!link) return;
-  link.hurry();
-  catchUp();
+function catchUpIfSignedIn(): void {
+  if (useLiveLink.getState().link) catchUp();
+}
+
+// One failed call and another's reply look like a return, which would start the same calls again.
+const catchUpUnhurried = spacedOut(catchUpIfSignedIn);
+
+export function wakeOnForeground(): void {
+  useLiveLink.getState().link?.hurry();
+  catchUpIfSignedIn();
+}
+
+export function wakeOnReconnect(): void {
+  useLiveLink.getState().link?.hurry();
+  catchUpUnhurried();
 }

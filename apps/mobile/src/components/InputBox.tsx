@@ -12,8 +12,6 @@ export type InputBoxProps = TextInputProps &
     wrong?: boolean;
     /** Numbers and codes read left to right in both languages. */
     digits?: boolean;
-    /** What it holds, where it is given no `value`. */
-    text?: string;
   }>;
 
 export function useBoxStyle(wrong?: boolean) {
@@ -24,10 +22,10 @@ export function useBoxStyle(wrong?: boolean) {
   ];
 }
 
-export function InputBox({ wrong, digits, text, style, ...rest }: InputBoxProps) {
+export function InputBox({ wrong, digits, style, ...rest }: InputBoxProps) {
   const { rtl } = useWords();
   const palette = usePalette();
-  const readsRtl = !digits && (readsRightToLeft(text ?? rest.value ?? '') ?? rtl);
+  const readsRtl = !digits && (readsRightToLeft(rest.value ?? '') ?? rtl);
   return (
     <TextInput
       aria-invalid={wrong}

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GAP, GUTTER } from '../theme/metrics';
@@ -29,7 +29,9 @@ function useSettled(hasRows: boolean): boolean {
   return settled;
 }
 
-export function PagedList<Item extends { id: string }>(props: FlashListProps<Item>) {
+type Props<Item> = FlashListProps<Item> & Readonly<{ ref?: Ref<FlashListRef<Item>> }>;
+
+export function PagedList<Item extends { id: string }>(props: Props<Item>) {
   const { data, onEndReached, maintainVisibleContentPosition: keeping } = props;
   const settled = useSettled(!!data?.length);
   const whole = settled || keeping?.startRenderingFromBottom;

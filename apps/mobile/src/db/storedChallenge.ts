@@ -6,13 +6,14 @@ import { createSaveQueue } from '../domain/saveQueue';
 
 const NAME = 'challenge';
 
-/** Times are moments rather than counts, since timers pause in the background. */
 export type StoredChallenge = Readonly<{
   id: string;
   purpose: CodePurpose;
   phone: string;
   resendAt: number;
   expiresAt: number;
+  /** A try went out, and no answer to it was seen. */
+  replyLost: boolean;
 }>;
 
 const saves = createSaveQueue();

@@ -1,5 +1,5 @@
 import { phone, samplePdf, withStandIn } from '../../test-utils';
-import { eventually, filledForm, withRunningApp } from '../../test-utils/runningApp';
+import { eventually, filledForm, pause, withRunningApp } from '../../test-utils/runningApp';
 
 const standIn = withStandIn();
 const app = withRunningApp();
@@ -103,4 +103,18 @@ test('getting past a damaged stored copy keeps the drafts', async () => {
   await app.eraseUnreadableData();
   expect(app.phase()).toBe('signedIn');
   expect(app.draftAt('detainee').values.description).toBe('Taken in June.');
+});
+
+test('one call that keeps failing does not set the others off in a loop', async () => {
+  const send = fetch;
+  let failures = 0;
+  globalThis.fetch = async (url, options) => {
+    if (!url.endsWith('/notifications')) return pause(20).then(() => send(url, options));
+    failures++;
+    throw new TypeError('Network request failed');
+  };
+  phone.toForeground();
+  await pause(600);
+  expect(failures).toBeGreaterThan(0);
+  expect(failures).toBeLessThan(5);
 });

@@ -11,23 +11,34 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 
 type Props = FieldProps & Readonly<{ box?: InputBoxProps; long?: boolean; secret?: boolean }>;
 
+/**
+ * Paints a letter without waiting for the form to redraw. It is still given its `value`: on a
+ * phone, a box with only a `defaultValue` goes back to it when its colour or direction changes.
+ */
+function EagerBox({ value, onChangeText, ...rest }: InputBoxProps) {
+  const [text, setText] = useState(value);
+  function change(typed: string) {
+    setText(typed);
+    startTransition(() => onChangeText?.(typed));
+  }
+  return <InputBox {...rest} value={text} onChangeText={change} />;
+}
+
 export function TextField({ box, long, secret, ...field }: Props) {
   const { t } = useWords();
   const [hidden, setHidden] = useState(true);
-  // The box keeps its own text, so a letter is painted without waiting for the form to redraw.
-  const [initial] = useState(() => field.form.getValues(field.name) as string | undefined);
   return (
     <FieldFrame<string> {...field} empty="">
       {({ value, onChange, wrong, described, input }) => (
         <>
           <Row style={styles.row}>
-            <InputBox
+            <EagerBox
               ref={input}
               aria-label={field.label}
               {...described}
-              {...{ defaultValue: initial, text: value, wrong, multiline: long }}
+              {...{ value, wrong, multiline: long }}
               {...(secret && { secureTextEntry: hidden, autoCapitalize: 'none' })}
-              onChangeText={(text) => startTransition(() => onChange(text))}
+              onChangeText={onChange}
               style={[styles.box, long && styles.long]}
               {...box}
             />

@@ -264,3 +264,24 @@ test('a refused camera explains itself, offers settings and leaves documents wor
   await eventually(() => screen.getByText(en.files.uploaded));
   expect(screen.queryByText(en.files.denied)).toBeNull();
 });
+
+test('a box is always given what was typed, so that a phone cannot put older text back', async () => {
+  await signInAndFile();
+  await app.type('detainee', { fullName: 'Samer' });
+  await push('Filing', { service: 'detainee' });
+  const box = () => screen.getByLabelText(en.field.detainee.fullName);
+  await fireEvent.changeText(box(), 'سامر');
+  expect(box().props.value).toBe('سامر');
+  expect(app.draftAt('detainee').values.fullName).toBe('سامر');
+});
+
+test('a submission that ends behind another screen is confirmed on the way back', async () => {
+  const requestId = await signInAndFile();
+  await app.type('detainee', filledForm('detainee', 'Taken in June.'), 'review');
+  await push('Filing', { service: 'detainee' });
+  await push('RequestDetail', { requestId });
+  await app.submitFiling('detainee');
+  await pause(100);
+  await reach('RequestDetail');
+  await popTo('Confirmation');
+});

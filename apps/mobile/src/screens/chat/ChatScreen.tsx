@@ -24,11 +24,14 @@ import { useLoading } from '../shared/useLoading';
 import { useMarkRead } from '../shared/useMarkRead';
 import { QuestionBubble, SentBubble, UnsentBubble } from './Bubble';
 import { Composer } from './Composer';
+import { useFollowedEnd } from './useFollowedEnd';
 import { useSpokenMessages } from './useSpokenMessages';
 
-const keepAtBottom = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+const keepAtBottom = { startRenderingFromBottom: true };
 
-function renderEntry({ item }: { item: Message | Question | MessageDraft }) {
+type Entry = Message | Question | MessageDraft;
+
+function renderEntry({ item }: { item: Entry }) {
   if ('kind' in item) return <UnsentBubble draft={item} />;
   return 'sentAt' in item ? <SentBubble message={item} /> : <QuestionBubble question={item} />;
 }
@@ -49,11 +52,14 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   // Questions wait for the messages, so that the list starts at its true end.
   const said = thread || loading.failure ? conversationOf(thread, events ?? []) : [];
   const unsent = queued.filter((draft) => !said.some(({ id }) => id === draft.id));
+  const entries = [...said, ...unsent];
+  const followingEnd = useFollowedEnd<Entry>(entries.at(-1)?.id);
   return (
     <Page title={`${t('chat.title')} ${request?.refNo ?? ''}`} onBack={navigation.goBack} fixed>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.chat}>
         <PagedList
-          data={[...said, ...unsent]}
+          {...followingEnd}
+          data={entries}
           renderItem={renderEntry}
           maintainVisibleContentPosition={keepAtBottom}
           onStartReached={older.run}

@@ -1,12 +1,42 @@
-import { useEffect, useState } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Image, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { GlyphButton } from '../../components/ActionButton';
 import { Grow, Row } from '../../components/layout';
+import { directionProps } from '../../device/direction';
 import { ignoreFailure } from '../../domain/failure';
 import { useWords } from '../../i18n/words';
 
 const MOST_ZOOM = 8;
+
+/** Scrolls one way, and keeps the same spot in the middle when its content changes size. */
+function Pan({ horizontal, span, children }: ScrollViewProps & Readonly<{ span: number }>) {
+  const scroller = useRef<ScrollView>(null);
+  const middle = useRef(0.5);
+  const length = useRef(0);
+  const [axis, side] = horizontal ? (['x', 'width'] as const) : (['y', 'height'] as const);
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal={horizontal}
+      tabIndex={0}
+      contentContainerStyle={styles.centred}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
+        // A change of size also scrolls, which is not the user's doing.
+        if (Math.abs(contentSize[side] - length.current) > 1) return;
+        middle.current = (contentOffset[axis] + span / 2) / contentSize[side];
+      }}
+      onContentSizeChange={(width, height) => {
+        length.current = { width, height }[side];
+        const offset = middle.current * length.current - span / 2;
+        scroller.current?.scrollTo({ [axis]: offset, animated: false });
+      }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** Buttons rather than a pinch, so that it works with one finger and with a screen reader. */
 export function ZoomableImage({ uri, label }: Readonly<{ uri: string; label: string }>) {
@@ -21,10 +51,14 @@ export function ZoomableImage({ uri, label }: Readonly<{ uri: string; label: str
   const width = zoom * Math.min(frame.width, frame.height * shape);
   return (
     <>
-      <Grow onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.centred}>
+      <Grow
+        {...directionProps(false)}
+        style={styles.picture}
+        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+      >
+        <Pan span={frame.height}>
           <View>
-            <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.centred}>
+            <Pan horizontal span={frame.width}>
               <Image
                 accessible
                 aria-label={label}
@@ -34,22 +68,20 @@ export function ZoomableImage({ uri, label }: Readonly<{ uri: string; label: str
                 resizeMethod="scale"
                 style={{ width, height: width / shape }}
               />
-            </ScrollView>
+            </Pan>
           </View>
-        </ScrollView>
+        </Pan>
       </Grow>
       <Row style={styles.controls}>
         <GlyphButton
           glyph="magnify-minus-outline"
           label={t('files.zoomOut')}
-          disabled={zoom === 1}
-          onPress={() => setZoom(zoom / 2)}
+          onPress={() => setZoom(Math.max(1, zoom / 2))}
         />
         <GlyphButton
           glyph="magnify-plus-outline"
           label={t('files.zoomIn')}
-          disabled={zoom === MOST_ZOOM}
-          onPress={() => setZoom(zoom * 2)}
+          onPress={() => setZoom(Math.min(MOST_ZOOM, zoom * 2))}
         />
       </Row>
     </>
@@ -57,6 +89,8 @@ export function ZoomableImage({ uri, label }: Readonly<{ uri: string; label: str
 }
 
 const styles = StyleSheet.create({
+  // Offsets would otherwise count from a different edge on each platform.
+  picture: { direction: 'ltr' },
   centred: { flexGrow: 1, justifyContent: 'center' },
   controls: { justifyContent: 'center', padding: 8 },
 });

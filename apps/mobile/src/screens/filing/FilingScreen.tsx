@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -34,9 +34,11 @@ export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
   const [requestId] = useState(useFilingDraft(service, (draft) => draft?.requestId ?? ''));
   const filed = useRequests(({ details }) => !!details[requestId]) && !step;
 
+  // Replacing acts on the screen in front, which a push may have opened over this one.
+  const focused = useIsFocused();
   useEffect(() => {
-    if (filed) navigation.replace('Confirmation', { requestId });
-  }, [filed, navigation, requestId]);
+    if (filed && focused) navigation.replace('Confirmation', { requestId });
+  }, [filed, focused, navigation, requestId]);
 
   function goTo(next: FilingStep, reason: Detour | null = null) {
     setDetour(reason);

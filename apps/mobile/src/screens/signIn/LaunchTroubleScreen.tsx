@@ -12,6 +12,7 @@ import { useAction } from '../shared/useAction';
 export function LaunchTroubleScreen() {
   const { t } = useWords();
   const { phase, unopened } = useSession();
+  const damaged = !!unopened && phase === 'unreadable';
   const [asking, setAsking] = useState(false);
   const retrying = useAction(launch);
   const erasing = useAction(eraseUnreadableData);
@@ -19,8 +20,8 @@ export function LaunchTroubleScreen() {
     <Page title={t('app.name')}>
       <Notice tone="alarm" text={t(phase === 'otherTab' ? 'app.otherTab' : 'app.unreadable')} />
       <ActionButton label={t('app.retry')} busy={retrying.busy} onPress={retrying.run} />
-      {unopened && <ActionButton look="outlined" label={t('account.logOut')} onPress={logOut} />}
-      {unopened && (
+      {damaged && <ActionButton look="outlined" label={t('account.logOut')} onPress={logOut} />}
+      {damaged && (
         <ActionButton
           look="plain"
           danger
