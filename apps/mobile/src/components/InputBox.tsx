@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { readsRightToLeft } from '../domain/textDirection';
 import { useWords } from '../i18n/words';
 import { radii, TOUCH, typeScale } from '../theme/metrics';
+import { usePaint } from '../theme/paint';
 import { usePalette } from '../theme/palette';
 
 export type InputBoxProps = TextInputProps &
@@ -15,11 +16,8 @@ export type InputBoxProps = TextInputProps &
   }>;
 
 export function useBoxStyle(wrong?: boolean) {
-  const palette = usePalette();
-  return [
-    styles.box,
-    { backgroundColor: palette.field, borderColor: wrong ? palette.alarm : palette.outline },
-  ];
+  const { fill, edge } = usePaint();
+  return [styles.box, fill.field, wrong ? edge.alarm : edge.outline];
 }
 
 export function InputBox({ wrong, digits, style, ...rest }: InputBoxProps) {
@@ -32,16 +30,14 @@ export function InputBox({ wrong, digits, style, ...rest }: InputBoxProps) {
       autoComplete="off"
       autoCorrect={false}
       placeholderTextColor={palette.mutedInk}
+      // Without one, React copies a browser's whole text into the default at every key.
+      defaultValue={rest.multiline ? '' : undefined}
       {...rest}
       style={[
         useBoxStyle(wrong),
-        typeScale.body,
-        // An input's alignment does not flip with the layout.
-        {
-          color: palette.ink,
-          writingDirection: readsRtl ? 'rtl' : 'ltr',
-          textAlign: readsRtl ? 'right' : 'left',
-        },
+        styles.text,
+        usePaint().text.ink,
+        readsRtl ? styles.rtl : styles.ltr,
         style,
       ]}
     />
@@ -57,4 +53,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
+  text: typeScale.body,
+  // An input's alignment does not flip with the layout.
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
+  ltr: { writingDirection: 'ltr', textAlign: 'left' },
 });

@@ -1,10 +1,19 @@
 import { countCharacters, tidyText } from '@complaints/contracts';
+import { memo, useDeferredValue } from 'react';
 
 import { useWords } from '../i18n/words';
 import { Copy } from './Copy';
 
+type Props = Readonly<{ text: string; limit: number }>;
+
 /** Counts as the server does. The text itself is never cut. */
-export function LengthCounter({ text, limit }: Readonly<{ text: string; limit: number }>) {
+export function LengthCounter({ text, limit }: Props) {
+  // The letter is painted first; its count follows.
+  const counted = useDeferredValue(text);
+  return <Count text={counted} limit={limit} />;
+}
+
+const Count = memo(function Count({ text, limit }: Props) {
   const { t } = useWords();
   const used = countCharacters(tidyText(text));
   return used > limit ? (
@@ -16,4 +25,4 @@ export function LengthCounter({ text, limit }: Readonly<{ text: string; limit: n
       {t('form.counter', { used, limit })}
     </Copy>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useEffect, useId, useRef, type ReactNode, type RefObject } from 'react';
-import { useController } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { announce, moveFocusTo } from '../../device/screenReader';
@@ -20,16 +20,24 @@ type Control<Value> = Readonly<{
 }>;
 
 type Props<Value> = FieldProps &
-  Readonly<{ empty: Value; children(control: Control<Value>): ReactNode }>;
+  Readonly<{
+    empty: Value;
+    /** The control keeps its own value after the first, so a change redraws nothing else. */
+    selfKept?: boolean;
+    children(control: Control<Value>): ReactNode;
+  }>;
 
 /** A field's label, hint and error, around its control. */
 export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>) {
-  const { form, name, label, hint, empty, children } = props;
-  const { field, fieldState } = useController({ control: form.control, name });
-  const { value, onChange, ref: register } = field;
+  const { form, name, label, hint, empty, selfKept, children } = props;
+  const { control, register } = form;
+  const value = useWatch({ control, name, disabled: selfKept });
+  const { errors } = useFormState({ control, name });
+  const onChange = (changed: Value) =>
+    void register(name).onChange({ type: 'change', target: { name, value: changed } });
   const frame = useRef<View>(null);
   const input = useRef<TextInput>(null);
-  const error = fieldState.error?.message;
+  const error = errors[name]?.message;
   const id = useId();
   const described = {
     accessibilityHint: [error, hint].filter(Boolean).join(' '),
@@ -37,8 +45,9 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
   };
 
   useEffect(() => {
-    register({ focus: () => (input.current ? input.current.focus() : moveFocusTo(frame.current)) });
-  }, [register]);
+    const focus = () => (input.current ? input.current.focus() : moveFocusTo(frame.current));
+    register(name).ref({ focus });
+  }, [register, name]);
 
   useEffect(() => {
     if (error) announce(`${label}: ${error}`);

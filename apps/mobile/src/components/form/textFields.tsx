@@ -1,5 +1,5 @@
 import { limits } from '@complaints/contracts';
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWords } from '../../i18n/words';
@@ -12,46 +12,51 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 type Props = FieldProps & Readonly<{ box?: InputBoxProps; long?: boolean; secret?: boolean }>;
 
 /**
- * Paints a letter without waiting for the form to redraw. It is still given its `value`: on a
- * phone, a box with only a `defaultValue` goes back to it when its colour or direction changes.
+ * Holds its own text, so that a key redraws only this. The box is still given its `value`: on a
+ * phone, one with only a `defaultValue` goes back to it when its colour or direction changes.
  */
-function EagerBox({ value, onChangeText, ...rest }: InputBoxProps) {
+function TextBox({ value = '', onChangeText, ...rest }: InputBoxProps) {
   const [text, setText] = useState(value);
   function change(typed: string) {
     setText(typed);
-    startTransition(() => onChangeText?.(typed));
+    onChangeText?.(typed);
   }
-  return <InputBox {...rest} value={text} onChangeText={change} />;
+  return (
+    <>
+      <InputBox {...rest} value={text} onChangeText={change} />
+      {rest.multiline && <LengthCounter text={text} limit={limits.longTextLength} />}
+    </>
+  );
 }
 
-export function TextField({ box, long, secret, ...field }: Props) {
+function SecretBox(props: InputBoxProps) {
   const { t } = useWords();
   const [hidden, setHidden] = useState(true);
   return (
-    <FieldFrame<string> {...field} empty="">
+    <Row style={styles.row}>
+      <TextBox {...props} secureTextEntry={hidden} autoCapitalize="none" style={styles.box} />
+      <GlyphButton
+        glyph={hidden ? 'eye-outline' : 'eye-off-outline'}
+        label={t(hidden ? 'form.showPassword' : 'form.hidePassword')}
+        onPress={() => setHidden(!hidden)}
+      />
+    </Row>
+  );
+}
+
+export function TextField({ box, long, secret, ...field }: Props) {
+  const Box = secret ? SecretBox : TextBox;
+  return (
+    <FieldFrame<string> {...field} empty="" selfKept>
       {({ value, onChange, wrong, described, input }) => (
-        <>
-          <Row style={styles.row}>
-            <EagerBox
-              ref={input}
-              aria-label={field.label}
-              {...described}
-              {...{ value, wrong, multiline: long }}
-              {...(secret && { secureTextEntry: hidden, autoCapitalize: 'none' })}
-              onChangeText={onChange}
-              style={[styles.box, long && styles.long]}
-              {...box}
-            />
-            {secret && (
-              <GlyphButton
-                glyph={hidden ? 'eye-outline' : 'eye-off-outline'}
-                label={t(hidden ? 'form.showPassword' : 'form.hidePassword')}
-                onPress={() => setHidden(!hidden)}
-              />
-            )}
-          </Row>
-          {long && <LengthCounter text={value} limit={limits.longTextLength} />}
-        </>
+        <Box
+          ref={input}
+          aria-label={field.label}
+          {...{ ...described, value, wrong, multiline: long }}
+          onChangeText={onChange}
+          style={long && styles.long}
+          {...box}
+        />
       )}
     </FieldFrame>
   );
