@@ -5,7 +5,8 @@ const TESTS = ['**/__tests__/**', '**/test-utils/**'];
 
 // What each layer may import: other layers whole, or single files of them.
 const everywhere = ['domain', 'validation', 'navigation/routes'];
-const look = ['theme', 'i18n', 'device/screenReader', 'device/calendar', 'device/direction'];
+const lookAdapters = ['screenReader', 'caret', 'calendar', 'direction'];
+const look = ['theme', 'i18n', ...lookAdapters.map((name) => `device/${name}`)];
 const beneathApplication = ['sync', 'db', 'device'];
 const mobileLayers = {
   navigation: ['screens', 'components', 'application', ...look, ...beneathApplication],

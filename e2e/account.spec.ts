@@ -15,6 +15,7 @@ for (const language of ['ar', 'en'] as const) {
       const { account, signIn, notice, tracking } = citizen.words;
       await citizen.press(account.logOut);
       await citizen.press(signIn.logIn);
+      await citizen.type(signIn.password, 'a wrong guess 1');
       await citizen.press(signIn.forgot);
       await citizen.type(signIn.phone, citizen.phone);
       await citizen.check('forgot-password');
@@ -26,7 +27,8 @@ for (const language of ['ar', 'en'] as const) {
       await citizen.press(signIn.savePassword);
 
       await citizen.sees(notice.passwordReset);
-      await citizen.type(signIn.phone, citizen.phone);
+      await expect(citizen.box(signIn.phone)).toHaveValue(citizen.phone);
+      await expect(citizen.box(signIn.password)).toHaveValue('');
       await citizen.type(signIn.password, NEW_PASSWORD);
       await citizen.press(signIn.logIn);
       await citizen.enterCode();
@@ -42,6 +44,9 @@ for (const language of ['ar', 'en'] as const) {
       await citizen.type(signIn.newPassword, NEW_PASSWORD);
       await citizen.type(signIn.confirmation, NEW_PASSWORD);
       await citizen.press(signIn.savePassword);
+      await citizen.sees(account.wrongPassword);
+      await citizen.type(signIn.confirmation, '');
+      await citizen.type(signIn.confirmation, NEW_PASSWORD);
       await citizen.sees(account.wrongPassword);
       await citizen.check('wrong-password');
 

@@ -47,6 +47,47 @@ test('Change returns to the review, and the changed answer is what is filed', as
   expect(filed.fields).toMatchObject({ fullName: 'Layla Haddad', motherName: '<b>hi</b> =1+1' });
 });
 
+test('typing after Change adds to the end of a long answer', async ({ citizen, page }) => {
+  const { field, filing } = citizen.words;
+  const label = field.complaint.description;
+  await startForm(citizen, 'complaint');
+  await fillForm.complaint(citizen);
+  const story = await citizen.box(label).inputValue();
+  await continueTo(citizen, 'attachments');
+  await continueTo(citizen, 'review');
+  await citizen.press(`${filing.change}: ${label}`);
+  await expect(citizen.box(label)).toBeFocused();
+  await page.keyboard.type(' More.');
+  await expect(citizen.box(label)).toHaveValue(`${story} More.`);
+});
+
+test('a field that the server refused keeps its error until it is changed', async ({
+  citizen,
+  page,
+}) => {
+  const { field, filing, form, problem } = citizen.words;
+  const { incidentPlace, description } = field.complaint;
+  const entry = (label) => citizen.button(new RegExp(`^${label}.*${problem.required}`));
+  await startForm(citizen, 'complaint');
+  await fillForm.complaint(citizen);
+  await continueTo(citizen, 'attachments');
+  await continueTo(citizen, 'review');
+  await page.route('**/requests', (route) => {
+    const body = route.request().postDataJSON();
+    if (!body) return route.continue();
+    const fields = { ...body.fields, incidentPlace: '', description: '' };
+    return route.continue({ postData: { ...body, fields } });
+  });
+  await citizen.press(filing.submit);
+  await citizen.sees(form.summary);
+
+  await citizen.type(incidentPlace, 'Homs');
+  await expect(entry(incidentPlace)).toHaveCount(0);
+  await expect(entry(description)).toBeVisible();
+  await citizen.type(description, 'It happened at the counter.');
+  await expect(citizen.text(form.summary)).toHaveCount(0);
+});
+
 test('Start over asks first, then gives an empty form', async ({ citizen }) => {
   const { field, filing, service } = citizen.words;
   await startForm(citizen, 'detainee');

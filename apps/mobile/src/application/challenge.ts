@@ -85,7 +85,8 @@ export async function verifyCode(code: string): Promise<'verified' | 'spent'> {
   await keepForRestart(true);
   try {
     await spend(purpose, { challengeId: id, code });
-    useChallenge.setState({ phone: '' });
+    // A reset goes on to Log in, which is given the phone.
+    if (purpose !== 'reset') useChallenge.setState({ phone: '' });
     void forgetChallenge();
     return 'verified';
   } catch (error) {

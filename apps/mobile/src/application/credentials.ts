@@ -26,7 +26,7 @@ export const askDeletion = () =>
 export async function finishPasswordReset(password: string): Promise<void> {
   await requireOnline();
   await publicApi.confirmReset({ resetToken: useChallenge.getState().resetToken, password });
-  useChallenge.setState({ resetToken: '' });
+  useChallenge.setState({ resetToken: '', phone: '' });
   useSession.setState({ notice: 'passwordReset' });
 }
 

@@ -30,8 +30,6 @@ export function InputBox({ wrong, digits, style, ...rest }: InputBoxProps) {
       autoComplete="off"
       autoCorrect={false}
       placeholderTextColor={palette.mutedInk}
-      // Without one, React copies a browser's whole text into the default at every key.
-      defaultValue={rest.multiline ? '' : undefined}
       {...rest}
       style={[
         useBoxStyle(wrong),

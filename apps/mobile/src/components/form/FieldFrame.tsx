@@ -2,6 +2,7 @@ import { useEffect, useId, useRef, type ReactNode, type RefObject } from 'react'
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { focusAtEnd } from '../../device/caret';
 import { announce, moveFocusTo } from '../../device/screenReader';
 import type { FormValues } from '../../domain/formValues';
 import { Copy } from '../Copy';
@@ -30,7 +31,7 @@ type Props<Value> = FieldProps &
 /** A field's label, hint and error, around its control. */
 export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>) {
   const { form, name, label, hint, empty, selfKept, children } = props;
-  const { control, register } = form;
+  const { control, register, clearErrors } = form;
   const value = useWatch({ control, name, disabled: selfKept });
   const { errors } = useFormState({ control, name });
   const onChange = (changed: Value) =>
@@ -45,9 +46,11 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
   };
 
   useEffect(() => {
-    const focus = () => (input.current ? input.current.focus() : moveFocusTo(frame.current));
+    const focus = () => (input.current ? focusAtEnd(input.current) : moveFocusTo(frame.current));
     register(name).ref({ focus });
-  }, [register, name]);
+    // A field that is hidden can no longer be mended.
+    return () => clearErrors(name);
+  }, [register, clearErrors, name]);
 
   useEffect(() => {
     if (error) announce(`${label}: ${error}`);

@@ -3,9 +3,12 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { FormValues } from '../../domain/formValues';
 import { useWords } from '../../i18n/words';
-import type { Problem, Problems, Reading } from '../../validation/problems';
+import type { Problem, Reading } from '../../validation/problems';
 
 export type TypedForm = UseFormReturn<FormValues>;
+
+/** Marks an error that only the server can judge, so it stands until its own field changes. */
+const REFUSED = 'refused';
 
 /** A form that is judged on Continue, and whose errors clear as they are mended. */
 export function useCheckedForm<Value>(
@@ -16,14 +19,26 @@ export function useCheckedForm<Value>(
   const { t } = useWords();
   const form = useForm<FormValues>({ defaultValues });
 
-  function show(name: string, { code, count }: Problem) {
-    const message = t(`problem.${code}`, count === undefined ? {} : { count });
-    if (form.getFieldState(name).error?.message !== message) form.setError(name, { message });
+  const wordsFor = ({ code, count }: Problem) =>
+    t(`problem.${code}`, count === undefined ? {} : { count });
+  const errorOf = (name: string) => form.getFieldState(name).error;
+
+  function show(name: string, problem: Problem) {
+    const message = wordsFor(problem);
+    if (errorOf(name)?.message !== message) form.setError(name, { message });
   }
 
-  const changed = useEffectEvent((values: FormValues) => {
+  function showRefusal(name: string, reason: Problem | string) {
+    const message = typeof reason === 'string' ? reason : wordsFor(reason);
+    form.setError(name, { type: REFUSED, message });
+  }
+
+  const changed = useEffectEvent((values: FormValues, edited?: string) => {
     onChange?.(JSON.parse(JSON.stringify(values)));
-    const marked = Object.keys(values).filter((name) => form.getFieldState(name).error);
+    const marked = Object.keys(values).filter((name) => {
+      const error = errorOf(name);
+      return error && (error.type !== REFUSED || name === edited);
+    });
     if (marked.length === 0) return;
     const reading = read(values);
     for (const name of marked) {
@@ -36,20 +51,16 @@ export function useCheckedForm<Value>(
   useEffect(() => {
     return form.subscribe({
       formState: { values: true },
-      callback: ({ values, type }) => type === 'change' && changed(values),
+      callback: ({ values, type, name }) => type === 'change' && changed(values, name),
     });
   }, [form]);
 
-  function showAll(problems: Problems) {
-    form.clearErrors();
-    Object.entries(problems).forEach(([name, problem]) => show(name, problem));
-  }
-
   function judge(): Reading<Value> {
     const reading = read(form.getValues());
-    showAll(reading.ok ? {} : reading.problems);
+    form.clearErrors();
+    if (!reading.ok) Object.entries(reading.problems).forEach((entry) => show(...entry));
     return reading;
   }
 
-  return { form, judge, showAll };
+  return { form, judge, showRefusal };
 }

@@ -32,7 +32,7 @@ export function DetailsStep({ service, detour, onDone, onRefused }: Props) {
   const { t } = words;
   const departments = useContent((content) => content.departments);
   const [attempt, setAttempt] = useState(0);
-  const { form, judge, showAll } = useCheckedForm(
+  const { form, judge, showRefusal } = useCheckedForm(
     filingDraft(service)?.values ?? {},
     (values) => readServiceForm(service, values, departments),
     (values) => editFiling(service, { values })
@@ -40,7 +40,9 @@ export function DetailsStep({ service, detour, onDone, onRefused }: Props) {
 
   const arrive = useEffectEvent(() => {
     if (detour?.focus) form.setFocus(detour.focus);
-    if (detour?.refused && judge().ok) showAll(problemsFor(serviceForms[service], detour.refused));
+    if (!detour?.refused || !judge().ok) return;
+    const problems = problemsFor(serviceForms[service], detour.refused);
+    Object.entries(problems).forEach((entry) => showRefusal(...entry));
   });
   useEffect(() => arrive(), []);
 

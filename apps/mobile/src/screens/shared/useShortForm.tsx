@@ -17,7 +17,7 @@ type Setup<Value> = Readonly<{
 
 /** A form of a few fields with one button. `footer` is that button and any failure. */
 export function useShortForm<Value>({ label, initial = {}, read, send, blame }: Setup<Value>) {
-  const { form, judge } = useCheckedForm(initial, read);
+  const { form, judge, showRefusal } = useCheckedForm(initial, read);
   const sending = useAction(async () => {
     const reading = judge();
     if (!reading.ok) return form.setFocus(Object.keys(reading.problems)[0] ?? '');
@@ -26,7 +26,7 @@ export function useShortForm<Value>({ label, initial = {}, read, send, blame }: 
     } catch (error) {
       const blamed = blame?.(asFailure(error));
       if (!blamed) throw error;
-      form.setError(blamed[0], { message: blamed[1] });
+      showRefusal(...blamed);
     }
   });
   const footer = (

@@ -8,14 +8,16 @@ import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
 import { readNewPasswordForm } from '../../validation/newPasswordForm';
 import { useShortForm } from '../shared/useShortForm';
+import { restartAtLogIn } from './restartAtLogIn';
 
 export function NewPasswordScreen({ navigation }: ScreenProps<'NewPassword'>) {
   const { t } = useWords();
-  const resetToken = useChallenge((challenge) => challenge.resetToken);
+  const { resetToken, phone } = useChallenge();
   const { form, footer } = useShortForm({
     label: t('signIn.savePassword'),
     read: (values) => readNewPasswordForm(ResetConfirmBody, { ...values, resetToken }),
-    send: ({ password }) => finishPasswordReset(password).then(() => navigation.popTo('LogIn')),
+    send: ({ password }) =>
+      finishPasswordReset(password).then(() => restartAtLogIn(navigation, phone)),
   });
   return (
     <Page title={t('signIn.newPassword')} onBack={navigation.goBack}>

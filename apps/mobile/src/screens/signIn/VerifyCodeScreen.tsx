@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { readForm } from '../../validation/readForm';
 import { useAction } from '../shared/useAction';
 import { useShortForm } from '../shared/useShortForm';
+import { restartAtLogIn } from './restartAtLogIn';
 
 function ResendButton() {
   const { t } = useWords();
@@ -50,12 +51,8 @@ export function VerifyCodeScreen({ navigation }: ScreenProps<'VerifyCode'>) {
       return reading.ok ? reading : { ok: false, problems: { code: { code: 'codeDigits' } } };
     },
     async send({ code }) {
-      if ((await verifyCode(code)) === 'spent') {
-        navigation.reset({
-          index: 1,
-          routes: [{ name: 'Welcome' }, { name: 'LogIn', params: { phone } }],
-        });
-      } else if (purpose === 'reset') navigation.replace('NewPassword');
+      if ((await verifyCode(code)) === 'spent') restartAtLogIn(navigation, phone);
+      else if (purpose === 'reset') navigation.replace('NewPassword');
       else if (purpose === 'changePhone')
         navigation.popTo('Tabs', { screen: 'Account', params: { changed: 'phoneChanged' } });
     },

@@ -1,0 +1,5 @@
+import type { TextInput } from 'react-native';
+
+export function focusAtEnd(box: TextInput): void {
+  box.focus();
+}
