@@ -110,8 +110,11 @@ test('a request whose detail cannot be fetched shows the status that the list kn
     await expect(citizen.text(failure.timeout)).toBeVisible({ timeout: 500 });
   }).toPass();
 
+  // The app's own tries stay stuck, so only the pressed Retry can bring the answer.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
   await page.route('**/requests/*', (route) => route.continue());
   await citizen.press(app.retry);
+  await page.clock.resume();
   await citizen.sees('He was released in May.');
 });
 

@@ -62,6 +62,14 @@ for (const language of ['ar', 'en'] as const) {
     await citizen.sees(app.offline);
     await expect(citizen.button(chat.send)).toBeInViewport({ ratio: 1 });
     await citizen.check('crowded-chat');
+    await citizen.press(chat.attach);
+    await page.route('**/messages*', (route) =>
+      route.fulfill({ status: 500, json: { code: 'internal' } })
+    );
+    await context.setOffline(false);
+    await expect(citizen.button(chat.behind)).toBeInViewport({ ratio: 1 });
+    await expect(citizen.button(chat.send)).toBeInViewport({ ratio: 1 });
+    await citizen.check('chat-behind');
     await citizen.goBack();
     await citizen.goBack();
     for (const tab of ['Requests', 'New', 'Notifications', 'Help', 'Account'] as const) {

@@ -78,14 +78,14 @@ test('Reply shows the question, and a rejection is still named once closed', asy
   await citizen.sees(status.rejected);
 });
 
-test('a long chat pages back, and returns to its end for a new or failed message', async ({
+test("a long chat keeps the reader's place for a new message, but not for their own", async ({
   citizen,
   context,
   page,
   reviewer,
   standIn,
 }) => {
-  const { app, chat, tracking } = citizen.words;
+  const { app, chat, notifications, tracking } = citizen.words;
   const reference = await seed(standIn.url, await registered(citizen), 1, 70);
   await page.reload();
   await citizen.press(new RegExp(reference));
@@ -101,7 +101,13 @@ test('a long chat pages back, and returns to its end for a new or failed message
   }
   await scrollBackTo('Note 70');
   await reviewer.write(reference, 'One more thing');
+  await citizen.sees(notifications.message);
+  await expect(citizen.text('Note 70')).toBeInViewport();
+  await citizen.press(notifications.message);
   await expect(citizen.text('One more thing')).toBeInViewport();
+  await reviewer.write(reference, 'And another');
+  await expect(citizen.text('And another')).toBeInViewport();
+  await expect(citizen.button(notifications.message)).toHaveCount(0);
 
   await scrollBackTo('Note 70');
   await context.setOffline(true);

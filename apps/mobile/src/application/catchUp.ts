@@ -1,11 +1,13 @@
 import { services, type RequestSummary } from '@complaints/contracts';
 
-import { ignoreFailure } from '../domain/failure';
+import { asFailure, ignoreFailure, type Failure } from '../domain/failure';
+import { overlappingTries } from '../domain/overlappingTries';
+import { spacedOut } from '../domain/spacedOut';
 import { refreshThread } from './chat';
 import { refreshContent } from './content';
 import { filingDraft, submitFiling } from './filing';
 import { refreshNotifications } from './notifications';
-import { accountStore } from './openAccount';
+import { accountIfOpen, accountStore } from './openAccount';
 import { refreshProfile } from './profile';
 import { hasLatestDetail, refreshRequest, refreshRequests, useRequests } from './requests';
 import { resumeUploads } from './uploads';
@@ -13,8 +15,25 @@ import { resumeUploads } from './uploads';
 // Few enough not to hold up a slow link.
 const NEWS_FETCHED_AHEAD = 5;
 
-/** Counts the moments at which events may have been missed, so that open screens refetch. */
-export const useCatchUps = accountStore({ count: 0 });
+export const useCatchUps = accountStore({
+  /** The moments at which events may have been missed, so that open screens refetch. */
+  count: 0,
+  /** Why the lists may be out of date. It stands until a catch-up works. */
+  failure: null as Failure | null,
+});
+
+// One failed call and another's reply look like a return, which would start the same calls again.
+export const catchUpUnhurried = spacedOut(() => void catchUp());
+
+/** A lost link needs no retry, since its return starts a catch-up. */
+export function catchUpAfter(failure: Failure): void {
+  if (failure.passing && !['offline', 'cancelled'].includes(failure.code)) catchUpUnhurried();
+}
+
+const track = overlappingTries((failure) => {
+  useCatchUps.setState({ failure });
+  if (failure) catchUpAfter(failure);
+});
 
 /** A listed request has arrived, so sending its body again only fetches the lost reply. */
 function settleUnconfirmed(listed: readonly RequestSummary[]): void {
@@ -39,16 +58,20 @@ async function catchUpOnRequests(): Promise<void> {
   await refreshRequests();
   const { items } = useRequests.getState();
   settleUnconfirmed(items);
-  await fetchNews(items);
+  fetchNews(items).catch((error) => catchUpAfter(asFailure(error)));
 }
 
-export function catchUp(): void {
+export async function catchUp(): Promise<void> {
+  if (!accountIfOpen()) return;
   useCatchUps.setState(({ count }) => ({ count: count + 1 }));
   void resumeUploads();
-  void Promise.allSettled([
-    catchUpOnRequests(),
-    refreshNotifications(),
-    refreshProfile(),
-    refreshContent('departments'),
-  ]);
+  const lists = Promise.all([catchUpOnRequests(), refreshNotifications()]);
+  void Promise.allSettled([refreshProfile(), refreshContent('departments')]);
+  await track(lists);
+}
+
+/** The user's own Retry, which takes the last failure off the screen. */
+export function retryCatchUp(): Promise<void> {
+  useCatchUps.setState({ failure: null });
+  return catchUp();
 }

@@ -1,7 +1,6 @@
 import { ignoreFailure } from '../domain/failure';
-import { spacedOut } from '../domain/spacedOut';
 import { connectLive } from '../sync/socket';
-import { catchUp } from './catchUp';
+import { catchUp, catchUpUnhurried } from './catchUp';
 import { noteMessage, refreshThread, useLiveLink } from './chat';
 import { noteReach, probe } from './connection';
 import { noteNotification } from './notifications';
@@ -12,7 +11,7 @@ export function startLiveUpdates(): void {
   const link = connectLive(openAccount().caller, {
     onConnect() {
       noteReach(true);
-      catchUp();
+      void catchUp();
     },
     onDrop: () => void probe(),
     'message:new': noteMessage,
@@ -28,16 +27,9 @@ export function startLiveUpdates(): void {
   useLiveLink.setState({ link });
 }
 
-function catchUpIfSignedIn(): void {
-  if (useLiveLink.getState().link) catchUp();
-}
-
-// One failed call and another's reply look like a return, which would start the same calls again.
-const catchUpUnhurried = spacedOut(catchUpIfSignedIn);
-
 export function wakeOnForeground(): void {
   useLiveLink.getState().link?.hurry();
-  catchUpIfSignedIn();
+  void catchUp();
 }
 
 export function wakeOnReconnect(): void {

@@ -24,13 +24,19 @@ export async function registerForPush(channelName: string): Promise<void> {
   await localPush.register(openAccount().token);
 }
 
-export function noteNotification(notification: Notification): void {
-  keep(notifications.withItem(useNotifications.getState(), notification));
-  // What the citizen's own reply causes arrives already read.
-  if (notification.read) return;
-  const { requestId, kind, titleAr, titleEn } = notification;
+/** Tells of the newest that is unread and not yet known. The citizen's own reply arrives read. */
+function tellOfNews(arrived: readonly Notification[], known: Feed<Notification>): void {
+  const news = arrived.find(({ id, read }) => !read && !known.items.some((item) => item.id === id));
+  if (!news) return;
+  const { requestId, kind, titleAr, titleEn } = news;
   const text = languageOf() === 'ar' ? titleAr : titleEn;
   localPush.deliver({ requestId, kind, text }).catch(ignoreFailure);
+}
+
+export function noteNotification(notification: Notification): void {
+  const known = useNotifications.getState();
+  keep(notifications.withItem(known, notification));
+  tellOfNews([notification], known);
 }
 
 export function noteNotificationsRead(requestId: string, kind: NotificationKind, upTo: string) {
@@ -45,7 +51,10 @@ export function noteNotificationsRead(requestId: string, kind: NotificationKind,
 
 export async function refreshNotifications(): Promise<void> {
   const page = await openAccount().api.notifications();
-  keep(notifications.withLatest(useNotifications.getState(), page));
+  const known = useNotifications.getState();
+  keep(notifications.withLatest(known, page));
+  // The first fetch meets the list's own badges; a later one fills a gap in the live events.
+  if (known.next !== undefined) tellOfNews(page.items, known);
 }
 
 export async function loadOlderNotifications(): Promise<void> {

@@ -38,6 +38,8 @@ export const useSession = create(() => ({
   offerBiometrics: false,
 }));
 
+export const useIsOpen = () => useSession(({ phase }) => phase === 'signedIn');
+
 export function troubleFrom(error: unknown): Phase {
   return error instanceof DatabaseInUse ? 'otherTab' : 'unreadable';
 }
@@ -77,7 +79,7 @@ export async function enterAccount(id: string, token: string, user?: User): Prom
   adoptRecoveredFiles(useSession.getState().recoveredFiles).catch(ignoreFailure);
   useSession.setState({ phase: 'signedIn', notice: null, unopened: null, recoveredFiles: [] });
   startLiveUpdates();
-  catchUp();
+  void catchUp();
 }
 
 export async function beginSession(token: string, user: User): Promise<void> {

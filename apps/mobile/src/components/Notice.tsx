@@ -36,7 +36,7 @@ export function Notice({ text, tone = 'mutedInk', children }: Props) {
   );
 }
 
-type FailureProps = Readonly<{ failure: Failure | null | undefined; retry(): void }>;
+export type FailureProps = Readonly<{ failure: Failure | null | undefined; retry(): void }>;
 
 /** The one way in which a failed action is shown. */
 export function FailureNotice({ failure, retry }: FailureProps) {

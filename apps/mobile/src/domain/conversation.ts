@@ -5,7 +5,11 @@ import { newestFirst } from './requestList';
 
 export type Question = StatusEvent & { note: string };
 
-const timeOf = (entry: Message | Question) => ('sentAt' in entry ? entry.sentAt : entry.at);
+export type Said = Message | Question;
+
+export const timeOf = (said: Said) => ('sentAt' in said ? said.sentAt : said.at);
+
+export const isMine = (said: Said) => 'sentAt' in said && said.senderRole === 'citizen';
 
 /** The messages and the department's questions, which a reply answers, oldest first. */
 export function conversationOf(thread: Feed<Message> | undefined, events: readonly StatusEvent[]) {

@@ -319,6 +319,7 @@ export const ar: Strings = {
     sending: 'جارٍ الإرسال…',
     sent: 'تم الإرسال',
     failed: 'لم تُرسل',
+    behind: 'تعذّر التحديث. أعد المحاولة',
   },
   notifications: {
     empty: 'لا توجد إشعارات بعد',

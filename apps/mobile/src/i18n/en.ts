@@ -321,6 +321,7 @@ export const en = {
     sending: 'Sending…',
     sent: 'Sent',
     failed: 'Not sent',
+    behind: 'Chat not updated. Retry',
   },
   notifications: {
     empty: 'No notifications yet',

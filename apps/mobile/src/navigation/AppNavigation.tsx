@@ -5,8 +5,8 @@ import {
 } from '@react-navigation/native';
 
 import type { Push } from '../application/notifications';
+import { useIsOpen } from '../application/session';
 import { useWords } from '../i18n/words';
-import { OnceOpen } from '../screens/shared/OnceOpen';
 import { PushBanner } from '../screens/shared/PushBanner';
 import { usePalette } from '../theme/palette';
 import { guardCapture } from './captureGuard';
@@ -17,6 +17,7 @@ export function AppNavigation() {
   const { t, rtl } = useWords();
   const container = useNavigationContainerRef();
   const stage = useStage();
+  const open = useIsOpen();
   const colors = { ...DefaultTheme.colors, background: usePalette().ground };
   const guard = () => guardCapture(container.getCurrentRoute()?.name as RouteName | undefined);
   const isInOpenChat = ({ kind, requestId }: Push) => {
@@ -36,11 +37,7 @@ export function AppNavigation() {
       onReady={guard}
       onStateChange={guard}
     >
-      {stage === 'signedIn' && (
-        <OnceOpen>
-          <PushBanner isOnScreen={isInOpenChat} />
-        </OnceOpen>
-      )}
+      {stage === 'signedIn' && open && <PushBanner isOnScreen={isInOpenChat} />}
       <ScreenStack />
     </NavigationContainer>
   );

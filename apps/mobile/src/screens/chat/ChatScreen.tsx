@@ -1,4 +1,4 @@
-import type { Message } from '@complaints/contracts';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -8,12 +8,13 @@ import {
   useMessageDrafts,
   useThreads,
 } from '../../application/chat';
+import { useConnection } from '../../application/connection';
 import { openRequest, useRequests } from '../../application/requests';
 import { Copy } from '../../components/Copy';
 import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
-import { conversationOf, type Question } from '../../domain/conversation';
+import { conversationOf, isMine, timeOf, type Said } from '../../domain/conversation';
 import type { MessageDraft } from '../../domain/drafts';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,13 +24,15 @@ import { useDepartmentName } from '../shared/useDepartmentName';
 import { useLoading } from '../shared/useLoading';
 import { useMarkRead } from '../shared/useMarkRead';
 import { QuestionBubble, SentBubble, UnsentBubble } from './Bubble';
+import { ChatPrompt } from './ChatPrompt';
 import { Composer } from './Composer';
 import { useFollowedEnd } from './useFollowedEnd';
-import { useSpokenMessages } from './useSpokenMessages';
+import { useSeenUpTo } from './useSeenUpTo';
+import { useSpokenArrivals } from './useSpokenArrivals';
 
 const keepAtBottom = { startRenderingFromBottom: true };
 
-type Entry = Message | Question | MessageDraft;
+type Entry = Said | MessageDraft;
 
 function renderEntry({ item }: { item: Entry }) {
   if ('kind' in item) return <UnsentBubble draft={item} />;
@@ -43,22 +46,38 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const request = useRequests(({ items }) => items.find(({ id }) => id === requestId));
   const events = useRequests(({ details }) => details[requestId]?.events);
   const thread = useThreads((threads) => threads[requestId]);
+  const online = useConnection((connection) => connection.online);
   const queued = useMessageDrafts(requestId, 'queued');
   const loading = useLoading(() => Promise.all([openThread(requestId), openRequest(requestId)]));
   const older = useAction(() => loadOlderMessages(requestId));
-  useMarkRead(requestId, 'message', thread?.items[0]?.sentAt);
-  useSpokenMessages(thread?.items);
+  const { seenUpTo, noteSeen, viewabilityConfigCallbackPairs } = useSeenUpTo();
+  useMarkRead(requestId, 'message', thread?.items.find(({ sentAt }) => sentAt <= seenUpTo)?.sentAt);
 
   // Questions wait for the messages, so that the list starts at its true end.
-  const said = thread || loading.failure ? conversationOf(thread, events ?? []) : [];
+  const ready = !!(thread || loading.failure);
+  const said = useMemo(
+    () => (ready ? conversationOf(thread, events ?? []) : []),
+    [ready, thread, events]
+  );
+  useSpokenArrivals(thread && events && said);
   const unsent = queued.filter((draft) => !said.some(({ id }) => id === draft.id));
   const entries = [...said, ...unsent];
-  const followingEnd = useFollowedEnd<Entry>(entries.at(-1)?.id);
+  const { goTo, ...followingEnd } = useFollowedEnd<Entry>(unsent.at(-1)?.id);
+
+  const behind = online && loading.failure && (thread || entries.length > 0);
+  const theirLatest = said.findLast((entry) => !isMine(entry));
+  const unseen = !!request?.unreadCount && theirLatest && timeOf(theirLatest) > seenUpTo;
+  async function show(item: Said) {
+    await goTo(item);
+    // The list reports by position, so it misses an entry that took the place of one in view.
+    noteSeen([item]);
+  }
   return (
     <Page title={`${t('chat.title')} ${request?.refNo ?? ''}`} onBack={navigation.goBack} fixed>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.chat}>
         <PagedList
           {...followingEnd}
+          viewabilityConfigCallbackPairs={viewabilityConfigCallbackPairs}
           data={entries}
           renderItem={renderEntry}
           maintainVisibleContentPosition={keepAtBottom}
@@ -83,6 +102,10 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
             )
           }
         />
+        {behind && <ChatPrompt label={t('chat.behind')} onPress={loading.retry} />}
+        {unseen && (
+          <ChatPrompt label={t('notifications.message')} onPress={() => show(theirLatest)} />
+        )}
         {request && <Composer request={request} />}
       </KeyboardAvoidingView>
     </Page>

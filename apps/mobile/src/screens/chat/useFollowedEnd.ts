@@ -1,31 +1,48 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const NEAR_THE_END = 40;
 
-/** A list's props, which show each new last entry and keep it in view as sizes change. */
-export function useFollowedEnd<Item>(lastId: string | undefined) {
+/**
+ * A list's props, which keep its end in view as it grows, unless the reader has scrolled back.
+ * Each new `ownId`, an entry that the reader has just written, returns to the end.
+ */
+export function useFollowedEnd<Item>(ownId: string | undefined) {
   const ref = useRef<FlashListRef<Item>>(null);
   const following = useRef(true);
-  const lastOffset = useRef(0);
+  const last = useRef({ offset: 0, room: 0 });
 
   function follow() {
     if (following.current) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
-  useEffect(() => {
+  function goToEnd() {
     following.current = true;
     follow();
-  }, [lastId]);
+  }
+
+  async function goTo(item: Item) {
+    const data = ref.current?.props.data ?? [];
+    if (item === data.at(-1)) return goToEnd();
+    following.current = false;
+    await ref.current?.scrollToIndex({ index: data.indexOf(item) });
+  }
+
+  const onWritten = useEffectEvent(goToEnd);
+  useEffect(() => {
+    if (ownId) onWritten();
+  }, [ownId]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (below < NEAR_THE_END) following.current = true;
-    else if (contentOffset.y < lastOffset.current) following.current = false;
-    lastOffset.current = contentOffset.y;
+    const [offset, room] = [contentOffset.y, layoutMeasurement.height];
+    // The list also slips back by itself when a banner or the keyboard leaves it more room.
+    const scrolledBack = last.current.offset - offset > Math.max(0, room - last.current.room);
+    if (contentSize.height - room - offset < NEAR_THE_END) following.current = true;
+    else if (scrolledBack) following.current = false;
+    last.current = { offset, room };
   }
 
-  return { ref, onScroll, onLayout: follow, onContentSizeChange: follow };
+  return { goTo, ref, onScroll, onLayout: follow, onContentSizeChange: follow };
 }

@@ -12,7 +12,7 @@ export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewe
       {uri ? (
         <ZoomableImage uri={uri} label={file.fileName} />
       ) : (
-        <LoadState busy failure={failure} retry={retry} run={retry} />
+        <LoadState failure={failure} retry={retry} />
       )}
     </Page>
   );

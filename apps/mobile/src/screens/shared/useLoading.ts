@@ -1,19 +1,26 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useCatchUps } from '../../application/catchUp';
-import { useAction } from './useAction';
+import { catchUpAfter, useCatchUps } from '../../application/catchUp';
+import type { Failure } from '../../domain/failure';
+import { overlappingTries } from '../../domain/overlappingTries';
 
-/** Loads when the screen opens, and again whenever live events may have been missed. */
+/**
+ * Loads when the screen opens, and again whenever live events may have been missed. No load waits
+ * for an earlier one, which may be stuck on the link that dropped.
+ */
 export function useLoading(load: () => Promise<unknown>) {
-  const loading = useAction(load);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [track] = useState(() => overlappingTries(setFailure));
   const catchUps = useCatchUps(({ count }) => count);
-  const loadedAt = useRef<number>(null);
-  const reload = useEffectEvent(loading.run);
-  // A load under way may be stuck on the link that dropped, so another follows it.
+  const reload = useEffectEvent(() => track(load()));
+  useEffect(() => void reload(), [catchUps]);
   useEffect(() => {
-    if (loading.busy || loadedAt.current === catchUps) return;
-    loadedAt.current = catchUps;
-    void reload();
-  }, [catchUps, loading.busy]);
-  return loading;
+    if (failure) catchUpAfter(failure);
+  }, [failure]);
+
+  function retry() {
+    setFailure(null);
+    void track(load());
+  }
+  return { failure, retry };
 }

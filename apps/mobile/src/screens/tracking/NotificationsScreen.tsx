@@ -1,11 +1,7 @@
 import type { Notification } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
-import {
-  loadOlderNotifications,
-  refreshNotifications,
-  useNotifications,
-} from '../../application/notifications';
+import { loadOlderNotifications, useNotifications } from '../../application/notifications';
 import { useRequests } from '../../application/requests';
 import { Copy } from '../../components/Copy';
 import { Glyph } from '../../components/Glyph';
@@ -18,6 +14,7 @@ import { referenceOnOwnLine } from '../../domain/textDirection';
 import { useWords } from '../../i18n/words';
 import { useAction } from '../shared/useAction';
 import { SyncState } from './SyncState';
+import { useListSync } from './useListSync';
 
 function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notification) {
   const { t, either, moment } = useWords();
@@ -59,17 +56,16 @@ const renderRow = ({ item }: { item: Notification }) => <NotificationRow {...ite
 export function NotificationsScreen() {
   const { t } = useWords();
   const items = useNotifications((feed) => feed.items);
-  const pulling = useAction(refreshNotifications);
+  const { sync, pullToRefresh } = useListSync();
   const older = useAction(loadOlderNotifications);
   return (
     <Page title={t('tabs.Notifications')} fixed>
       <PagedList
         data={items}
         renderItem={renderRow}
-        refreshing={pulling.busy}
-        onRefresh={pulling.run}
+        {...pullToRefresh}
         onEndReached={older.run}
-        ListHeaderComponent={<SyncState {...pulling} />}
+        ListHeaderComponent={<SyncState {...sync} />}
         ListFooterComponent={<FailureNotice {...older} />}
         ListEmptyComponent={
           <Poster

@@ -1,7 +1,7 @@
 import { services, type RequestSummary } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
-import { refreshRequests, useRequests } from '../../application/requests';
+import { useRequests } from '../../application/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
@@ -9,24 +9,19 @@ import { Poster } from '../../components/Poster';
 import { useWords } from '../../i18n/words';
 import { LoadState } from '../shared/LoadState';
 import { OnceOpen } from '../shared/OnceOpen';
-import { useAction } from '../shared/useAction';
-import { useLoading } from '../shared/useLoading';
 import { DraftRow } from './DraftRow';
 import { RequestRow } from './RequestRow';
 import { SyncState } from './SyncState';
+import { useListSync } from './useListSync';
 
 const renderRow = ({ item }: { item: RequestSummary }) => <RequestRow request={item} />;
-
-function FirstLoad() {
-  return <LoadState {...useLoading(refreshRequests)} />;
-}
 
 export function RequestListScreen() {
   const { t } = useWords();
   const navigation = useNavigation();
   const items = useRequests((requests) => requests.items);
   const synced = useRequests(({ syncedAt }) => !!syncedAt);
-  const pulling = useAction(refreshRequests);
+  const { sync, pullToRefresh } = useListSync();
   const empty = (
     <Poster picture="services" title={t('tracking.empty')} body={t('tracking.emptyBody')}>
       <ActionButton
@@ -40,11 +35,10 @@ export function RequestListScreen() {
       <PagedList
         data={items}
         renderItem={renderRow}
-        refreshing={pulling.busy}
-        onRefresh={pulling.run}
+        {...pullToRefresh}
         ListHeaderComponent={
           <>
-            <SyncState {...pulling} />
+            {(synced || items.length > 0) && <SyncState {...sync} />}
             {services.map((service) => (
               <DraftRow key={service} service={service} />
             ))}
@@ -55,7 +49,7 @@ export function RequestListScreen() {
             empty
           ) : (
             <OnceOpen>
-              <FirstLoad />
+              <LoadState {...sync} />
             </OnceOpen>
           )
         }

@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { announce } from '../../device/screenReader';
+import { isMine, timeOf, type Said } from '../../domain/conversation';
+import { useWords } from '../../i18n/words';
+
+/** Speaks all that arrives, and that one's own was sent, but not what was there before. */
+export function useSpokenArrivals(conversation: readonly Said[] | undefined) {
+  const { t } = useWords();
+  const heard = useRef<readonly Said[]>(undefined);
+
+  function wordsFor(said: Said) {
+    if (isMine(said)) return t('chat.sent');
+    if ('sentAt' in said) return `${t('chat.department')}: ${said.body}`;
+    return `${t('tracking.question')}: ${said.note}`;
+  }
+
+  const speak = useEffectEvent(() => {
+    const before = heard.current;
+    heard.current = conversation;
+    if (!before || !conversation) return;
+    const known = new Set(before.map(({ id }) => id));
+    // Older pages are not news. Messages and questions are fetched apart, so may come out of turn.
+    const since = before.find((said) => 'sentAt' in said)?.sentAt ?? '';
+    const arrived = conversation.filter((said) => !known.has(said.id) && timeOf(said) > since);
+    // In one breath, since an announcement may cut off the one before it.
+    if (arrived.length > 0) announce(arrived.map(wordsFor).join('\n'));
+  });
+  useEffect(() => speak(), [conversation]);
+}
