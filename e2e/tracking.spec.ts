@@ -116,6 +116,39 @@ test("a long chat keeps the reader's place for a new message, but not for their 
   await expect(citizen.button(app.retry)).toBeInViewport({ ratio: 1 });
 });
 
+test('a stored page of chat follows its end when the latest page replaces it', async ({
+  citizen,
+  page,
+  reviewer,
+  standIn,
+}) => {
+  const { tracking } = citizen.words;
+  const reference = await seed(standIn.url, await registered(citizen), 1, 70);
+  async function openChat() {
+    await page.goto('/');
+    await citizen.press(new RegExp(reference));
+    await citizen.press(new RegExp(tracking.openChat));
+    await expect(citizen.text('The last word')).toBeInViewport();
+    // Long enough for the page to be stored, and for the list to settle.
+    await page.waitForTimeout(1000);
+  }
+  await openChat();
+  await page.goto('about:blank');
+  await reviewer.write(reference, 'One more thing');
+
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/messages*', (route) => released.then(() => route.continue()));
+  await openChat();
+  release();
+  await expect(citizen.text('One more thing')).toBeInViewport();
+  await reviewer.write(reference, 'And another');
+  await expect(citizen.text('And another')).toBeInViewport();
+  await citizen.goBack();
+  // With no count of unread messages.
+  await expect(citizen.button(tracking.openChat)).toBeVisible();
+});
+
 test('a second tab says so, and offers only Retry', async ({ citizen, context }) => {
   await citizen.register();
   const second = await context.newPage();

@@ -14,6 +14,12 @@ export const useNotifications = accountStore<Feed<Notification>>({ items: [] });
 
 export const { onReceive: onPushReceived, onOpen: onPushOpened } = localPush;
 
+export function useUnreadMessageCount(requestId: string): number {
+  const counts = (item: Notification) =>
+    item.requestId === requestId && item.kind === 'message' && !item.read;
+  return useNotifications(({ items }) => items.filter(counts).length);
+}
+
 function keep(feed: Feed<Notification>): void {
   useNotifications.setState(feed, true);
   void openAccount().copies.keep('notifications', notifications.toStore(feed));

@@ -1,7 +1,8 @@
 import { AccessibilityInfo, type HostInstance } from 'react-native';
 
 export function announce(text: string): void {
-  AccessibilityInfo.announceForAccessibility(text);
+  // Unless queued, VoiceOver cuts one announcement off with the next.
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 }
 
 export function moveFocusTo(view: HostInstance | null): void {

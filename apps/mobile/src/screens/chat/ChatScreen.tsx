@@ -9,12 +9,13 @@ import {
   useThreads,
 } from '../../application/chat';
 import { useConnection } from '../../application/connection';
+import { useUnreadMessageCount } from '../../application/notifications';
 import { openRequest, useRequests } from '../../application/requests';
 import { Copy } from '../../components/Copy';
 import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
-import { conversationOf, isMine, timeOf, type Said } from '../../domain/conversation';
+import { conversationOf, isMine, type Said } from '../../domain/conversation';
 import type { MessageDraft } from '../../domain/drafts';
 import { useWords } from '../../i18n/words';
 import type { ScreenProps } from '../../navigation/routes';
@@ -46,6 +47,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const request = useRequests(({ items }) => items.find(({ id }) => id === requestId));
   const events = useRequests(({ details }) => details[requestId]?.events);
   const thread = useThreads((threads) => threads[requestId]);
+  const unread = useUnreadMessageCount(requestId);
   const online = useConnection((connection) => connection.online);
   const queued = useMessageDrafts(requestId, 'queued');
   const loading = useLoading(() => Promise.all([openThread(requestId), openRequest(requestId)]));
@@ -62,15 +64,19 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   useSpokenArrivals(thread && events && said);
   const unsent = queued.filter((draft) => !said.some(({ id }) => id === draft.id));
   const entries = [...said, ...unsent];
-  const { goTo, ...followingEnd } = useFollowedEnd<Entry>(unsent.at(-1)?.id);
+  const { goTo, ...followingEnd } = useFollowedEnd<Entry>({
+    final: entries.at(-1),
+    ownId: unsent.at(-1)?.id,
+    onFollowed: noteSeen,
+  });
 
   const behind = online && loading.failure && (thread || entries.length > 0);
-  const theirLatest = said.findLast((entry) => !isMine(entry));
-  const unseen = !!request?.unreadCount && theirLatest && timeOf(theirLatest) > seenUpTo;
+  const theirLatest = thread?.items.find((message) => !isMine(message));
+  const unseen = unread > 0 && theirLatest && theirLatest.sentAt > seenUpTo;
   async function show(item: Said) {
     await goTo(item);
     // The list reports by position, so it misses an entry that took the place of one in view.
-    noteSeen([item]);
+    noteSeen(item);
   }
   return (
     <Page title={`${t('chat.title')} ${request?.refNo ?? ''}`} onBack={navigation.goBack} fixed>

@@ -4,11 +4,19 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const NEAR_THE_END = 40;
 
-/**
- * A list's props, which keep its end in view as it grows, unless the reader has scrolled back.
- * Each new `ownId`, an entry that the reader has just written, returns to the end.
- */
-export function useFollowedEnd<Item>(ownId: string | undefined) {
+type Setup<Item> = Readonly<{
+  final: Item | undefined;
+  /** The entry that the reader wrote last. Each new one returns to the end. */
+  ownId: string | undefined;
+  onFollowed(final: Item): void;
+}>;
+
+/** A list's props, which keep its end in view as it grows, unless the reader has scrolled back. */
+export function useFollowedEnd<Item extends { id: string }>({
+  final,
+  ownId,
+  onFollowed,
+}: Setup<Item>) {
   const ref = useRef<FlashListRef<Item>>(null);
   const following = useRef(true);
   const last = useRef({ offset: 0, room: 0 });
@@ -33,6 +41,13 @@ export function useFollowedEnd<Item>(ownId: string | undefined) {
   useEffect(() => {
     if (ownId) onWritten();
   }, [ownId]);
+
+  // A fresh page that replaces the stored one changes the end, but maybe not the size.
+  const onNewEnd = useEffectEvent(() => {
+    follow();
+    if (final && following.current) onFollowed(final);
+  });
+  useEffect(() => onNewEnd(), [final?.id]);
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;

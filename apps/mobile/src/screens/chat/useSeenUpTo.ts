@@ -12,11 +12,12 @@ type Viewed = Readonly<{ viewableItems: ViewToken<Said | MessageDraft>[] }>;
 /** The time of the latest entry that has been in view, and the list's prop that finds it. */
 export function useSeenUpTo() {
   const [seenUpTo, setSeenUpTo] = useState('');
-  function noteSeen(entries: readonly Said[]) {
-    setSeenUpTo((before) => entries.map(timeOf).reduce((a, b) => (b > a ? b : a), before));
+  function noteSeen(entry: Said | MessageDraft | undefined) {
+    if (!entry || 'kind' in entry) return;
+    setSeenUpTo((before) => (timeOf(entry) > before ? timeOf(entry) : before));
   }
   const onViewableItemsChanged = ({ viewableItems }: Viewed) =>
-    noteSeen(viewableItems.flatMap(({ item }) => (!item || 'kind' in item ? [] : item)));
+    viewableItems.forEach(({ item }) => noteSeen(item));
   const pairs = IN_VIEW.map((viewabilityConfig) => ({ viewabilityConfig, onViewableItemsChanged }));
   return { seenUpTo, noteSeen, viewabilityConfigCallbackPairs: pairs };
 }

@@ -23,8 +23,7 @@ export function useSpokenArrivals(conversation: readonly Said[] | undefined) {
     // Older pages are not news. Messages and questions are fetched apart, so may come out of turn.
     const since = before.find((said) => 'sentAt' in said)?.sentAt ?? '';
     const arrived = conversation.filter((said) => !known.has(said.id) && timeOf(said) > since);
-    // In one breath, since an announcement may cut off the one before it.
-    if (arrived.length > 0) announce(arrived.map(wordsFor).join('\n'));
+    for (const said of arrived) announce(wordsFor(said));
   });
   useEffect(() => speak(), [conversation]);
 }

@@ -1,5 +1,5 @@
 import { useHasUnsentMessage } from '../../application/chat';
-import { useNotifications } from '../../application/notifications';
+import { useUnreadMessageCount } from '../../application/notifications';
 import { openRequest, useRequests } from '../../application/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { Fact } from '../../components/Fact';
@@ -18,11 +18,7 @@ import { WhatMattersNow } from './WhatMattersNow';
 
 function ChatButton({ requestId, onPress }: Readonly<{ requestId: string; onPress(): void }>) {
   const { t } = useWords();
-  const unread = useNotifications(
-    ({ items }) =>
-      items.filter((item) => item.requestId === requestId && item.kind === 'message' && !item.read)
-        .length
-  );
+  const unread = useUnreadMessageCount(requestId);
   return (
     <ActionButton
       look="outlined"

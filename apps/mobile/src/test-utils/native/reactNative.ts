@@ -23,7 +23,7 @@ export const I18nManager = {
 
 export const AccessibilityInfo = {
   ...presetMock('AccessibilityInfo'),
-  announceForAccessibility: (text) => void state().announced.push(text),
+  announceForAccessibilityWithOptions: (text) => void state().announced.push(text),
 };
 
 export const Linking = {
