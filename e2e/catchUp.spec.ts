@@ -104,11 +104,13 @@ test('a message hidden by an unsent one stays unread until it is shown', async (
   const { app, chat, notifications, tracking } = citizen.words;
   await citizen.press(tracking.openChat);
   await reviewer.write(reference, 'We have your inquiry.');
-  await page.waitForResponse((reply) => reply.request().postData()?.includes('"message"') ?? false);
+  await citizen.sees('We have your inquiry.');
+  // For its first moments, the list keeps returning to the top of its last entry.
+  await page.waitForTimeout(1000);
   await context.setOffline(true);
   await citizen.type(chat.message, 'Any news?\n'.repeat(40));
   await citizen.press(chat.send);
-  await citizen.sees(chat.failed);
+  await expect(citizen.text(chat.failed)).toBeInViewport();
   await context.setOffline(false);
   await expect(citizen.text(app.offline)).toHaveCount(0);
 
