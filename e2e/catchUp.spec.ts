@@ -37,6 +37,7 @@ for (const [code, trouble] of Object.entries(troubles)) {
     await page.route('**/requests', trouble);
     await page.goto('/');
     await inTime(page, citizen.button(app.retry));
+    await citizen.sees(app.outOfDate);
 
     await page.route('**/requests', (route) => route.continue());
     await inTime(page, citizen.text(status.resolved));

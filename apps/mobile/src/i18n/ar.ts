@@ -13,6 +13,7 @@ export const ar: Strings = {
     matches: 'عدد النتائج: %{found}',
     noMatches: 'لا توجد نتائج مطابقة. جرّب حروفًا أقل.',
     offline: 'لا يوجد اتصال.',
+    outOfDate: 'قد لا يكون ما تراه محدَّثًا.',
     lastSynced: 'دون اتصال. آخر تحديث: %{time}',
     notSaved: 'تعذّر حفظ آخر تعديلاتك على هذا الهاتف. أفرغ بعض المساحة.',
     rooted:

@@ -17,6 +17,7 @@ export const en = {
     matches: 'Matches: %{found}',
     noMatches: 'Nothing matches. Try fewer letters.',
     offline: 'You are offline.',
+    outOfDate: 'What you see may be out of date.',
     lastSynced: 'Offline. Last updated %{time}',
     notSaved: 'Your latest changes could not be saved on this phone. Free some space.',
     rooted:

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
 import { useConnection } from '../../application/connection';
 import { useRequests } from '../../application/requests';
@@ -8,7 +9,17 @@ import { useWords } from '../../i18n/words';
 
 // A covered screen stays mounted, and would speak its failure over the one in front.
 function FailureInFront(props: FailureProps) {
-  return useIsFocused() && <FailureNotice {...props} />;
+  const { t } = useWords();
+  return (
+    useIsFocused() && (
+      <View style={styles.failure}>
+        <FailureNotice {...props} />
+        <Copy size="tag" tone="attention">
+          {t('app.outOfDate')}
+        </Copy>
+      </View>
+    )
+  );
 }
 
 /** Says when what is shown may be out of date. */
@@ -27,3 +38,5 @@ export function SyncState({ failure, retry }: FailureProps) {
     )
   );
 }
+
+const styles = StyleSheet.create({ failure: { gap: 8, marginBottom: 4 } });
