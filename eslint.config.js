@@ -5,14 +5,13 @@ const TESTS = ['**/__tests__/**', '**/test-utils/**'];
 
 // What each layer may import: other layers whole, or single files of them.
 const everywhere = ['domain', 'validation', 'navigation/routes'];
-const lookAdapters = ['screenReader', 'caret', 'calendar', 'direction'];
-const look = ['theme', 'i18n', ...lookAdapters.map((name) => `device/${name}`)];
+const look = ['theme', 'i18n', 'device/ui'];
 const beneathApplication = ['sync', 'db', 'device'];
 const mobileLayers = {
   navigation: ['screens', 'components', 'application', ...look, ...beneathApplication],
   screens: ['components', 'application', ...look],
   components: look,
-  theme: ['device/direction'],
+  theme: ['device/ui/direction'],
   i18n: [],
   application: beneathApplication,
   sync: ['device'],

@@ -6,11 +6,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 
-import { launch, watchDevice } from './src/application/launch';
+import { launch, watchDevice } from './src/application/session/launch';
 import { languageOf, usePreferences } from './src/application/preferences';
-import { useSession } from './src/application/session';
-import { directionProps } from './src/device/direction';
-import { LanguageContext } from './src/i18n/words';
+import { useSession } from './src/application/session/session';
+import { directionProps } from './src/device/ui/direction';
+import { LanguageContext } from './src/i18n/translation';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { AppBanners } from './src/screens/shared/AppBanners';
 import { LaunchTroubleScreen } from './src/screens/signIn/LaunchTroubleScreen';

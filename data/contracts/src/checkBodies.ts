@@ -1,6 +1,7 @@
-import { MessageBody, StatusBody, SubmitBody } from './bodies';
 import { checkPartly, verdict, type CheckContext, type Clean } from './check';
 import type { FieldReasons } from './errors';
+import { MessageBody, SubmitBody } from './schemas/requests';
+import { StatusBody } from './schemas/reviewer';
 import { checkServiceFields } from './services';
 import { needsNote } from './status';
 

@@ -1,6 +1,6 @@
 import { Type, type Static } from '@sinclair/typebox';
 
-import { oneOf } from './inputs';
+import { oneOf } from './schemas/inputs';
 
 export const reasons = [
   'required',
@@ -18,6 +18,7 @@ export const errorStatuses = {
   badRequest: 400,
   unauthorized: 401,
   wrongCredentials: 403,
+  forbidden: 403,
   notFound: 404,
   phoneTaken: 409,
   openLimit: 409,
@@ -27,18 +28,22 @@ export const errorStatuses = {
   chatUnassigned: 409,
   chatClosed: 409,
   codeExpired: 410,
+  cursorExpired: 410,
   bodyTooLarge: 413,
   fileTooLarge: 413,
   fileType: 415,
+  badRange: 416,
   validation: 422,
   wrongCode: 422,
   emptyFile: 422,
+  fileDamaged: 422,
   rateLimited: 429,
   codeLocked: 429,
   resendTooSoon: 429,
   sendLimit: 429,
   internal: 500,
   smsUnavailable: 503,
+  unavailable: 503,
   storageFull: 507,
 } as const;
 export type ErrorCode = keyof typeof errorStatuses;
@@ -50,5 +55,6 @@ export const ErrorBody = Type.Object({
   ),
   retryAfterSeconds: Type.Optional(Type.Integer()),
   attemptsLeft: Type.Optional(Type.Integer()),
+  accountDeleted: Type.Optional(Type.Boolean()),
 });
 export type ErrorBody = Static<typeof ErrorBody>;

@@ -1,7 +1,13 @@
-import type { MessageBody } from './bodies';
 import type { Clean } from './check';
 import type { ErrorBody } from './errors';
-import type { Locale, Message, Notification, RequestSummary, StatusEvent } from './shapes';
+import type { Locale } from './schemas/account';
+import type {
+  Message,
+  MessageBody,
+  Notification,
+  RequestSummary,
+  StatusEvent,
+} from './schemas/requests';
 
 export type Acknowledged<Answer> = Answer | { error: ErrorBody };
 

@@ -11,7 +11,7 @@ import {
   oneOf,
   optional,
   pastDate,
-} from './inputs';
+} from './schemas/inputs';
 import { limits } from './limits';
 
 export const services = ['complaint', 'travelBan', 'detainee'] as const;

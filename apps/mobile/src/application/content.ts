@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { keepPublicCopy, readPublicCopies } from '../db/repositories/publicCopies';
 import type { PublicCopies } from '../db/repositories/publicCopies';
-import { publicApi } from './connection';
+import { publicApi } from './session/connection';
 
 export const useContent = create<PublicCopies>(() => ({
   departments: defaultDepartments,

@@ -1,5 +1,5 @@
 // Phone abilities that screens use as they are.
-export { watchBackButton } from '../device/backButton';
-export { copyText } from '../device/clipboard';
-export { isRooted } from '../device/integrity';
-export { openLink } from '../device/links';
+export { watchBackButton } from '../device/ui/backButton';
+export { copyText } from '../device/ui/clipboard';
+export { isRooted } from '../device/security/integrity';
+export { openLink } from '../device/ui/links';

@@ -2,7 +2,7 @@ import type { Locale } from '@complaints/contracts';
 import { create } from 'zustand';
 
 import { readPreferences, storePreferences } from '../db/storedPreferences';
-import { applyDirection, phoneLanguage } from '../device/direction';
+import { applyDirection, phoneLanguage } from '../device/ui/direction';
 import { ignoreFailure } from '../domain/failure';
 import { firstLaunchPreferences, type Preferences } from '../domain/preferences';
 

@@ -2,15 +2,15 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { radii } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Copy } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
-import { Tap } from './layout';
+import { AppText } from './AppText';
+import { AppIcon, type IconName } from './AppIcon';
+import { Touchable } from './layout';
 
 type Props = Readonly<{
   label: string;
   onPress(): void;
   look?: 'solid' | 'outlined' | 'plain';
-  glyph?: GlyphName;
+  icon?: IconName;
   /** What it acts on, for a screen reader, where several buttons share a label. */
   about?: string;
   danger?: boolean;
@@ -22,7 +22,7 @@ export function ActionButton({
   label,
   onPress,
   look = 'solid',
-  glyph,
+  icon,
   about,
   danger,
   busy,
@@ -37,7 +37,7 @@ export function ActionButton({
     plain: { paddingHorizontal: 8 },
   };
   return (
-    <Tap
+    <Touchable
       aria-label={about ? `${label}: ${about}` : label}
       aria-busy={busy}
       disabled={disabled}
@@ -47,27 +47,27 @@ export function ActionButton({
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
-        glyph && <Glyph name={glyph} tone={tone} />
+        icon && <AppIcon name={icon} tone={tone} />
       )}
-      <Copy size="strong" tone={tone} centred>
+      <AppText size="strong" tone={tone} centred>
         {label}
-      </Copy>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
-type GlyphButtonProps = Readonly<{
-  glyph: GlyphName;
+type IconButtonProps = Readonly<{
+  icon: IconName;
   label: string;
   onPress(): void;
   disabled?: boolean;
 }>;
 
-export function GlyphButton({ glyph, label, onPress, disabled }: GlyphButtonProps) {
+export function IconButton({ icon, label, onPress, disabled }: IconButtonProps) {
   return (
-    <Tap aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.glyph}>
-      <Glyph name={glyph} />
-    </Tap>
+    <Touchable aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.icon}>
+      <AppIcon name={icon} />
+    </Touchable>
   );
 }
 
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: radii.full,
   },
-  glyph: { alignItems: 'center' },
+  icon: { alignItems: 'center' },
 });

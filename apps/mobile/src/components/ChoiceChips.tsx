@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Option } from '../i18n/options';
 import { usePalette } from '../theme/palette';
-import { Copy } from './Copy';
-import { Glyph } from './Glyph';
-import { Row, Tap } from './layout';
+import { AppText } from './AppText';
+import { AppIcon } from './AppIcon';
+import { Row, Touchable } from './layout';
 
 type Props = Readonly<{
   label: string;
@@ -29,7 +29,7 @@ export function ChoiceChips({ label, options, value, onChange }: Props) {
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Tap
+          <Touchable
             key={option.value}
             role="radio"
             aria-label={option.label}
@@ -43,9 +43,9 @@ export function ChoiceChips({ label, options, value, onChange }: Props) {
                 : { borderColor: palette.outline },
             ]}
           >
-            {chosen && <Glyph name="check" tone="action" size="small" />}
-            <Copy>{option.label}</Copy>
-          </Tap>
+            {chosen && <AppIcon name="check" tone="action" size="small" />}
+            <AppText>{option.label}</AppText>
+          </Touchable>
         );
       })}
     </Row>

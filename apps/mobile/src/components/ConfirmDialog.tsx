@@ -2,10 +2,10 @@ import { useRef } from 'react';
 import type { Text } from 'react-native';
 import Modal from 'react-native-modal';
 
-import { moveFocusTo } from '../device/screenReader';
-import { useWords } from '../i18n/words';
+import { moveFocusTo } from '../device/ui/screenReader';
+import { useTranslation } from '../i18n/translation';
 import { ActionButton } from './ActionButton';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 import { Panel } from './layout';
 
 type Props = Readonly<{
@@ -18,7 +18,7 @@ type Props = Readonly<{
 
 /** Render it only while open. It may escape the capture block, so it holds nothing personal. */
 export function ConfirmDialog({ action, body, danger, onConfirm, onClose }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const question = useRef<Text>(null);
   const confirm = () => {
     onClose();
@@ -35,7 +35,7 @@ export function ConfirmDialog({ action, body, danger, onConfirm, onClose }: Prop
       onBackButtonPress={onClose}
     >
       <Panel>
-        <Copy ref={question}>{body}</Copy>
+        <AppText ref={question}>{body}</AppText>
         <ActionButton label={action} danger={danger} onPress={confirm} />
         <ActionButton look="outlined" label={t('app.cancel')} onPress={onClose} />
       </Panel>

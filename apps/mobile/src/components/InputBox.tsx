@@ -2,9 +2,9 @@ import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { readsRightToLeft } from '../domain/textDirection';
-import { useWords } from '../i18n/words';
+import { useTranslation } from '../i18n/translation';
 import { radii, TOUCH, typeScale } from '../theme/metrics';
-import { usePaint } from '../theme/paint';
+import { usePaletteStyles } from '../theme/paletteStyles';
 import { usePalette } from '../theme/palette';
 
 export type InputBoxProps = TextInputProps &
@@ -16,12 +16,12 @@ export type InputBoxProps = TextInputProps &
   }>;
 
 export function useBoxStyle(wrong?: boolean) {
-  const { fill, edge } = usePaint();
+  const { fill, edge } = usePaletteStyles();
   return [styles.box, fill.field, wrong ? edge.alarm : edge.outline];
 }
 
 export function InputBox({ wrong, digits, style, ...rest }: InputBoxProps) {
-  const { rtl } = useWords();
+  const { rtl } = useTranslation();
   const palette = usePalette();
   const readsRtl = !digits && (readsRightToLeft(rest.value ?? '') ?? rtl);
   return (
@@ -34,7 +34,7 @@ export function InputBox({ wrong, digits, style, ...rest }: InputBoxProps) {
       style={[
         useBoxStyle(wrong),
         styles.text,
-        usePaint().text.ink,
+        usePaletteStyles().text.ink,
         readsRtl ? styles.rtl : styles.ltr,
         style,
       ]}

@@ -1,8 +1,8 @@
 import { countCharacters, tidyText } from '@complaints/contracts';
 import { memo, useDeferredValue } from 'react';
 
-import { useWords } from '../i18n/words';
-import { Copy } from './Copy';
+import { useTranslation } from '../i18n/translation';
+import { AppText } from './AppText';
 
 type Props = Readonly<{ text: string; limit: number }>;
 
@@ -14,15 +14,15 @@ export function LengthCounter({ text, limit }: Props) {
 }
 
 const Count = memo(function Count({ text, limit }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const used = countCharacters(tidyText(text));
   return used > limit ? (
-    <Copy size="tag" tone="alarm">
+    <AppText size="tag" tone="alarm">
       {t('form.tooMany', { extra: used - limit })}
-    </Copy>
+    </AppText>
   ) : (
-    <Copy size="detail" tone="mutedInk">
+    <AppText size="detail" tone="mutedInk">
       {t('form.counter', { used, limit })}
-    </Copy>
+    </AppText>
   );
 });

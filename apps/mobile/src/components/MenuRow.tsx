@@ -1,19 +1,19 @@
-import { Copy } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
-import { Grow, Row, Tap } from './layout';
+import { AppText } from './AppText';
+import { AppIcon, type IconName } from './AppIcon';
+import { Grow, Row, Touchable } from './layout';
 
-type Props = Readonly<{ glyph: GlyphName; label: string; onPress(): void; danger?: boolean }>;
+type Props = Readonly<{ icon: IconName; label: string; onPress(): void; danger?: boolean }>;
 
-export function MenuRow({ glyph, label, onPress, danger }: Props) {
+export function MenuRow({ icon, label, onPress, danger }: Props) {
   return (
-    <Tap aria-label={label} onPress={() => onPress()}>
+    <Touchable aria-label={label} onPress={() => onPress()}>
       <Row>
-        <Glyph name={glyph} tone={danger ? 'alarm' : 'mutedInk'} />
+        <AppIcon name={icon} tone={danger ? 'alarm' : 'mutedInk'} />
         <Grow>
-          <Copy tone={danger ? 'alarm' : 'ink'}>{label}</Copy>
+          <AppText tone={danger ? 'alarm' : 'ink'}>{label}</AppText>
         </Grow>
-        <Glyph name="chevron-right" tone="mutedInk" />
+        <AppIcon name="chevron-right" tone="mutedInk" />
       </Row>
-    </Tap>
+    </Touchable>
   );
 }

@@ -1,23 +1,23 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { announce } from '../device/screenReader';
+import { announce } from '../device/ui/screenReader';
 import type { Failure } from '../domain/failure';
 import { failureText } from '../i18n/failureText';
-import { useWords } from '../i18n/words';
+import { useTranslation } from '../i18n/translation';
 import { ActionButton } from './ActionButton';
-import { Copy } from './Copy';
-import { Glyph } from './Glyph';
+import { AppText } from './AppText';
+import { AppIcon } from './AppIcon';
 import { Grow, Panel, Row } from './layout';
 
-const glyphs = {
+const icons = {
   mutedInk: 'information-outline',
   action: 'check-circle-outline',
   attention: 'alert-outline',
   alarm: 'alert-circle-outline',
 } as const;
 
-type Props = Readonly<{ text: string; tone?: keyof typeof glyphs; children?: ReactNode }>;
+type Props = Readonly<{ text: string; tone?: keyof typeof icons; children?: ReactNode }>;
 
 export function Notice({ text, tone = 'mutedInk', children }: Props) {
   useEffect(() => {
@@ -26,9 +26,9 @@ export function Notice({ text, tone = 'mutedInk', children }: Props) {
   return (
     <Panel style={styles.notice}>
       <Row>
-        <Glyph name={glyphs[tone]} tone={tone} />
+        <AppIcon name={icons[tone]} tone={tone} />
         <Grow>
-          <Copy tone={tone === 'alarm' ? tone : 'ink'}>{text}</Copy>
+          <AppText tone={tone === 'alarm' ? tone : 'ink'}>{text}</AppText>
         </Grow>
       </Row>
       {children}
@@ -40,12 +40,12 @@ export type FailureProps = Readonly<{ failure: Failure | null | undefined; retry
 
 /** The one way in which a failed action is shown. */
 export function FailureNotice({ failure, retry }: FailureProps) {
-  const words = useWords();
+  const translation = useTranslation();
   if (!failure || failure.code === 'cancelled') return null;
   return (
-    <Notice tone="alarm" text={failureText(words, failure)}>
-      {failure.passing && (
-        <ActionButton look="outlined" label={words.t('app.retry')} onPress={retry} />
+    <Notice tone="alarm" text={failureText(translation, failure)}>
+      {failure.retryable && (
+        <ActionButton look="outlined" label={translation.t('app.retry')} onPress={retry} />
       )}
     </Notice>
   );

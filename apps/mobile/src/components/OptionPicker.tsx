@@ -2,17 +2,17 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Modal, StyleSheet, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { announce, moveFocusTo } from '../device/screenReader';
+import { announce, moveFocusTo } from '../device/ui/screenReader';
 import { searchOver } from '../domain/search';
 import type { Option } from '../i18n/options';
-import { useWords } from '../i18n/words';
+import { useTranslation } from '../i18n/translation';
 import { GUTTER } from '../theme/metrics';
-import { usePaint } from '../theme/paint';
+import { usePaletteStyles } from '../theme/paletteStyles';
 import { usePalette } from '../theme/palette';
-import { Copy } from './Copy';
-import { Glyph } from './Glyph';
+import { AppText } from './AppText';
+import { AppIcon } from './AppIcon';
 import { InputBox, useBoxStyle } from './InputBox';
-import { Grow, Row, Tap } from './layout';
+import { Grow, Row, Touchable } from './layout';
 import { Page } from './Page';
 
 type Props = Readonly<{
@@ -27,12 +27,12 @@ function OptionLine({ option }: Readonly<{ option: Option }>) {
   return (
     <Row>
       <Grow>
-        <Copy>{option.label}</Copy>
+        <AppText>{option.label}</AppText>
       </Grow>
       {option.detail && (
-        <Copy typed tone="mutedInk">
+        <AppText typed tone="mutedInk">
           {option.detail}
-        </Copy>
+        </AppText>
       )}
     </Row>
   );
@@ -44,8 +44,8 @@ function OptionSearch({
   onChange,
   onClose,
 }: Props & Readonly<{ onClose(): void }>) {
-  const { t } = useWords();
-  const { edge } = usePaint();
+  const { t } = useTranslation();
+  const { edge } = usePaletteStyles();
   const [query, setQuery] = useState('');
   const search = useMemo(
     () => searchOver(options, (each) => each.aliases ?? each.label),
@@ -71,17 +71,17 @@ function OptionSearch({
           />
           <FlatList
             data={matches}
-            ListHeaderComponent={query ? null : <Copy size="strong">{label}</Copy>}
+            ListHeaderComponent={query ? null : <AppText size="strong">{label}</AppText>}
             initialNumToRender={16}
             keyExtractor={(option) => option.value}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={styles.list}
-            ListEmptyComponent={<Copy tone="mutedInk">{t('app.noMatches')}</Copy>}
+            ListEmptyComponent={<AppText tone="mutedInk">{t('app.noMatches')}</AppText>}
             renderItem={({ item }) => (
-              <Tap onPress={() => pick(item)} style={[styles.option, edge.field]}>
+              <Touchable onPress={() => pick(item)} style={[styles.option, edge.field]}>
                 <OptionLine option={item} />
-              </Tap>
+              </Touchable>
             )}
           />
         </Page>
@@ -92,7 +92,7 @@ function OptionSearch({
 
 /** Opens a full screen, since a sheet would escape the capture block. */
 export function OptionPicker(props: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const opener = useRef<View>(null);
   useEffect(() => {
@@ -103,7 +103,7 @@ export function OptionPicker(props: Props) {
   const shown = chosen ?? { value: '', label: t('form.choose') };
   return (
     <>
-      <Tap
+      <Touchable
         ref={opener}
         aria-label={`${props.label}: ${shown.label}`}
         onPress={() => setOpen(true)}
@@ -113,9 +113,9 @@ export function OptionPicker(props: Props) {
           <Grow>
             <OptionLine option={shown} />
           </Grow>
-          <Glyph name="chevron-down" tone="mutedInk" />
+          <AppIcon name="chevron-down" tone="mutedInk" />
         </Row>
-      </Tap>
+      </Touchable>
       {open && <OptionSearch {...props} onClose={() => setOpen(false)} />}
     </>
   );

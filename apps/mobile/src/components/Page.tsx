@@ -7,12 +7,12 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { moveFocusTo } from '../device/screenReader';
-import { useWords } from '../i18n/words';
+import { moveFocusTo } from '../device/ui/screenReader';
+import { useTranslation } from '../i18n/translation';
 import { FIXED_TEXT_SCALE, GUTTER } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { GlyphButton } from './ActionButton';
-import { Copy } from './Copy';
+import { IconButton } from './ActionButton';
+import { AppText } from './AppText';
 import { Row } from './layout';
 
 type Props = Readonly<{
@@ -40,7 +40,7 @@ function useFocusedTitle() {
 }
 
 export function Page({ title, onBack, fixed, readOnly, scroller, children }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const heading = useFocusedTitle();
   const { bottom } = useSafeAreaInsets();
   const content = [styles.content, { paddingBottom: 2 * GUTTER + bottom }];
@@ -52,8 +52,8 @@ export function Page({ title, onBack, fixed, readOnly, scroller, children }: Pro
       ]}
     >
       <Row style={onBack ? styles.slim : styles.large}>
-        {onBack && <GlyphButton glyph="arrow-left" label={t('app.back')} onPress={onBack} />}
-        <Copy
+        {onBack && <IconButton icon="arrow-left" label={t('app.back')} onPress={onBack} />}
+        <AppText
           ref={heading}
           role="heading"
           aria-level={1}
@@ -61,7 +61,7 @@ export function Page({ title, onBack, fixed, readOnly, scroller, children }: Pro
           size={onBack ? 'header' : 'title'}
         >
           {title}
-        </Copy>
+        </AppText>
       </Row>
       {fixed ? (
         children

@@ -1,10 +1,10 @@
 import { ActivityIndicator } from 'react-native';
 
-import { useWords } from '../i18n/words';
+import { useTranslation } from '../i18n/translation';
 import { usePalette } from '../theme/palette';
 
 export function Spinner() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const color = usePalette().action;
   return <ActivityIndicator aria-label={t('app.loading')} size="large" color={color} />;
 }

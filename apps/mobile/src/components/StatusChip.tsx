@@ -1,15 +1,15 @@
 import type { Status } from '@complaints/contracts';
 import { StyleSheet } from 'react-native';
 
-import { useWords } from '../i18n/words';
+import { useTranslation } from '../i18n/translation';
 import { radii } from '../theme/metrics';
-import { usePaint } from '../theme/paint';
+import { usePaletteStyles } from '../theme/paletteStyles';
 import type { Tone } from '../theme/palette';
-import { Copy } from './Copy';
-import { Glyph, type GlyphName } from './Glyph';
+import { AppText } from './AppText';
+import { AppIcon, type IconName } from './AppIcon';
 import { Row } from './layout';
 
-export const statusLooks: Record<Status, { name: GlyphName; tone: Tone }> = {
+export const statusLooks: Record<Status, { name: IconName; tone: Tone }> = {
   submitted: { name: 'tray-arrow-up', tone: 'ink' },
   underReview: { name: 'progress-clock', tone: 'ink' },
   needsInfo: { name: 'help-circle-outline', tone: 'attention' },
@@ -21,11 +21,11 @@ export const statusLooks: Record<Status, { name: GlyphName; tone: Tone }> = {
 export function StatusChip({ status }: Readonly<{ status: Status }>) {
   const look = statusLooks[status];
   return (
-    <Row style={[styles.chip, usePaint().edge[look.tone]]}>
-      <Glyph {...look} size="small" />
-      <Copy size="tag" tone={look.tone}>
-        {useWords().t(`status.${status}`)}
-      </Copy>
+    <Row style={[styles.chip, usePaletteStyles().edge[look.tone]]}>
+      <AppIcon {...look} size="small" />
+      <AppText size="tag" tone={look.tone}>
+        {useTranslation().t(`status.${status}`)}
+      </AppText>
     </Row>
   );
 }

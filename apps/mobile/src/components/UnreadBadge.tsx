@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../theme/metrics';
 import { usePalette } from '../theme/palette';
-import { Copy } from './Copy';
+import { AppText } from './AppText';
 
 /** Its parent's label speaks the count. */
 export function UnreadBadge({ count }: Readonly<{ count: number }>) {
@@ -10,9 +10,9 @@ export function UnreadBadge({ count }: Readonly<{ count: number }>) {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <Copy size="tag" tone="onAction" typed centred>
+      <AppText size="tag" tone="onAction" typed centred>
         {count > 99 ? '99+' : String(count)}
-      </Copy>
+      </AppText>
     </View>
   );
 }

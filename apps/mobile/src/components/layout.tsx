@@ -10,10 +10,10 @@ import {
 } from 'react-native';
 
 import { GAP, GUTTER, PRESSED, radii, TOUCH } from '../theme/metrics';
-import { usePaint } from '../theme/paint';
+import { usePaletteStyles } from '../theme/paletteStyles';
 
 export function Panel({ style, ...rest }: ViewProps) {
-  return <View {...rest} style={[styles.panel, usePaint().fill.panel, style]} />;
+  return <View {...rest} style={[styles.panel, usePaletteStyles().fill.panel, style]} />;
 }
 
 export function Row({ wrap, style, ...rest }: ViewProps & Readonly<{ wrap?: boolean }>) {
@@ -25,11 +25,11 @@ export function Grow({ style, ...rest }: ViewProps) {
   return <View {...rest} style={[styles.grow, style]} />;
 }
 
-type TapProps = Omit<PressableProps, 'style'> &
+type TouchableProps = Omit<PressableProps, 'style'> &
   Readonly<{ ref?: Ref<View>; style?: StyleProp<ViewStyle> }>;
 
 /** Anything pressable: large enough for a thumb, and it shows the press. */
-export function Tap({ style, ...rest }: TapProps) {
+export function Touchable({ style, ...rest }: TouchableProps) {
   return (
     <Pressable
       role="button"

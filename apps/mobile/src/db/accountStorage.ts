@@ -1,5 +1,5 @@
-import { loadCipher, makeKey } from '../device/cipher';
-import { deleteSecret, readSecret, writeSecret } from '../device/secrets';
+import { loadCipher, makeKey } from '../device/storage/cipher';
+import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets';
 import { draftStorage, eraseDrafts, hasDrafts } from './draftStorage';
 import { accountCopies, dropAccountCopies, hasAccountCopies } from './repositories/accountCopies';
 

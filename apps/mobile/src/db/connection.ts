@@ -1,4 +1,4 @@
-import { openDatabase, type Database } from '../device/database';
+import { openDatabase, type Database } from '../device/storage/database';
 import { migrate } from './migrations';
 
 let opening: Promise<Database> | undefined;

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Cipher } from '../device/cipher';
+import type { Cipher } from '../device/storage/cipher';
 import {
   deleteVaultFile,
   eraseVault,
   listVaultFiles,
   readVaultFile,
   writeVaultFile,
-} from '../device/vault';
+} from '../device/storage/vault';
 import { keyOf, type Draft } from '../domain/drafts';
 import { createSaveQueue } from '../domain/saveQueue';
 

@@ -1,4 +1,4 @@
-import type { Database } from '../device/database';
+import type { Database } from '../device/storage/database';
 
 // Entry n takes the database to version n + 1. A released entry never changes.
 const migrations = [

@@ -1,6 +1,6 @@
 import type { CodePurpose } from '@complaints/contracts';
 
-import { deleteSecret, readSecret, writeSecret } from '../device/secrets';
+import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets';
 import { ignoreFailure } from '../domain/failure';
 import { createSaveQueue } from '../domain/saveQueue';
 

@@ -1,4 +1,4 @@
-import { deleteSecret, readSecret, writeSecret } from '../device/secrets';
+import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets';
 import { createSaveQueue } from '../domain/saveQueue';
 
 const NAME = 'session';

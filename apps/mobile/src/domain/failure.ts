@@ -26,7 +26,7 @@ export class Failure extends Error {
   }
 
   /** Whether the same action, unchanged, may work the next time. */
-  get passing(): boolean {
+  get retryable(): boolean {
     return this.status === undefined || this.status >= 500 || this.code === 'rateLimited';
   }
 }

@@ -4,9 +4,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 
-import type { Push } from '../application/notifications';
-import { useIsOpen } from '../application/session';
-import { useWords } from '../i18n/words';
+import type { Push } from '../application/tracking/notifications';
+import { useIsOpen } from '../application/session/session';
+import { useTranslation } from '../i18n/translation';
 import { PushBanner } from '../screens/shared/PushBanner';
 import { usePalette } from '../theme/palette';
 import { guardCapture } from './captureGuard';
@@ -14,7 +14,7 @@ import type { RouteName, StackRoutes } from './routes';
 import { ScreenStack, useStage } from './ScreenStack';
 
 export function AppNavigation() {
-  const { t, rtl } = useWords();
+  const { t, rtl } = useTranslation();
   const container = useNavigationContainerRef();
   const stage = useStage();
   const open = useIsOpen();

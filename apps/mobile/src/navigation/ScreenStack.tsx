@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { usePreferences } from '../application/preferences';
-import { useSession } from '../application/session';
+import { useSession } from '../application/session/session';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { ChangePhoneScreen } from '../screens/account/ChangePhoneScreen';
 import { DeleteDataScreen } from '../screens/account/DeleteDataScreen';

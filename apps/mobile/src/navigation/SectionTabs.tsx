@@ -2,12 +2,12 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRequests } from '../application/requests';
-import { Copy } from '../components/Copy';
-import { Glyph } from '../components/Glyph';
-import { Tap } from '../components/layout';
+import { useRequests } from '../application/tracking/requests';
+import { AppText } from '../components/AppText';
+import { AppIcon } from '../components/AppIcon';
+import { Touchable } from '../components/layout';
 import { UnreadBadge } from '../components/UnreadBadge';
-import { useWords } from '../i18n/words';
+import { useTranslation } from '../i18n/translation';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ServicesScreen } from '../screens/filing/ServicesScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
@@ -20,7 +20,7 @@ import type { TabRoutes } from './routes';
 
 const Sections = createBottomTabNavigator<TabRoutes>();
 
-const glyphs = {
+const icons = {
   Requests: 'file-document-multiple-outline',
   New: 'plus-circle-outline',
   Notifications: 'bell-outline',
@@ -30,7 +30,7 @@ const glyphs = {
 
 /** Our own bar, because the library's has a fixed height that clips large or Arabic labels. */
 function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const palette = usePalette();
   const unread = useRequests(({ items }) => items.reduce((sum, item) => sum + item.unreadCount, 0));
   return (
@@ -44,7 +44,7 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
         const count = name === 'Notifications' ? unread : 0;
         const label = t(`tabs.${name}`);
         return (
-          <Tap
+          <Touchable
             key={name}
             role="tab"
             aria-selected={selected}
@@ -53,17 +53,17 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
           >
             <View style={[styles.pill, selected && { backgroundColor: palette.actionTint }]}>
-              <Glyph name={glyphs[name]} tone={selected ? 'action' : 'mutedInk'} />
+              <AppIcon name={icons[name]} tone={selected ? 'action' : 'mutedInk'} />
               <UnreadBadge count={count} />
             </View>
-            <Copy
+            <AppText
               size="tab"
               maxFontSizeMultiplier={FIXED_TEXT_SCALE}
               tone={selected ? 'action' : 'mutedInk'}
             >
               {label}
-            </Copy>
-          </Tap>
+            </AppText>
+          </Touchable>
         );
       })}
     </View>

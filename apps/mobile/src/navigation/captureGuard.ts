@@ -1,4 +1,4 @@
-import { setCaptureBlocked } from '../device/captureBlock';
+import { setCaptureBlocked } from '../device/security/captureBlock';
 import type { RouteName } from './routes';
 
 const TRANSITION_MS = 500;

@@ -1,7 +1,7 @@
 import type { Attachment } from '@complaints/contracts';
 
-import { serverAddress } from '../device/serverAddress';
-import { downloadBytes, uploadBytes } from '../device/transfer';
+import { serverAddress } from '../device/network/serverAddress';
+import { downloadBytes, uploadBytes } from '../device/network/transfer';
 import type { DraftFile } from '../domain/drafts';
 import { exchange, type Caller } from './exchange';
 

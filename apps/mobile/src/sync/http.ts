@@ -1,4 +1,4 @@
-import { serverAddress } from '../device/serverAddress';
+import { serverAddress } from '../device/network/serverAddress';
 import { exchange, type Caller } from './exchange';
 
 type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
@@ -19,4 +19,12 @@ export function callJson<Answer = void>(
     const answer = response.status === 204 ? undefined : await response.json();
     return { status: response.status, answer };
   });
+}
+
+export function jsonCalls(caller: Caller) {
+  return {
+    get: <Answer>(path: string) => callJson<Answer>(caller, 'GET', path),
+    post: <Answer = void>(path: string, body: object = {}) =>
+      callJson<Answer>(caller, 'POST', path, body),
+  };
 }

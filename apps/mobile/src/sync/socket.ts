@@ -8,7 +8,7 @@ import type {
 } from '@complaints/contracts';
 import { io, type Socket } from 'socket.io-client';
 
-import { serverAddress } from '../device/serverAddress';
+import { serverAddress } from '../device/network/serverAddress';
 import { Failure } from '../domain/failure';
 import { PATIENCE_MS, type Caller } from './exchange';
 

@@ -9,21 +9,21 @@ import { STAND_IN_CODE } from './standIn';
 export { pause };
 
 const USE_CASES = [
-  'biometricUnlock',
-  'challenge',
-  'connection',
-  'credentials',
-  'draftFiles',
-  'drafts',
-  'filing',
-  'launch',
-  'notifications',
-  'openAccount',
-  'picks',
-  'profile',
-  'requests',
-  'session',
-  'uploads',
+  'signIn/biometricUnlock',
+  'signIn/challenge',
+  'session/connection',
+  'signIn/credentials',
+  'filing/draftFiles',
+  'filing/drafts',
+  'filing/filing',
+  'session/launch',
+  'tracking/notifications',
+  'session/openAccount',
+  'filing/picks',
+  'session/profile',
+  'tracking/requests',
+  'session/session',
+  'outbox/uploads',
 ];
 
 /** Retries an assertion until it holds. */

@@ -1,6 +1,6 @@
 import { ClockBody } from '@complaints/contracts';
 
-import { readFact, writeFact } from '../db/repositories/facts';
+import { readMetadata, writeMetadata } from '../db/repositories/metadata';
 import type { Store } from '../db/store';
 import type { Context } from './context';
 import { accept, refuseFields } from './input';
@@ -14,13 +14,13 @@ export type MovableClock = Awaited<ReturnType<typeof openMovableClock>>;
 
 /** The stand-in's clock. How far it was moved is stored, so a restart does not turn it back. */
 export async function openMovableClock(store: Store) {
-  let offset = Number((await readFact(store.db, 'clockOffset')) ?? 0);
+  let offset = Number((await readMetadata(store.db, 'clockOffset')) ?? 0);
   return {
     now: () => new Date(Date.now() + offset).toISOString(),
     async advance(milliseconds: number) {
       if (Date.now() + offset + milliseconds > LATEST) refuseFields({ advanceSeconds: 'invalid' });
       offset += milliseconds;
-      await store.write((db) => writeFact(db, 'clockOffset', String(offset)));
+      await store.write((db) => writeMetadata(db, 'clockOffset', String(offset)));
     },
   };
 }

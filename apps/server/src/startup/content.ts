@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import {
   defaultDepartments,
+  defaultFaq,
   defaultSlides,
   Department,
   FaqItem,
@@ -11,7 +12,6 @@ import {
 import { Type, type Static, type TObject } from '@sinclair/typebox';
 import { Value } from '@sinclair/typebox/value';
 
-import defaultFaq from '../../content/faq.json';
 import type { Content } from '../application/context';
 
 function readList<Item extends TObject>(path: string, item: Item): Static<Item>[] {

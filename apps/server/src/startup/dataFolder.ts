@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import { createVault, KEY_BYTES } from '../crypto/vault';
 import { listStorageKeys } from '../db/repositories/attachments';
-import { readFact, writeFact } from '../db/repositories/facts';
+import { readMetadata, writeMetadata } from '../db/repositories/metadata';
 import { IN_MEMORY, lockFile } from '../db/sqlite';
 import { openStore, type Db, type Store } from '../db/store';
 import { openFileStore, type FileStore } from '../files/fileStore';
@@ -33,13 +33,13 @@ const wrongKind = {
 /** Marks a new database with its kind and key, and refuses an old one that has others. */
 async function claim(db: Db, kind: Kind) {
   const keyCheck = db.vault.fingerprint('key check');
-  const claimedAs = await readFact(db, 'kind');
+  const claimedAs = await readMetadata(db, 'kind');
   if (!claimedAs) {
-    await writeFact(db, 'kind', kind);
-    await writeFact(db, 'keyCheck', keyCheck);
+    await writeMetadata(db, 'kind', kind);
+    await writeMetadata(db, 'keyCheck', keyCheck);
   } else if (claimedAs !== kind) {
     throw new Error(wrongKind[kind]);
-  } else if ((await readFact(db, 'keyCheck')) !== keyCheck) {
+  } else if ((await readMetadata(db, 'keyCheck')) !== keyCheck) {
     throw new Error('DATA_KEY is not the key that this data was written with.');
   }
 }
@@ -69,7 +69,7 @@ async function openData(
 }
 
 /** Rows in memory, and files in a temporary folder under a key that dies with the process. */
-export async function openPassingData(): Promise<Data> {
+export async function openTemporaryData(): Promise<Data> {
   const files = await mkdtemp(join(tmpdir(), 'complaint-service-'));
   const release = () => rm(files, { recursive: true, force: true });
   return openData({ database: IN_MEMORY, files }, 'stand-in', randomBytes(KEY_BYTES), release);

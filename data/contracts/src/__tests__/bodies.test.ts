@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { PhoneAndPasswordBody, RegisterBody, VerifyBody } from '../bodies';
+import { PhoneAndPasswordBody, RegisterBody, VerifyBody } from '../schemas/account';
 import { check } from '../check';
 import { checkMessage, checkStatusMove, checkSubmission } from '../checkBodies';
 import { forms, reasonsOf, rules } from '../test-utils/forms';
@@ -23,10 +23,11 @@ test.each([
 });
 
 test('logging in judges the phone, but leaves a weak password to be simply wrong', () => {
-  const judge = (phone) => reasonsOf(check(PhoneAndPasswordBody, { phone, password: 'x' }, rules));
-  expect(judge('00963944567890')).toEqual({});
-  expect(judge('+96394')).toEqual({ phone: 'invalid' });
-  expect(judge(' ')).toEqual({ phone: 'required' });
+  const validate = (phone) =>
+    reasonsOf(check(PhoneAndPasswordBody, { phone, password: 'x' }, rules));
+  expect(validate('00963944567890')).toEqual({});
+  expect(validate('+96394')).toEqual({ phone: 'invalid' });
+  expect(validate(' ')).toEqual({ phone: 'required' });
 });
 
 test.each([null, 7, 'text', []])('a body of %j lacks every field', (body) => {
@@ -57,10 +58,10 @@ test('a submission is checked with its form, and a refused one still gives its i
 });
 
 test('a message needs text or a file', () => {
-  const judge = (rest) => reasonsOf(checkMessage({ id, requestId: id, ...rest }, rules));
-  expect(judge({ body: 'Hello' })).toEqual({});
-  expect(judge({ attachmentIds: [id] })).toEqual({});
-  expect(judge({ body: ' ' })).toEqual({ body: 'required' });
+  const validate = (rest) => reasonsOf(checkMessage({ id, requestId: id, ...rest }, rules));
+  expect(validate({ body: 'Hello' })).toEqual({});
+  expect(validate({ attachmentIds: [id] })).toEqual({});
+  expect(validate({ body: ' ' })).toEqual({ body: 'required' });
 });
 
 test('a question or a decision needs its note', () => {

@@ -9,7 +9,7 @@ const app = withRunningApp();
 const TEXT = 'Here is the receipt number. هذا رقم الإيصال';
 let citizen, requestId, messageId;
 
-const chat = () => require('../chat');
+const chat = () => require('../tracking/chat');
 const link = () => chat().useLiveLink.getState().link;
 const connected = () => eventually(() => expect(link().isConnected()).toBe(true));
 

@@ -57,7 +57,7 @@ test('acceptance check 6: an assignment is pushed, and its tap names the request
   await app.registerForPush('Updates');
   await app.type('complaint', filledForm('complaint', 'Nobody answered at the counter.'));
   const requestId = await app.submitFiling('complaint');
-  const { useLiveLink } = require('../chat');
+  const { useLiveLink } = require('../tracking/chat');
   await eventually(() => expect(useLiveLink.getState().link.isConnected()).toBe(true));
   const [received, opened] = [jest.fn(), jest.fn()];
   app.onPushReceived(received);

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CalendarPicker, hasCalendar } from '../../device/calendar';
+import { CalendarPicker, hasCalendar } from '../../device/ui/calendar';
 import { emptyDate, toDateParts, type DateParts } from '../../domain/formValues';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { readTypedDate } from '../../validation/typedDate';
 import { ActionButton } from '../ActionButton';
-import { Copy } from '../Copy';
+import { AppText } from '../AppText';
 import { InputBox } from '../InputBox';
 import { Row } from '../layout';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -17,7 +17,7 @@ function dateOrNull(parts: DateParts): string | null {
 }
 
 export function DateField({ calendar, ...field }: FieldProps & Readonly<{ calendar?: boolean }>) {
-  const { t, language } = useWords();
+  const { t, language } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
     <FieldFrame<DateParts> {...field} empty={emptyDate}>
@@ -26,9 +26,9 @@ export function DateField({ calendar, ...field }: FieldProps & Readonly<{ calend
           <Row style={styles.parts}>
             {(['day', 'month', 'year'] as const).map((part) => (
               <View key={part} style={part === 'year' ? styles.year : styles.short}>
-                <Copy size="detail" tone="mutedInk">
+                <AppText size="detail" tone="mutedInk">
                   {t(`form.${part}`)}
-                </Copy>
+                </AppText>
                 <InputBox
                   ref={part === 'day' ? input : undefined}
                   aria-label={`${field.label}: ${t(`form.${part}`)}`}
@@ -46,7 +46,7 @@ export function DateField({ calendar, ...field }: FieldProps & Readonly<{ calend
           {calendar && hasCalendar && (
             <ActionButton
               look="plain"
-              glyph="calendar-outline"
+              icon="calendar-outline"
               label={t('form.calendar')}
               onPress={() => setOpen(!open)}
             />

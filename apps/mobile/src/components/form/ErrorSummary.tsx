@@ -2,11 +2,11 @@ import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { moveFocusTo } from '../../device/screenReader';
-import { useWords } from '../../i18n/words';
+import { moveFocusTo } from '../../device/ui/screenReader';
+import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
-import { Copy } from '../Copy';
-import { Panel, Tap } from '../layout';
+import { AppText } from '../AppText';
+import { Panel, Touchable } from '../layout';
 import type { TypedForm } from './useCheckedForm';
 
 type Props = Readonly<{
@@ -18,7 +18,7 @@ type Props = Readonly<{
 }>;
 
 export function ErrorSummary({ form, labels, attempt }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const borderColor = usePalette().alarm;
   const { errors } = useFormState({ control: form.control });
   const summary = useRef<View>(null);
@@ -33,18 +33,18 @@ export function ErrorSummary({ form, labels, attempt }: Props) {
   return (
     <Panel style={[styles.summary, { borderColor }]}>
       <View ref={summary} accessible>
-        <Copy role="heading" size="strong">
+        <AppText role="heading" size="strong">
           {t('form.summary')}
-        </Copy>
+        </AppText>
       </View>
       {wrong.map((name) => (
-        <Tap key={name} onPress={() => form.setFocus(name)}>
-          <Copy
+        <Touchable key={name} onPress={() => form.setFocus(name)}>
+          <AppText
             size="tag"
             tone="alarm"
             style={styles.entry}
-          >{`${labels[name]?.replace(/[^?؟…]$/, '$&:')} ${errors[name]?.message}`}</Copy>
-        </Tap>
+          >{`${labels[name]?.replace(/[^?؟…]$/, '$&:')} ${errors[name]?.message}`}</AppText>
+        </Touchable>
       ))}
     </Panel>
   );

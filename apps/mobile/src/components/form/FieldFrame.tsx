@@ -2,10 +2,10 @@ import { useEffect, useId, useRef, type ReactNode, type RefObject } from 'react'
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { focusAtEnd } from '../../device/caret';
-import { announce, moveFocusTo } from '../../device/screenReader';
+import { focusAtEnd } from '../../device/ui/caret';
+import { announce, moveFocusTo } from '../../device/ui/screenReader';
 import type { FormValues } from '../../domain/formValues';
-import { Copy } from '../Copy';
+import { AppText } from '../AppText';
 import type { TypedForm } from './useCheckedForm';
 
 export type FieldProps = Readonly<{ form: TypedForm; name: string; label: string; hint?: string }>;
@@ -59,17 +59,17 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
   return (
     <View ref={frame} style={styles.field}>
       <View>
-        <Copy size="strong">{label}</Copy>
+        <AppText size="strong">{label}</AppText>
         <View id={id}>
           {hint && (
-            <Copy size="detail" tone="mutedInk">
+            <AppText size="detail" tone="mutedInk">
               {hint}
-            </Copy>
+            </AppText>
           )}
           {error && (
-            <Copy size="tag" tone="alarm">
+            <AppText size="tag" tone="alarm">
               {error}
-            </Copy>
+            </AppText>
           )}
         </View>
       </View>

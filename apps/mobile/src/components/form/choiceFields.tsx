@@ -2,11 +2,11 @@ import { toE164 } from '@complaints/contracts';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { useMemo } from 'react';
 
-import { phoneCountry } from '../../device/direction';
+import { phoneCountry } from '../../device/ui/direction';
 import type { PhoneParts } from '../../domain/formValues';
 import type { Strings } from '../../i18n/en';
 import { diallingOptions, type Option } from '../../i18n/options';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { ChoiceChips } from '../ChoiceChips';
 import { InputBox } from '../InputBox';
 import { OptionPicker } from '../OptionPicker';
@@ -16,7 +16,7 @@ export function ChipsField({
   choices,
   ...field
 }: FieldProps & Readonly<{ choices: readonly (keyof Strings['choice'])[] }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const options = choices.map((value) => ({ value, label: t(`choice.${value}`) }));
   return (
     <FieldFrame<string> {...field} empty="">
@@ -44,14 +44,14 @@ export function PickerField({
 const countryDialled = (typed: string) => parsePhoneNumberFromString(toE164(typed) ?? '')?.country;
 
 export function PhoneField(field: FieldProps) {
-  const words = useWords();
-  const options = useMemo(() => diallingOptions(words), [words]);
+  const translation = useTranslation();
+  const options = useMemo(() => diallingOptions(translation), [translation]);
   return (
     <FieldFrame<PhoneParts> {...field} empty={{ country: phoneCountry() ?? '', number: '' }}>
       {({ value, onChange, wrong, described, input }) => (
         <>
           <OptionPicker
-            label={words.t('form.countryCode')}
+            label={translation.t('form.countryCode')}
             options={options}
             value={countryDialled(value.number) ?? value.country}
             onChange={(country) => onChange({ ...value, country })}

@@ -2,8 +2,8 @@ import { limits } from '@complaints/contracts';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useWords } from '../../i18n/words';
-import { GlyphButton } from '../ActionButton';
+import { useTranslation } from '../../i18n/translation';
+import { IconButton } from '../ActionButton';
 import { InputBox, type InputBoxProps } from '../InputBox';
 import { Row } from '../layout';
 import { LengthCounter } from '../LengthCounter';
@@ -30,13 +30,13 @@ function TextBox({ value = '', onChangeText, ...rest }: InputBoxProps) {
 }
 
 function SecretBox(props: InputBoxProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [hidden, setHidden] = useState(true);
   return (
     <Row style={styles.row}>
       <TextBox {...props} secureTextEntry={hidden} autoCapitalize="none" style={styles.box} />
-      <GlyphButton
-        glyph={hidden ? 'eye-outline' : 'eye-off-outline'}
+      <IconButton
+        icon={hidden ? 'eye-outline' : 'eye-off-outline'}
         label={t(hidden ? 'form.showPassword' : 'form.hidePassword')}
         onPress={() => setHidden(!hidden)}
       />
@@ -67,7 +67,7 @@ export function IdNumberField(props: FieldProps) {
 }
 
 export function NewPasswordFields(props: FieldProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const box = { autoComplete: 'new-password' } as const;
   return (
     <>

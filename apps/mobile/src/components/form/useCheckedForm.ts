@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { FormValues } from '../../domain/formValues';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { Problem, Reading } from '../../validation/problems';
 
 export type TypedForm = UseFormReturn<FormValues>;
 
-/** Marks an error that only the server can judge, so it stands until its own field changes. */
+/** Marks an error that only the server can validate, so it stands until its own field changes. */
 const REFUSED = 'refused';
 
 /** A form that is judged on Continue, and whose errors clear as they are mended. */
@@ -16,7 +16,7 @@ export function useCheckedForm<Value>(
   read: (values: FormValues) => Reading<Value>,
   onChange?: (values: FormValues) => void
 ) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const form = useForm<FormValues>({ defaultValues });
 
   const wordsFor = ({ code, count }: Problem) =>
@@ -55,12 +55,12 @@ export function useCheckedForm<Value>(
     });
   }, [form]);
 
-  function judge(): Reading<Value> {
+  function validate(): Reading<Value> {
     const reading = read(form.getValues());
     form.clearErrors();
     if (!reading.ok) Object.entries(reading.problems).forEach((entry) => show(...entry));
     return reading;
   }
 
-  return { form, judge, showRefusal };
+  return { form, validate, showRefusal };
 }

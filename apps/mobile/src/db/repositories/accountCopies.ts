@@ -6,7 +6,7 @@ import type {
   User,
 } from '@complaints/contracts';
 
-import type { Cipher } from '../../device/cipher';
+import type { Cipher } from '../../device/storage/cipher';
 import { ignoreFailure } from '../../domain/failure';
 import type { Feed } from '../../domain/feed';
 import { createSaveQueue } from '../../domain/saveQueue';

@@ -1,11 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { phone } from '../../test-utils';
-import { copyText } from '../clipboard';
-import { isRooted } from '../integrity';
-import { openLink } from '../links';
-import { announce, moveFocusTo } from '../screenReader';
-import { serverAddress } from '../serverAddress';
+import { copyText } from '../ui/clipboard';
+import { isRooted } from '../security/integrity';
+import { openLink } from '../ui/links';
+import { announce, moveFocusTo } from '../ui/screenReader';
+import { serverAddress } from '../network/serverAddress';
 
 afterEach(() => {
   globalThis.__DEV__ = true;

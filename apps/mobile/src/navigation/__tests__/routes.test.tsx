@@ -53,7 +53,7 @@ async function showApp() {
   ]) {
     Object.assign(app, require(`../../application/${name}`));
   }
-  Object.assign(app, require('../../application/openAccount'));
+  Object.assign(app, require('../../application/session/openAccount'));
   navigation = require('@react-navigation/native').container;
   const { App } = require('../../../App');
   // The server's replies arrive when they will, outside any act().
@@ -189,7 +189,7 @@ test('acceptance check 1: registering leads to the biometric offer, then to the 
 
 test('acceptance check 6: a tapped push opens its request, also from a closed app', async () => {
   const requestId = await signInAndFile();
-  const { useLiveLink } = require('../../application/chat');
+  const { useLiveLink } = require('../../application/tracking/chat');
   await eventually(() => expect(useLiveLink.getState().link.isConnected()).toBe(true));
   await standIn.reviewer.assign(requestId, defaultDepartments[1].id);
   await eventually(() => expect(phone.state.tray).toHaveLength(1));
@@ -229,7 +229,7 @@ test('a rooted phone is warned and still allowed, and without a sensor has no to
 
 test('the toggle locks the next launch, from which Use password leads to Log in', async () => {
   await signInAndFile();
-  const { useSession } = require('../../application/session');
+  const { useSession } = require('../../application/session/session');
   phone.state.sensor = 'strong';
   await changeTab('Account');
   await fireEvent(

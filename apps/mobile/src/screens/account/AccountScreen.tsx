@@ -3,17 +3,17 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { StyleSheet } from 'react-native';
 
 import { changePreferences, usePreferences } from '../../application/preferences';
-import { refreshProfile } from '../../application/profile';
-import { logOut } from '../../application/session';
+import { refreshProfile } from '../../application/session/profile';
+import { logOut } from '../../application/session/session';
 import { ChoiceChips } from '../../components/ChoiceChips';
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/layout';
 import { MenuRow } from '../../components/MenuRow';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ignoreFailure } from '../../domain/failure';
 import { appearances, type Appearance } from '../../domain/preferences';
-import { languageNames, useWords } from '../../i18n/words';
+import { languageNames, useTranslation } from '../../i18n/translation';
 import type { TabRoutes } from '../../navigation/routes';
 import { BiometricToggle } from './BiometricToggle';
 
@@ -23,7 +23,7 @@ function chooseLanguage(language: string) {
 }
 
 export function AccountScreen() {
-  const { t, language } = useWords();
+  const { t, language } = useTranslation();
   const { navigate } = useNavigation();
   const changed = useRoute<RouteProp<TabRoutes, 'Account'>>().params?.changed;
   const appearance = usePreferences((preferences) => preferences.appearance);
@@ -32,31 +32,31 @@ export function AccountScreen() {
       {changed && <Notice tone="action" text={t(`account.${changed}`)} />}
       <Panel style={styles.menu}>
         <MenuRow
-          glyph="account-outline"
+          icon="account-outline"
           label={t('account.profile')}
           onPress={() => navigate('MyDetails')}
         />
         <MenuRow
-          glyph="cellphone"
+          icon="cellphone"
           label={t('account.changePhone')}
           onPress={() => navigate('ChangePhone')}
         />
         <MenuRow
-          glyph="lock-outline"
+          icon="lock-outline"
           label={t('account.changePassword')}
           onPress={() => navigate('ChangePassword')}
         />
       </Panel>
       <BiometricToggle />
       <Panel>
-        <Copy size="strong">{t('account.language')}</Copy>
+        <AppText size="strong">{t('account.language')}</AppText>
         <ChoiceChips
           label={t('account.language')}
           options={locales.map((value) => ({ value, label: languageNames[value] }))}
           value={language}
           onChange={chooseLanguage}
         />
-        <Copy size="strong">{t('account.appearance')}</Copy>
+        <AppText size="strong">{t('account.appearance')}</AppText>
         <ChoiceChips
           label={t('account.appearance')}
           options={appearances.map((value) => ({ value, label: t(`account.${value}`) }))}
@@ -65,9 +65,9 @@ export function AccountScreen() {
         />
       </Panel>
       <Panel style={styles.menu}>
-        <MenuRow glyph="logout" label={t('account.logOut')} onPress={logOut} />
+        <MenuRow icon="logout" label={t('account.logOut')} onPress={logOut} />
         <MenuRow
-          glyph="delete-outline"
+          icon="delete-outline"
           danger
           label={t('account.deletion')}
           onPress={() => navigate('DeleteData')}

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Switch } from 'react-native';
 
-import { canUseBiometrics, setBiometrics } from '../../application/biometricUnlock';
-import { useSession } from '../../application/session';
-import { Copy } from '../../components/Copy';
+import { canUseBiometrics, setBiometrics } from '../../application/signIn/biometricUnlock';
+import { useSession } from '../../application/session/session';
+import { AppText } from '../../components/AppText';
 import { Grow, Panel, Row } from '../../components/layout';
 import { FailureNotice } from '../../components/Notice';
 import { ignoreFailure } from '../../domain/failure';
@@ -23,7 +23,7 @@ export function BiometricToggle() {
     <Panel>
       <Row>
         <Grow>
-          <Copy>{prompt.message}</Copy>
+          <AppText>{prompt.message}</AppText>
         </Grow>
         <Switch
           aria-label={prompt.message}

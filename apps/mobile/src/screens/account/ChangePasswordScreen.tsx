@@ -1,15 +1,15 @@
 import { PasswordChangeBody } from '@complaints/contracts';
 
-import { changePassword } from '../../application/credentials';
+import { changePassword } from '../../application/signIn/credentials';
 import { NewPasswordFields, TextField } from '../../components/form/textFields';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readNewPasswordForm } from '../../validation/newPasswordForm';
 import { useShortForm } from '../shared/useShortForm';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { form, footer } = useShortForm({
     label: t('signIn.savePassword'),
     read: (values) => readNewPasswordForm(PasswordChangeBody, values, 'newPassword'),

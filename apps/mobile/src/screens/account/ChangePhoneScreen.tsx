@@ -1,16 +1,16 @@
 import { PhoneAndPasswordBody } from '@complaints/contracts';
 
-import { askPhoneChange } from '../../application/credentials';
+import { askPhoneChange } from '../../application/signIn/credentials';
 import { PhoneField } from '../../components/form/choiceFields';
 import { TextField } from '../../components/form/textFields';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readForm } from '../../validation/readForm';
 import { useShortForm } from '../shared/useShortForm';
 
 export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { form, footer } = useShortForm({
     label: t('signIn.sendCode'),
     read: (values) => readForm(PhoneAndPasswordBody, values),

@@ -1,13 +1,13 @@
-import { askDeletion } from '../../application/credentials';
+import { askDeletion } from '../../application/signIn/credentials';
 import { ActionButton } from '../../components/ActionButton';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAction } from '../shared/useAction';
 
 export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const asking = useAction(() => askDeletion().then(() => navigation.navigate('VerifyCode')));
   return (
     <Page title={t('account.deletion')} onBack={navigation.goBack}>

@@ -2,16 +2,16 @@ import type { Message } from '@complaints/contracts';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sendMessage, useSending } from '../../application/chat';
-import { discardDraft } from '../../application/draftFiles';
+import { sendMessage, useSending } from '../../application/tracking/chat';
+import { discardDraft } from '../../application/filing/draftFiles';
 import { ActionButton } from '../../components/ActionButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { Panel, Row } from '../../components/layout';
 import type { Question } from '../../domain/conversation';
 import type { MessageDraft } from '../../domain/drafts';
 import { failureText } from '../../i18n/failureText';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 import { FileLine } from '../files/FileLine';
 import { SentFile } from '../files/SentFile';
@@ -19,17 +19,17 @@ import { SentFile } from '../files/SentFile';
 type Props = Readonly<{ mine?: boolean; from?: string; text: string; children: ReactNode }>;
 
 function Bubble({ mine, from, text, children }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const backgroundColor = usePalette().actionTint;
   return (
     <Panel style={[styles.bubble, mine && { backgroundColor, alignSelf: 'flex-end' }]}>
-      <Copy size="tag" tone="mutedInk">
+      <AppText size="tag" tone="mutedInk">
         {from ?? t(mine ? 'chat.you' : 'chat.department')}
-      </Copy>
+      </AppText>
       {text !== '' && (
-        <Copy typed selectable>
+        <AppText typed selectable>
           {text}
-        </Copy>
+        </AppText>
       )}
       {children}
     </Panel>
@@ -37,7 +37,7 @@ function Bubble({ mine, from, text, children }: Props) {
 }
 
 export function SentBubble({ message }: Readonly<{ message: Message }>) {
-  const { t, moment } = useWords();
+  const { t, moment } = useTranslation();
   const mine = message.senderRole === 'citizen';
   return (
     <Bubble mine={mine} text={message.body}>
@@ -45,13 +45,13 @@ export function SentBubble({ message }: Readonly<{ message: Message }>) {
         <SentFile key={file.id} file={file} />
       ))}
       <Row wrap>
-        <Copy size="detail" tone="mutedInk">
+        <AppText size="detail" tone="mutedInk">
           {moment(message.sentAt)}
-        </Copy>
+        </AppText>
         {mine && (
-          <Copy size="detail" tone="mutedInk">
+          <AppText size="detail" tone="mutedInk">
             {t('chat.sent')}
-          </Copy>
+          </AppText>
         )}
       </Row>
     </Bubble>
@@ -59,19 +59,19 @@ export function SentBubble({ message }: Readonly<{ message: Message }>) {
 }
 
 export function QuestionBubble({ question }: Readonly<{ question: Question }>) {
-  const { t, moment } = useWords();
+  const { t, moment } = useTranslation();
   return (
     <Bubble from={t('tracking.question')} text={question.note}>
-      <Copy size="detail" tone="mutedInk">
+      <AppText size="detail" tone="mutedInk">
         {moment(question.at)}
-      </Copy>
+      </AppText>
     </Bubble>
   );
 }
 
 export function UnsentBubble({ draft }: Readonly<{ draft: MessageDraft }>) {
-  const words = useWords();
-  const { t } = words;
+  const translation = useTranslation();
+  const { t } = translation;
   const state = useSending((states) => states[draft.id]);
   const [asking, setAsking] = useState(false);
   return (
@@ -80,15 +80,15 @@ export function UnsentBubble({ draft }: Readonly<{ draft: MessageDraft }>) {
         <FileLine key={file.id} file={file} />
       ))}
       {state === 'sending' ? (
-        <Copy size="detail" tone="mutedInk">
+        <AppText size="detail" tone="mutedInk">
           {t('chat.sending')}
-        </Copy>
+        </AppText>
       ) : (
         <>
-          <Copy size="tag" tone="alarm" role="alert">
+          <AppText size="tag" tone="alarm" role="alert">
             {t('chat.failed')}
-          </Copy>
-          {state && <Copy size="detail">{failureText(words, state)}</Copy>}
+          </AppText>
+          {state && <AppText size="detail">{failureText(translation, state)}</AppText>}
           <Row wrap>
             <ActionButton
               look="outlined"

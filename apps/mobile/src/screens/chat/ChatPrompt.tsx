@@ -1,13 +1,13 @@
 import { ActionButton } from '../../components/ActionButton';
-import { IfItLasts } from '../../components/IfItLasts';
+import { Delayed } from '../../components/Delayed';
 
 type Props = Readonly<{ label: string; onPress(): void }>;
 
 /** One line under the messages, since a full notice would leave them no room at large text sizes. */
 export function ChatPrompt(props: Props) {
   return (
-    <IfItLasts>
+    <Delayed>
       <ActionButton look="plain" {...props} />
-    </IfItLasts>
+    </Delayed>
   );
 }

@@ -7,17 +7,17 @@ import {
   openThread,
   useMessageDrafts,
   useThreads,
-} from '../../application/chat';
-import { useConnection } from '../../application/connection';
-import { useUnreadMessageCount } from '../../application/notifications';
-import { openRequest, useRequests } from '../../application/requests';
-import { Copy } from '../../components/Copy';
+} from '../../application/tracking/chat';
+import { useConnection } from '../../application/session/connection';
+import { useUnreadMessageCount } from '../../application/tracking/notifications';
+import { openRequest, useRequests } from '../../application/tracking/requests';
+import { AppText } from '../../components/AppText';
 import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
 import { conversationOf, isMine, type Said } from '../../domain/conversation';
 import type { MessageDraft } from '../../domain/drafts';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { LoadState } from '../shared/LoadState';
 import { useAction } from '../shared/useAction';
@@ -41,7 +41,7 @@ function renderEntry({ item }: { item: Entry }) {
 }
 
 export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { requestId } = route.params;
   const department = useDepartmentName();
   const request = useRequests(({ items }) => items.find(({ id }) => id === requestId));
@@ -91,18 +91,18 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
           ListHeaderComponent={
             <>
               {request?.departmentId && (
-                <Copy size="detail" tone="mutedInk" centred>
+                <AppText size="detail" tone="mutedInk" centred>
                   {t('chat.writingTo', { department: department(request.departmentId) })}
-                </Copy>
+                </AppText>
               )}
               <FailureNotice {...older} />
             </>
           }
           ListEmptyComponent={
             thread ? (
-              <Copy tone="mutedInk" centred>
+              <AppText tone="mutedInk" centred>
                 {t('chat.empty')}
-              </Copy>
+              </AppText>
             ) : (
               <LoadState {...loading} />
             )

@@ -8,20 +8,25 @@ import {
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
-import { beginMessage, editMessage, sendMessage, useMessageDrafts } from '../../application/chat';
-import { GlyphButton } from '../../components/ActionButton';
+import {
+  beginMessage,
+  editMessage,
+  sendMessage,
+  useMessageDrafts,
+} from '../../application/tracking/chat';
+import { IconButton } from '../../components/ActionButton';
 import { InputBox } from '../../components/InputBox';
 import { Row } from '../../components/layout';
 import { LengthCounter } from '../../components/LengthCounter';
 import { Notice } from '../../components/Notice';
-import { moveFocusTo } from '../../device/screenReader';
-import { useWords } from '../../i18n/words';
-import { DraftFileRow } from '../files/DraftFileRow';
+import { moveFocusTo } from '../../device/ui/screenReader';
+import { useTranslation } from '../../i18n/translation';
+import { DraftFileRow } from '../outbox/DraftFileRow';
 import { FileAdder } from '../files/FileAdder';
-import { PickNotices } from '../files/PickNotices';
+import { PickNotices } from '../outbox/PickNotices';
 
 export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [attaching, setAttaching] = useState(false);
   const box = useRef<TextInput>(null);
   const [draft] = useMessageDrafts(request.id, 'composing');
@@ -51,8 +56,8 @@ export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
         {attaching && !block && <FileAdder draftKey={draft.id} onChoose={closeTray} />}
       </ScrollView>
       <Row style={styles.row}>
-        <GlyphButton
-          glyph={attaching ? 'chevron-down' : 'paperclip'}
+        <IconButton
+          icon={attaching ? 'chevron-down' : 'paperclip'}
           label={t('chat.attach')}
           disabled={!!block}
           onPress={() => setAttaching(!attaching)}
@@ -68,7 +73,7 @@ export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
           onChangeText={(text) => editMessage(draft.id, text)}
           style={styles.box}
         />
-        <GlyphButton glyph="send" label={t('chat.send')} disabled={!sendable} onPress={send} />
+        <IconButton icon="send" label={t('chat.send')} disabled={!sendable} onPress={send} />
       </Row>
       {length > limits.messageLength / 2 && (
         <LengthCounter text={draft.text} limit={limits.messageLength} />

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { announce } from '../../device/screenReader';
+import { announce } from '../../device/ui/screenReader';
 import { isMine, timeOf, type Said } from '../../domain/conversation';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 
 /** Speaks all that arrives, and that one's own was sent, but not what was there before. */
 export function useSpokenArrivals(conversation: readonly Said[] | undefined) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const heard = useRef<readonly Said[]>(undefined);
 
   function wordsFor(said: Said) {

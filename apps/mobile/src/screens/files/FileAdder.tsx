@@ -1,6 +1,6 @@
-import { addFiles } from '../../application/draftFiles';
+import { addFiles } from '../../application/filing/draftFiles';
 import { ActionButton } from '../../components/ActionButton';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 
 const sources = [
   ['camera', 'camera-outline'],
@@ -12,12 +12,12 @@ export function FileAdder({
   draftKey,
   onChoose,
 }: Readonly<{ draftKey: string; onChoose?(): void }>) {
-  const { t } = useWords();
-  return sources.map(([source, glyph]) => (
+  const { t } = useTranslation();
+  return sources.map(([source, icon]) => (
     <ActionButton
       key={source}
       look="outlined"
-      glyph={glyph}
+      icon={icon}
       label={t(`files.${source}`)}
       onPress={() => {
         void addFiles(draftKey, source);

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import type { Viewable } from '../../application/viewFiles';
-import { Copy } from '../../components/Copy';
-import { Glyph } from '../../components/Glyph';
+import type { Viewable } from '../../application/tracking/viewFiles';
+import { AppText } from '../../components/AppText';
+import { AppIcon } from '../../components/AppIcon';
 import { Grow, Row } from '../../components/layout';
 import { isImage } from '../../domain/fileKinds';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 import { useImage } from './useImage';
 
@@ -18,7 +18,7 @@ function Thumbnail({ file }: Props) {
 }
 
 export function FileLine({ file, thumbnail, children }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const kilobytes = Math.ceil(file.sizeBytes / 1024);
   const documentGlyph = file.mime.endsWith('pdf') ? 'file-pdf-box' : 'file-word-outline';
   return (
@@ -27,16 +27,16 @@ export function FileLine({ file, thumbnail, children }: Props) {
         {thumbnail && isImage(file) ? (
           <Thumbnail file={file} />
         ) : (
-          <Glyph name={isImage(file) ? 'image-outline' : documentGlyph} tone="action" />
+          <AppIcon name={isImage(file) ? 'image-outline' : documentGlyph} tone="action" />
         )}
       </View>
       <Grow>
-        <Copy typed>{file.fileName}</Copy>
-        <Copy size="detail" tone="mutedInk">
+        <AppText typed>{file.fileName}</AppText>
+        <AppText size="detail" tone="mutedInk">
           {kilobytes < 1024
             ? t('files.kilobytes', { size: kilobytes })
             : t('files.megabytes', { size: (kilobytes / 1024).toFixed(1) })}
-        </Copy>
+        </AppText>
       </Grow>
       {children}
     </Row>

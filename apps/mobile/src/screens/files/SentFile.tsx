@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { openInOtherApp, type Viewable } from '../../application/viewFiles';
+import { openInOtherApp, type Viewable } from '../../application/tracking/viewFiles';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Tap } from '../../components/layout';
+import { Touchable } from '../../components/layout';
 import { isImage } from '../../domain/fileKinds';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { LoadState } from '../shared/LoadState';
 import { useAction } from '../shared/useAction';
 import { FileLine } from './FileLine';
 
 export function SentFile({ file }: Readonly<{ file: Viewable }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [warning, setWarning] = useState(false);
   const opening = useAction(() => openInOtherApp(file));
@@ -19,9 +19,9 @@ export function SentFile({ file }: Readonly<{ file: Viewable }>) {
     isImage(file) ? navigation.navigate('ImageViewer', { file }) : setWarning(true);
   return (
     <>
-      <Tap aria-label={`${t('files.open')}: ${file.fileName}`} onPress={open}>
+      <Touchable aria-label={`${t('files.open')}: ${file.fileName}`} onPress={open}>
         <FileLine file={file} />
-      </Tap>
+      </Touchable>
       {(opening.busy || opening.failure) && <LoadState {...opening} />}
       {warning && (
         <ConfirmDialog

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
-import { GlyphButton } from '../../components/ActionButton';
+import { IconButton } from '../../components/ActionButton';
 import { Grow, Row } from '../../components/layout';
-import { directionProps } from '../../device/direction';
+import { directionProps } from '../../device/ui/direction';
 import { ignoreFailure } from '../../domain/failure';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 
 const MOST_ZOOM = 8;
 
@@ -40,7 +40,7 @@ function Pan({ horizontal, span, children }: ScrollViewProps & Readonly<{ span: 
 
 /** Buttons rather than a pinch, so that it works with one finger and with a screen reader. */
 export function ZoomableImage({ uri, label }: Readonly<{ uri: string; label: string }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [frame, setFrame] = useState({ width: 0, height: 0 });
   const [shape, setShape] = useState(1);
   const [zoom, setZoom] = useState(1);
@@ -73,13 +73,13 @@ export function ZoomableImage({ uri, label }: Readonly<{ uri: string; label: str
         </Pan>
       </Grow>
       <Row style={styles.controls}>
-        <GlyphButton
-          glyph="magnify-minus-outline"
+        <IconButton
+          icon="magnify-minus-outline"
           label={t('files.zoomOut')}
           onPress={() => setZoom(Math.max(1, zoom / 2))}
         />
-        <GlyphButton
-          glyph="magnify-plus-outline"
+        <IconButton
+          icon="magnify-plus-outline"
           label={t('files.zoomIn')}
           onPress={() => setZoom(Math.min(MOST_ZOOM, zoom * 2))}
         />

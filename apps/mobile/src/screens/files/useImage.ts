@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useCatchUps } from '../../application/catchUp';
-import { exposeImage, type Viewable } from '../../application/viewFiles';
+import { useCatchUps } from '../../application/tracking/catchUp';
+import { exposeImage, type Viewable } from '../../application/tracking/viewFiles';
 import { asFailure, ignoreFailure, type Failure } from '../../domain/failure';
 
 /** A plain copy of an image, which exists only while it is on screen. */

@@ -1,25 +1,25 @@
 import type { Service } from '@complaints/contracts';
 
-import { useFilingDraft } from '../../application/filing';
+import { useFilingDraft } from '../../application/filing/filing';
 import { ActionButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
-import { useWords } from '../../i18n/words';
-import { DraftFileRow } from '../files/DraftFileRow';
+import { AppText } from '../../components/AppText';
+import { useTranslation } from '../../i18n/translation';
+import { DraftFileRow } from '../outbox/DraftFileRow';
 import { FileAdder } from '../files/FileAdder';
-import { PickNotices } from '../files/PickNotices';
+import { PickNotices } from '../outbox/PickNotices';
 
 export function AttachmentsStep({
   service,
   onDone,
 }: Readonly<{ service: Service; onDone(): void }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const files = useFilingDraft(service, (draft) => draft?.files);
   return (
     <>
-      <Copy>{t('files.rules')}</Copy>
-      <Copy size="detail" tone="mutedInk">
+      <AppText>{t('files.rules')}</AppText>
+      <AppText size="detail" tone="mutedInk">
         {t('files.location')}
-      </Copy>
+      </AppText>
       {files?.map((file) => (
         <DraftFileRow key={file.id} draftKey={service} file={file} />
       ))}

@@ -1,22 +1,22 @@
 import { useEffect, useState } from 'react';
 
 import { copyText } from '../../application/deviceActions';
-import { useRequests } from '../../application/requests';
+import { useRequest } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/layout';
 import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Poster } from '../../components/Poster';
-import { announce } from '../../device/screenReader';
-import { useWords } from '../../i18n/words';
+import { IllustratedMessage } from '../../components/IllustratedMessage';
+import { announce } from '../../device/ui/screenReader';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAction } from '../shared/useAction';
 
 export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmation'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { requestId } = route.params;
-  const refNo = useRequests(({ details }) => details[requestId]?.refNo ?? '');
+  const refNo = useRequest(requestId)?.refNo ?? '';
   const [copied, setCopied] = useState(false);
   const copying = useAction(async () => {
     await copyText(refNo);
@@ -33,24 +33,24 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
 
   return (
     <Page title={t('filing.received')} readOnly>
-      <Poster picture="tracking">
+      <IllustratedMessage picture="tracking">
         <Panel>
-          <Copy size="detail" tone="mutedInk" centred>
+          <AppText size="detail" tone="mutedInk" centred>
             {t('tracking.reference')}
-          </Copy>
-          <Copy size="title" typed centred selectable>
+          </AppText>
+          <AppText size="title" typed centred selectable>
             {refNo}
-          </Copy>
+          </AppText>
           <ActionButton
             look="outlined"
-            glyph={copied ? 'check' : 'content-copy'}
+            icon={copied ? 'check' : 'content-copy'}
             label={t(copied ? 'filing.copied' : 'filing.copy')}
             onPress={copying.run}
           />
         </Panel>
         <FailureNotice {...copying} />
-        <Copy centred>{t('filing.whatNext')}</Copy>
-      </Poster>
+        <AppText centred>{t('filing.whatNext')}</AppText>
+      </IllustratedMessage>
       <ActionButton label={t('filing.track')} onPress={track} />
     </Page>
   );

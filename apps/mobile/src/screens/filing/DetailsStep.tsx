@@ -2,12 +2,12 @@ import { serviceForms, type FieldReasons, type Service } from '@complaints/contr
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useContent } from '../../application/content';
-import { editFiling, filingDraft } from '../../application/filing';
+import { editFiling, filingDraft } from '../../application/filing/filing';
 import { ActionButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { ErrorSummary } from '../../components/form/ErrorSummary';
 import { useCheckedForm } from '../../components/form/useCheckedForm';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { problemsFor } from '../../validation/readForm';
 import { readServiceForm } from '../../validation/serviceForm';
 import { fieldLabel } from '../shared/useAnswers';
@@ -28,11 +28,11 @@ type Props = Readonly<{
 const forms = { complaint: ComplaintForm, travelBan: TravelBanForm, detainee: DetaineeForm };
 
 export function DetailsStep({ service, detour, onDone, onRefused }: Props) {
-  const words = useWords();
-  const { t } = words;
+  const translation = useTranslation();
+  const { t } = translation;
   const departments = useContent((content) => content.departments);
   const [attempt, setAttempt] = useState(0);
-  const { form, judge, showRefusal } = useCheckedForm(
+  const { form, validate, showRefusal } = useCheckedForm(
     filingDraft(service)?.values ?? {},
     (values) => readServiceForm(service, values, departments),
     (values) => editFiling(service, { values })
@@ -40,30 +40,30 @@ export function DetailsStep({ service, detour, onDone, onRefused }: Props) {
 
   const arrive = useEffectEvent(() => {
     if (detour?.focus) form.setFocus(detour.focus);
-    if (!detour?.refused || !judge().ok) return;
+    if (!detour?.refused || !validate().ok) return;
     const problems = problemsFor(serviceForms[service], detour.refused);
     Object.entries(problems).forEach((entry) => showRefusal(...entry));
   });
   useEffect(() => arrive(), []);
 
   function proceed() {
-    if (judge().ok) return onDone();
+    if (validate().ok) return onDone();
     setAttempt(attempt + 1);
     onRefused();
   }
 
   const labels: Record<string, string> = {};
   for (const [name, rule] of Object.entries(serviceForms[service].properties)) {
-    const label = fieldLabel(words, service, name);
+    const label = fieldLabel(translation, service, name);
     labels[name] = rule.nullable ? t('form.optional', { label }) : label;
   }
   const Form = forms[service];
   return (
     <>
       <ErrorSummary form={form} labels={labels} attempt={attempt} />
-      <Copy size="detail" tone="mutedInk">
+      <AppText size="detail" tone="mutedInk">
         {t('filing.saved')}
-      </Copy>
+      </AppText>
       <Form field={(name) => ({ form, name, label: labels[name] ?? name })} />
       <ActionButton label={t(detour ? 'filing.backToReview' : 'app.continue')} onPress={proceed} />
     </>

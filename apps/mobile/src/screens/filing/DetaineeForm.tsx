@@ -3,11 +3,11 @@ import { relationships } from '@complaints/contracts';
 import { ChipsField } from '../../components/form/choiceFields';
 import { DateField } from '../../components/form/DateField';
 import { TextField } from '../../components/form/textFields';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ServiceFormProps } from './serviceFormProps';
 
 export function DetaineeForm({ field }: ServiceFormProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <>
       <TextField {...field('fullName')} />

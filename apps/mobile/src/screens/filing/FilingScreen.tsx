@@ -8,13 +8,13 @@ import {
   filingDraft,
   readFiling,
   useFilingDraft,
-  useSubmissions,
-} from '../../application/filing';
-import { useOpenLimitReached, useRequests } from '../../application/requests';
+  useIsSubmitted,
+} from '../../application/filing/filing';
+import { useOpenLimitReached, useRequest } from '../../application/tracking/requests';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { filingSteps, type FilingStep } from '../../domain/drafts';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { AttachmentsStep } from './AttachmentsStep';
 import { DetailsStep, type Detour } from './DetailsStep';
@@ -23,16 +23,16 @@ import { StepProgress } from './StepProgress';
 
 export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
   const { service } = route.params;
-  const { t } = useWords();
+  const { t } = useTranslation();
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const [detour, setDetour] = useState<Detour | null>(null);
   const step = useFilingDraft(service, (draft) => draft?.step);
   // Only the review follows the whole draft, so that typing redraws one field.
   const reviewed = useFilingDraft(service, (draft) => (draft?.step === 'review' ? draft : null));
-  const submitting = useSubmissions((submissions) => !!submissions[service]);
+  const submitted = useIsSubmitted(service);
   const atLimit = useOpenLimitReached(service);
   const [requestId] = useState(useFilingDraft(service, (draft) => draft?.requestId ?? ''));
-  const filed = useRequests(({ details }) => !!details[requestId]) && !step;
+  const filed = !!useRequest(requestId) && !step;
 
   // Replacing acts on the screen in front, which a push may have opened over this one.
   const focused = useIsFocused();
@@ -49,7 +49,7 @@ export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
     const draft = filingDraft(service);
     const fromReview = detour && draft && readFiling(draft).ok;
     const earlier = fromReview ? 'review' : step && filingSteps[filingSteps.indexOf(step) - 1];
-    if (earlier && !submitting && !reviewed?.frozenBody) goTo(earlier);
+    if (earlier && !submitted) goTo(earlier);
     else navigation.goBack();
     return true;
   }

@@ -1,18 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { readFiling, submitFiling, useSubmissions } from '../../application/filing';
+import { readFiling, useIsSubmitted } from '../../application/filing/filing';
 import { ActionButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
-import { Fact } from '../../components/Fact';
+import { AppText } from '../../components/AppText';
+import { LabelledValue } from '../../components/LabelledValue';
 import { Grow, Panel, Row } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import type { FilingDraft } from '../../domain/drafts';
-import { asFailure } from '../../domain/failure';
-import { failureText } from '../../i18n/failureText';
-import { useWords } from '../../i18n/words';
-import { DraftFileRow } from '../files/DraftFileRow';
-import { PickNotices } from '../files/PickNotices';
-import { useAction } from '../shared/useAction';
+import { useTranslation } from '../../i18n/translation';
+import { DraftFileRow } from '../outbox/DraftFileRow';
+import { PickNotices } from '../outbox/PickNotices';
+import { SubmitPanel } from '../outbox/SubmitPanel';
 import { useAnswers } from '../shared/useAnswers';
 import type { Detour } from './DetailsStep';
 
@@ -24,26 +22,11 @@ type Props = Readonly<{
 }>;
 
 export function ReviewStep({ draft, onDetour, onChangeFiles, onFailed }: Props) {
-  const words = useWords();
-  const { t } = words;
-  const { service, files, frozenBody } = draft;
+  const { t } = useTranslation();
+  const { service, files } = draft;
   const reading = readFiling(draft);
-  const answers = useAnswers(service, frozenBody?.fields ?? (reading.ok ? reading.value : {}));
-  const busy = useSubmissions((submissions) => !!submissions[service]);
-  const locked = busy || !!frozenBody;
-  const submitting = useAction(() =>
-    submitFiling(service).catch((error) => {
-      const refused = asFailure(error).details.fields;
-      if (answers.some(({ name }) => refused?.[name])) return onDetour({ refused });
-      onFailed();
-      throw error;
-    })
-  );
-  const { failure } = submitting;
-  const trouble = [
-    failure && failure.code !== 'cancelled' && failureText(words, failure),
-    frozenBody && !busy && t('filing.unconfirmed'),
-  ].filter(Boolean);
+  const answers = useAnswers(service, reading.ok ? reading.value : {});
+  const locked = useIsSubmitted(service);
   const changeLink = (about: string, onPress: () => void) =>
     !locked && (
       <ActionButton look="plain" label={t('filing.change')} about={about} onPress={onPress} />
@@ -55,7 +38,7 @@ export function ReviewStep({ draft, onDetour, onChangeFiles, onFailed }: Props) 
         {answers.map(({ name, label, value }) => (
           <Row key={name} wrap style={styles.answer}>
             <Grow style={styles.fact}>
-              <Fact label={label} value={value} />
+              <LabelledValue label={label} value={value} />
             </Grow>
             {changeLink(label, () => onDetour({ focus: name }))}
           </Row>
@@ -63,25 +46,22 @@ export function ReviewStep({ draft, onDetour, onChangeFiles, onFailed }: Props) 
       </Panel>
       <Row>
         <Grow>
-          <Copy role="heading" size="strong">
+          <AppText role="heading" size="strong">
             {t('filing.attachments')}
-          </Copy>
+          </AppText>
         </Grow>
         {changeLink(t('filing.attachments'), onChangeFiles)}
       </Row>
-      {files.length === 0 && <Copy tone="mutedInk">{t('filing.noFiles')}</Copy>}
+      {files.length === 0 && <AppText tone="mutedInk">{t('filing.noFiles')}</AppText>}
       {files.map((file) => (
-        <DraftFileRow key={file.id} draftKey={service} file={file} locked={!!frozenBody} />
+        <DraftFileRow key={file.id} draftKey={service} file={file} locked={locked} />
       ))}
       <PickNotices draftKey={service} />
       <Notice text={t('filing.whoSees')} />
-      {trouble.length > 0 && (
-        <Notice tone={frozenBody ? 'attention' : 'alarm'} text={trouble.join(' ')} />
-      )}
-      <ActionButton
-        label={t(failure?.code === 'timeout' ? 'app.retry' : 'filing.submit')}
-        busy={busy}
-        onPress={submitting.run}
+      <SubmitPanel
+        service={service}
+        onFieldsRefused={(refused) => onDetour({ refused })}
+        onChange={onFailed}
       />
     </>
   );

@@ -3,24 +3,31 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { discardDraft } from '../../application/draftFiles';
-import { beginFiling, useFilingDraft } from '../../application/filing';
-import { useOpenLimitReached } from '../../application/requests';
+import { discardDraft } from '../../application/filing/draftFiles';
+import {
+  beginFiling,
+  useCanStartOver,
+  useFilingDraft,
+  useIsSubmitted,
+} from '../../application/filing/filing';
+import { useOpenLimitReached } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Copy } from '../../components/Copy';
-import { Glyph } from '../../components/Glyph';
+import { AppText } from '../../components/AppText';
+import { AppIcon } from '../../components/AppIcon';
 import { Panel, Row } from '../../components/layout';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
-import { serviceGlyphs } from '../shared/serviceGlyphs';
+import { SubmissionStatus } from '../outbox/SubmissionStatus';
+import { serviceIcons } from '../shared/serviceIcons';
 
 export function ServiceCard({ service }: Readonly<{ service: Service }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);
   const hasDraft = useFilingDraft(service, (draft) => !!draft?.updatedAt);
-  const unconfirmed = useFilingDraft(service, (draft) => !!draft?.frozenBody);
+  const submitted = useIsSubmitted(service);
+  const canStartOver = useCanStartOver(service);
   const atLimit = useOpenLimitReached(service);
   const name = t(`service.${service}.name`);
 
@@ -38,25 +45,21 @@ export function ServiceCard({ service }: Readonly<{ service: Service }>) {
     <Panel style={styles.card}>
       <Row>
         <View style={[styles.badge, { backgroundColor: usePalette().actionTint }]}>
-          <Glyph name={serviceGlyphs[service]} tone="action" size="large" />
+          <AppIcon name={serviceIcons[service]} tone="action" size="large" />
         </View>
-        <Copy role="heading" size="header">
+        <AppText role="heading" size="header">
           {name}
-        </Copy>
+        </AppText>
       </Row>
-      <Copy>{t(`service.${service}.when`)}</Copy>
-      <Copy size="detail" tone="mutedInk">
+      <AppText>{t(`service.${service}.when`)}</AppText>
+      <AppText size="detail" tone="mutedInk">
         {t(`service.${service}.atHand`)}
-      </Copy>
-      {unconfirmed && (
-        <Copy size="tag" tone="attention">
-          {t('filing.unconfirmed')}
-        </Copy>
-      )}
-      {!unconfirmed && atLimit && (
-        <Copy size="tag" tone="attention">
+      </AppText>
+      <SubmissionStatus service={service} />
+      {!submitted && atLimit && (
+        <AppText size="tag" tone="attention">
           {t('failure.openLimit')}
-        </Copy>
+        </AppText>
       )}
       <Row wrap>
         <ActionButton
@@ -64,7 +67,7 @@ export function ServiceCard({ service }: Readonly<{ service: Service }>) {
           about={name}
           onPress={open}
         />
-        {hasDraft && !unconfirmed && (
+        {canStartOver && (
           <ActionButton
             look="plain"
             label={t('filing.startOver')}

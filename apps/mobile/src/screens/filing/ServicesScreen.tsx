@@ -1,12 +1,12 @@
 import { services } from '@complaints/contracts';
 
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { ServiceCard } from './ServiceCard';
 
 export function ServicesScreen() {
   return (
-    <Page title={useWords().t('filing.title')} readOnly>
+    <Page title={useTranslation().t('filing.title')} readOnly>
       {services.map((service) => (
         <ServiceCard key={service} service={service} />
       ))}

@@ -1,15 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { Row } from '../../components/layout';
-import { announce } from '../../device/screenReader';
+import { announce } from '../../device/ui/screenReader';
 import { filingSteps, type FilingStep } from '../../domain/drafts';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 
 export function StepProgress({ step }: Readonly<{ step: FilingStep }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const palette = usePalette();
   const reached = filingSteps.indexOf(step);
   const count = t('filing.step', { step: reached + 1, steps: filingSteps.length });
@@ -18,12 +18,12 @@ export function StepProgress({ step }: Readonly<{ step: FilingStep }>) {
   return (
     <View style={styles.progress}>
       <Row wrap>
-        <Copy role="heading" size="header">
+        <AppText role="heading" size="header">
           {t(`filing.${step}`)}
-        </Copy>
-        <Copy size="detail" tone="mutedInk">
+        </AppText>
+        <AppText size="detail" tone="mutedInk">
           {count}
-        </Copy>
+        </AppText>
       </Row>
       <Row style={styles.progress}>
         {filingSteps.map((each, index) => (

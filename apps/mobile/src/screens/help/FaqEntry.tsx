@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 
 import { openLink } from '../../application/deviceActions';
-import { Copy } from '../../components/Copy';
-import { Glyph } from '../../components/Glyph';
-import { Grow, Panel, Row, Tap } from '../../components/layout';
-import { textStartAlign } from '../../device/direction';
+import { AppText } from '../../components/AppText';
+import { AppIcon } from '../../components/AppIcon';
+import { Grow, Panel, Row, Touchable } from '../../components/layout';
+import { textStartAlign } from '../../device/ui/direction';
 import { ignoreFailure } from '../../domain/failure';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { typeScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
@@ -23,7 +23,7 @@ function followLink(url: string): boolean {
 }
 
 export function FaqEntry({ item }: Readonly<{ item: FaqItem }>) {
-  const { either, rtl } = useWords();
+  const { either, rtl } = useTranslation();
   const palette = usePalette();
   const [open, setOpen] = useState(false);
   const look = StyleSheet.create({
@@ -35,18 +35,18 @@ export function FaqEntry({ item }: Readonly<{ item: FaqItem }>) {
   });
   return (
     <Panel style={styles.entry}>
-      <Tap
+      <Touchable
         aria-expanded={open}
         aria-label={either(item.questionAr, item.questionEn)}
         onPress={() => setOpen(!open)}
       >
         <Row>
           <Grow>
-            <Copy size="strong">{either(item.questionAr, item.questionEn)}</Copy>
+            <AppText size="strong">{either(item.questionAr, item.questionEn)}</AppText>
           </Grow>
-          <Glyph name={open ? 'chevron-up' : 'chevron-down'} tone="mutedInk" />
+          <AppIcon name={open ? 'chevron-up' : 'chevron-down'} tone="mutedInk" />
         </Row>
-      </Tap>
+      </Touchable>
       {open && (
         <Markdown style={look} rules={rules} onLinkPress={followLink}>
           {either(item.answerAr, item.answerEn)}

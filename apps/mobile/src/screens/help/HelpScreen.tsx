@@ -3,17 +3,17 @@ import { useMemo, useState } from 'react';
 
 import { refreshContent, useContent } from '../../application/content';
 import { ActionButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { InputBox } from '../../components/InputBox';
 import { Page } from '../../components/Page';
 import { searchOver } from '../../domain/search';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { LoadState } from '../shared/LoadState';
 import { useLoading } from '../shared/useLoading';
 import { FaqEntry } from './FaqEntry';
 
 export function HelpScreen() {
-  const { t, either } = useWords();
+  const { t, either } = useTranslation();
   const navigation = useNavigation();
   const faq = useContent((content) => content.faq);
   const loading = useLoading(() => refreshContent('faq'));
@@ -30,13 +30,13 @@ export function HelpScreen() {
     <Page title={t('tabs.Help')}>
       <ActionButton
         look="outlined"
-        glyph="play-circle-outline"
+        icon="play-circle-outline"
         label={t('help.tutorials')}
         onPress={() => navigation.navigate('Tutorial')}
       />
-      <Copy role="heading" size="header">
+      <AppText role="heading" size="header">
         {t('help.faq')}
-      </Copy>
+      </AppText>
       <InputBox
         aria-label={t('app.search')}
         placeholder={t('app.search')}
@@ -44,7 +44,9 @@ export function HelpScreen() {
         onChangeText={setQuery}
       />
       {faq.length === 0 && <LoadState {...loading} />}
-      {faq.length > 0 && found.length === 0 && <Copy tone="mutedInk">{t('app.noMatches')}</Copy>}
+      {faq.length > 0 && found.length === 0 && (
+        <AppText tone="mutedInk">{t('app.noMatches')}</AppText>
+      )}
       {found.map((item) => (
         <FaqEntry key={item.id} item={item} />
       ))}

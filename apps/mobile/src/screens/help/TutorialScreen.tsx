@@ -4,15 +4,15 @@ import { useState } from 'react';
 import { refreshContent, useContent } from '../../application/content';
 import { changePreferences } from '../../application/preferences';
 import { ActionButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { Page } from '../../components/Page';
-import { Poster } from '../../components/Poster';
-import { announce } from '../../device/screenReader';
-import { useWords } from '../../i18n/words';
+import { IllustratedMessage } from '../../components/IllustratedMessage';
+import { announce } from '../../device/ui/screenReader';
+import { useTranslation } from '../../i18n/translation';
 import { useLoading } from '../shared/useLoading';
 
 export function TutorialScreen() {
-  const { t, either } = useWords();
+  const { t, either } = useTranslation();
   const navigation = useNavigation();
   const slides = useContent((content) => content.slides);
   const [index, setIndex] = useState(0);
@@ -30,15 +30,15 @@ export function TutorialScreen() {
   return (
     <Page title={t('help.tutorials')} onBack={reopened ? finish : undefined}>
       {slide && (
-        <Poster
+        <IllustratedMessage
           picture={slide.id}
           title={either(slide.titleAr, slide.titleEn)}
           body={either(slide.bodyAr, slide.bodyEn)}
         />
       )}
-      <Copy size="detail" tone="mutedInk" centred>
+      <AppText size="detail" tone="mutedInk" centred>
         {t('filing.step', { step: index + 1, steps: slides.length })}
-      </Copy>
+      </AppText>
       <ActionButton label={t(next ? 'signIn.next' : 'signIn.done')} onPress={advance} />
       {next && <ActionButton look="plain" label={t('signIn.skip')} onPress={finish} />}
     </Page>

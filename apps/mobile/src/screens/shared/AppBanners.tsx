@@ -1,37 +1,37 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useConnection } from '../../application/connection';
+import { useConnection } from '../../application/session/connection';
 import { isRooted } from '../../application/deviceActions';
-import { saveAllDrafts, useDrafts } from '../../application/drafts';
-import { ActionButton, GlyphButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
-import { Glyph, type GlyphName } from '../../components/Glyph';
-import { Grow, Row, Tap } from '../../components/layout';
-import { announce } from '../../device/screenReader';
+import { saveAllDrafts, useDrafts } from '../../application/filing/drafts';
+import { ActionButton, IconButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { AppIcon, type IconName } from '../../components/AppIcon';
+import { Grow, Row, Touchable } from '../../components/layout';
+import { announce } from '../../device/ui/screenReader';
 import { ignoreFailure } from '../../domain/failure';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { GUTTER } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
-type Props = Readonly<{ glyph: GlyphName; text: string; onOpen?(): void; children?: ReactNode }>;
+type Props = Readonly<{ icon: IconName; text: string; onOpen?(): void; children?: ReactNode }>;
 
-export function Banner({ glyph, text, onOpen, children }: Props) {
-  const { t } = useWords();
+export function Banner({ icon, text, onOpen, children }: Props) {
+  const { t } = useTranslation();
   useEffect(() => announce(text), [text]);
   const words = (
-    <Copy size="tag" tone={onOpen ? 'action' : 'ink'}>
+    <AppText size="tag" tone={onOpen ? 'action' : 'ink'}>
       {text}
-    </Copy>
+    </AppText>
   );
   return (
     <Row style={[styles.banner, { backgroundColor: usePalette().field }]}>
-      <Glyph name={glyph} tone="attention" />
+      <AppIcon name={icon} tone="attention" />
       <Grow>
         {onOpen ? (
-          <Tap aria-label={`${t('files.open')}: ${text}`} onPress={onOpen}>
+          <Touchable aria-label={`${t('files.open')}: ${text}`} onPress={onOpen}>
             {words}
-          </Tap>
+          </Touchable>
         ) : (
           words
         )}
@@ -43,16 +43,16 @@ export function Banner({ glyph, text, onOpen, children }: Props) {
 
 /** What holds on every screen. */
 export function AppBanners() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const online = useConnection((connection) => connection.online);
   const saveFailed = useDrafts(({ unsaved }) => unsaved.length > 0);
   const [rooted, setRooted] = useState(false);
   useEffect(() => void isRooted().then(setRooted), []);
   return (
     <>
-      {!online && <Banner glyph="cloud-off-outline" text={t('app.offline')} />}
+      {!online && <Banner icon="cloud-off-outline" text={t('app.offline')} />}
       {saveFailed && (
-        <Banner glyph="alert-outline" text={t('app.notSaved')}>
+        <Banner icon="alert-outline" text={t('app.notSaved')}>
           <ActionButton
             look="plain"
             label={t('app.retry')}
@@ -61,8 +61,8 @@ export function AppBanners() {
         </Banner>
       )}
       {rooted && (
-        <Banner glyph="alert-outline" text={t('app.rooted')}>
-          <GlyphButton glyph="close" label={t('app.close')} onPress={() => setRooted(false)} />
+        <Banner icon="alert-outline" text={t('app.rooted')}>
+          <IconButton icon="close" label={t('app.close')} onPress={() => setRooted(false)} />
         </Banner>
       )}
     </>

@@ -6,18 +6,18 @@ import {
   onPushReceived,
   registerForPush,
   type Push,
-} from '../../application/notifications';
-import { GlyphButton } from '../../components/ActionButton';
+} from '../../application/tracking/notifications';
+import { IconButton } from '../../components/ActionButton';
 import { ignoreFailure } from '../../domain/failure';
 import { referenceOnOwnLine } from '../../domain/textDirection';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { Banner } from './AppBanners';
 
 const SHOWN_FOR_MS = 8000;
 
 /** Mounted only once signed in and unlocked, so that a tap on a push waits until then. */
 export function PushBanner({ isOnScreen }: Readonly<{ isOnScreen(push: Push): boolean }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [push, setPush] = useState<Push | null>(null);
   const open = ({ requestId }: Push) => {
@@ -38,8 +38,8 @@ export function PushBanner({ isOnScreen }: Readonly<{ isOnScreen(push: Push): bo
 
   return (
     push && (
-      <Banner glyph="bell-outline" text={referenceOnOwnLine(push.text)} onOpen={() => open(push)}>
-        <GlyphButton glyph="close" label={t('app.close')} onPress={() => setPush(null)} />
+      <Banner icon="bell-outline" text={referenceOnOwnLine(push.text)} onOpen={() => open(push)}>
+        <IconButton icon="close" label={t('app.close')} onPress={() => setPush(null)} />
       </Banner>
     )
   );

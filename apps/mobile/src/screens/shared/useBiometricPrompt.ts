@@ -1,6 +1,6 @@
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 
 export function useBiometricPrompt() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return { message: t('signIn.biometrics'), cancel: t('app.cancel') };
 }

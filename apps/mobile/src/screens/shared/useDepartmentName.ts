@@ -1,8 +1,8 @@
 import { useContent } from '../../application/content';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 
 export function useDepartmentName() {
-  const { t, either } = useWords();
+  const { t, either } = useTranslation();
   const departments = useContent((content) => content.departments);
   return (id: string | null): string => {
     const found = departments.find((department) => department.id === id);

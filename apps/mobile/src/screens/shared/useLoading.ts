@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { catchUpAfter, useCatchUps } from '../../application/catchUp';
+import { catchUpAfter, useCatchUps } from '../../application/tracking/catchUp';
 import type { Failure } from '../../domain/failure';
 import { overlappingTries } from '../../domain/overlappingTries';
 

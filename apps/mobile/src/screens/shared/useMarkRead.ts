@@ -3,8 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useCatchUps } from '../../application/catchUp';
-import { markRead, useRequests } from '../../application/requests';
+import { useCatchUps } from '../../application/tracking/catchUp';
+import { markRead, useRequests } from '../../application/tracking/requests';
 import { ignoreFailure } from '../../domain/failure';
 
 /** Marks as read what this screen shows, but only while someone can see it. */

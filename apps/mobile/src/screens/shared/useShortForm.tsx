@@ -17,9 +17,9 @@ type Setup<Value> = Readonly<{
 
 /** A form of a few fields with one button. `footer` is that button and any failure. */
 export function useShortForm<Value>({ label, initial = {}, read, send, blame }: Setup<Value>) {
-  const { form, judge, showRefusal } = useCheckedForm(initial, read);
+  const { form, validate, showRefusal } = useCheckedForm(initial, read);
   const sending = useAction(async () => {
-    const reading = judge();
+    const reading = validate();
     if (!reading.ok) return form.setFocus(Object.keys(reading.problems)[0] ?? '');
     try {
       await send(reading.value);

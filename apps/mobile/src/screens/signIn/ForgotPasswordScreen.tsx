@@ -1,15 +1,15 @@
 import { ResetBody } from '@complaints/contracts';
 
-import { askPasswordReset } from '../../application/credentials';
+import { askPasswordReset } from '../../application/signIn/credentials';
 import { PhoneField } from '../../components/form/choiceFields';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readForm } from '../../validation/readForm';
 import { useShortForm } from '../shared/useShortForm';
 
 export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { form, footer } = useShortForm({
     label: t('signIn.sendCode'),
     read: (values) => readForm(ResetBody, values),

@@ -3,16 +3,16 @@ import { locales } from '@complaints/contracts';
 import { changePreferences } from '../../application/preferences';
 import { ActionButton } from '../../components/ActionButton';
 import { Page } from '../../components/Page';
-import { Poster } from '../../components/Poster';
+import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { ar } from '../../i18n/ar';
 import { en } from '../../i18n/en';
-import { languageNames, useWords } from '../../i18n/words';
+import { languageNames, useTranslation } from '../../i18n/translation';
 
 export function LanguageScreen() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Page title={t('app.name')}>
-      <Poster
+      <IllustratedMessage
         picture="account"
         title={`${ar.signIn.chooseLanguage}\n${en.signIn.chooseLanguage}`}
       />

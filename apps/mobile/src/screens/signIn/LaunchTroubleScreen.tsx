@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
-import { eraseUnreadableData, launch } from '../../application/launch';
-import { logOut, useSession } from '../../application/session';
+import { eraseUnreadableData, launch } from '../../application/session/launch';
+import { logOut, useSession } from '../../application/session/session';
 import { ActionButton } from '../../components/ActionButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { useAction } from '../shared/useAction';
 
 export function LaunchTroubleScreen() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { phase, unopened } = useSession();
   const damaged = !!unopened && phase === 'unreadable';
   const [asking, setAsking] = useState(false);

@@ -1,19 +1,19 @@
 import { PhoneAndPasswordBody } from '@complaints/contracts';
 
-import { logIn } from '../../application/credentials';
-import { useSession } from '../../application/session';
+import { logIn } from '../../application/signIn/credentials';
+import { useSession } from '../../application/session/session';
 import { ActionButton } from '../../components/ActionButton';
 import { PhoneField } from '../../components/form/choiceFields';
 import { TextField } from '../../components/form/textFields';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readForm } from '../../validation/readForm';
 import { useShortForm } from '../shared/useShortForm';
 
 export function LogInScreen({ navigation, route }: ScreenProps<'LogIn'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const notice = useSession((session) => session.notice);
   const { form, footer, submit } = useShortForm({
     label: t('signIn.logIn'),

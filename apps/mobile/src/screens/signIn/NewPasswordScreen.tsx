@@ -1,17 +1,17 @@
 import { ResetConfirmBody } from '@complaints/contracts';
 
-import { useChallenge } from '../../application/challenge';
-import { finishPasswordReset } from '../../application/credentials';
+import { useChallenge } from '../../application/signIn/challenge';
+import { finishPasswordReset } from '../../application/signIn/credentials';
 import { NewPasswordFields } from '../../components/form/textFields';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readNewPasswordForm } from '../../validation/newPasswordForm';
 import { useShortForm } from '../shared/useShortForm';
 import { restartAtLogIn } from './restartAtLogIn';
 
 export function NewPasswordScreen({ navigation }: ScreenProps<'NewPassword'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { resetToken, phone } = useChallenge();
   const { form, footer } = useShortForm({
     label: t('signIn.savePassword'),

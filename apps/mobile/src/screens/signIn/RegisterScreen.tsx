@@ -1,16 +1,16 @@
 import { RegisterBody } from '@complaints/contracts';
 
-import { register } from '../../application/credentials';
+import { register } from '../../application/signIn/credentials';
 import { PhoneField } from '../../components/form/choiceFields';
 import { IdNumberField, NewPasswordFields, TextField } from '../../components/form/textFields';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readNewPasswordForm } from '../../validation/newPasswordForm';
 import { useShortForm } from '../shared/useShortForm';
 
 export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
-  const { t, language } = useWords();
+  const { t, language } = useTranslation();
   const { form, footer } = useShortForm({
     label: t('signIn.sendCode'),
     read: (values) => readNewPasswordForm(RegisterBody, { ...values, locale: language }),

@@ -1,13 +1,18 @@
 import { VerifyBody } from '@complaints/contracts';
 import { useEffect, useState } from 'react';
 
-import { forgetChallenge, resendCode, useChallenge, verifyCode } from '../../application/challenge';
+import {
+  forgetChallenge,
+  resendCode,
+  useChallenge,
+  verifyCode,
+} from '../../application/signIn/challenge';
 import { ActionButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/form/textFields';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readForm } from '../../validation/readForm';
 import { useAction } from '../shared/useAction';
@@ -15,7 +20,7 @@ import { useShortForm } from '../shared/useShortForm';
 import { restartAtLogIn } from './restartAtLogIn';
 
 function ResendButton() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const resendAt = useChallenge((challenge) => challenge.resendAt);
   const [now, setNow] = useState(Date.now);
   const [resent, setResent] = useState(false);
@@ -41,7 +46,7 @@ function ResendButton() {
 }
 
 export function VerifyCodeScreen({ navigation }: ScreenProps<'VerifyCode'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { id, purpose, phone } = useChallenge();
   useEffect(() => navigation.addListener('beforeRemove', forgetChallenge), [navigation]);
   const { form, footer, submit } = useShortForm({
@@ -59,7 +64,7 @@ export function VerifyCodeScreen({ navigation }: ScreenProps<'VerifyCode'>) {
   });
   return (
     <Page title={t('signIn.verifyTitle')} onBack={navigation.goBack}>
-      <Copy>{t('signIn.codeSent', { phone })}</Copy>
+      <AppText>{t('signIn.codeSent', { phone })}</AppText>
       <TextField
         form={form}
         name="code"

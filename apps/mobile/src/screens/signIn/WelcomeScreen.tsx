@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
 
-import { useChallenge } from '../../application/challenge';
-import { useSession } from '../../application/session';
+import { useChallenge } from '../../application/signIn/challenge';
+import { useSession } from '../../application/session/session';
 import { ActionButton } from '../../components/ActionButton';
 import { Notice } from '../../components/Notice';
-import { Poster } from '../../components/Poster';
+import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { Page } from '../../components/Page';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const deleted = useSession(({ notice }) => notice === 'deleted');
   useEffect(() => {
     if (useChallenge.getState().resumed) navigation.navigate('VerifyCode');
@@ -18,7 +18,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   return (
     <Page title={t('app.name')}>
       {deleted && <Notice tone="action" text={t('notice.deleted')} />}
-      <Poster picture="tracking" body={t('signIn.welcome')} />
+      <IllustratedMessage picture="tracking" body={t('signIn.welcome')} />
       <ActionButton label={t('signIn.register')} onPress={() => navigation.navigate('Register')} />
       <ActionButton
         look="outlined"

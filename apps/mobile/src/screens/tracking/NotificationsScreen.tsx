@@ -1,60 +1,60 @@
 import type { Notification } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
-import { loadOlderNotifications, useNotifications } from '../../application/notifications';
-import { useRequests } from '../../application/requests';
-import { Copy } from '../../components/Copy';
-import { Glyph } from '../../components/Glyph';
-import { Grow, Panel, Row, Tap } from '../../components/layout';
+import { loadOlderNotifications, useNotifications } from '../../application/tracking/notifications';
+import { useRequests } from '../../application/tracking/requests';
+import { AppText } from '../../components/AppText';
+import { AppIcon } from '../../components/AppIcon';
+import { Grow, Panel, Row, Touchable } from '../../components/layout';
 import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
-import { Poster } from '../../components/Poster';
+import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { referenceOnOwnLine } from '../../domain/textDirection';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { useAction } from '../shared/useAction';
 import { SyncState } from './SyncState';
 import { useListSync } from './useListSync';
 
 function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notification) {
-  const { t, either, moment } = useWords();
+  const { t, either, moment } = useTranslation();
   const navigation = useNavigation();
   const service = useRequests(({ items }) => items.find(({ id }) => id === requestId)?.type);
   const title = referenceOnOwnLine(either(titleAr, titleEn));
   const about = [service && t(`service.${service}.name`), t(`notifications.${kind}`)];
   return (
-    <Tap
+    <Touchable
       onPress={() =>
         navigation.navigate(kind === 'message' ? 'Chat' : 'RequestDetail', { requestId })
       }
     >
       <Panel>
         <Row>
-          <Glyph
+          <AppIcon
             name={kind === 'message' ? 'message-text-outline' : 'progress-clock'}
             tone={read ? 'mutedInk' : 'action'}
           />
           <Grow>
-            <Copy size={read ? 'body' : 'strong'}>{title}</Copy>
-            <Copy size="detail" tone="mutedInk">
+            <AppText size={read ? 'body' : 'strong'}>{title}</AppText>
+            <AppText size="detail" tone="mutedInk">
               {`${about.filter(Boolean).join(' · ')}\n${moment(at)}`}
-            </Copy>
+            </AppText>
             {!read && (
-              <Copy size="tag" tone="action">
+              <AppText size="tag" tone="action">
                 {t('notifications.unread')}
-              </Copy>
+              </AppText>
             )}
           </Grow>
         </Row>
       </Panel>
-    </Tap>
+    </Touchable>
   );
 }
 
 const renderRow = ({ item }: { item: Notification }) => <NotificationRow {...item} />;
 
 export function NotificationsScreen() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const items = useNotifications((feed) => feed.items);
   const { sync, pullToRefresh } = useListSync();
   const older = useAction(loadOlderNotifications);
@@ -68,7 +68,7 @@ export function NotificationsScreen() {
         ListHeaderComponent={<SyncState {...sync} />}
         ListFooterComponent={<FailureNotice {...older} />}
         ListEmptyComponent={
-          <Poster
+          <IllustratedMessage
             picture="tracking"
             title={t('notifications.empty')}
             body={t('notifications.emptyBody')}

@@ -1,12 +1,12 @@
-import { useHasUnsentMessage } from '../../application/chat';
-import { useUnreadMessageCount } from '../../application/notifications';
-import { openRequest, useRequests } from '../../application/requests';
+import { useHasUnsentMessage } from '../../application/tracking/chat';
+import { useUnreadMessageCount } from '../../application/tracking/notifications';
+import { openRequest, useRequests } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
-import { Fact } from '../../components/Fact';
+import { LabelledValue } from '../../components/LabelledValue';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { leadingEvent } from '../../domain/timeline';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { LoadState } from '../shared/LoadState';
 import { useDepartmentName } from '../shared/useDepartmentName';
@@ -17,12 +17,12 @@ import { SyncState } from './SyncState';
 import { WhatMattersNow } from './WhatMattersNow';
 
 function ChatButton({ requestId, onPress }: Readonly<{ requestId: string; onPress(): void }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const unread = useUnreadMessageCount(requestId);
   return (
     <ActionButton
       look="outlined"
-      glyph="message-text-outline"
+      icon="message-text-outline"
       label={t('tracking.openChat') + (unread ? ` (${unread})` : '')}
       onPress={onPress}
     />
@@ -30,7 +30,7 @@ function ChatButton({ requestId, onPress }: Readonly<{ requestId: string; onPres
 }
 
 export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestDetail'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { requestId } = route.params;
   const departmentName = useDepartmentName();
   const detail = useRequests(({ details }) => details[requestId]);
@@ -70,8 +70,11 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
             leading={current && leadingEvent(current)}
             onReply={openChat}
           />
-          <Fact label={t('tracking.reference')} value={latest.refNo} />
-          <Fact label={t('tracking.department')} value={departmentName(latest.departmentId)} />
+          <LabelledValue label={t('tracking.reference')} value={latest.refNo} />
+          <LabelledValue
+            label={t('tracking.department')}
+            value={departmentName(latest.departmentId)}
+          />
           <ChatButton requestId={requestId} onPress={openChat} />
         </>
       )}

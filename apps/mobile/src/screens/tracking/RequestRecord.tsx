@@ -1,10 +1,10 @@
 import type { RequestDetail } from '@complaints/contracts';
 import { memo } from 'react';
 
-import { Copy } from '../../components/Copy';
-import { Fact } from '../../components/Fact';
+import { AppText } from '../../components/AppText';
+import { LabelledValue } from '../../components/LabelledValue';
 import { Panel } from '../../components/layout';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { SentFile } from '../files/SentFile';
 import { useAnswers } from '../shared/useAnswers';
 import { Timeline } from './Timeline';
@@ -13,26 +13,26 @@ import { Timeline } from './Timeline';
 export const RequestRecord = memo(function RequestRecord({
   request,
 }: Readonly<{ request: RequestDetail }>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const answers = useAnswers(request.type, request.fields);
   return (
     <>
-      <Copy role="heading" size="header">
+      <AppText role="heading" size="header">
         {t('tracking.timeline')}
-      </Copy>
+      </AppText>
       <Timeline request={request} />
-      <Copy role="heading" size="header">
+      <AppText role="heading" size="header">
         {t('tracking.submitted')}
-      </Copy>
+      </AppText>
       <Panel>
         {answers.map(({ name, ...answer }) => (
-          <Fact key={name} {...answer} />
+          <LabelledValue key={name} {...answer} />
         ))}
       </Panel>
       {request.attachments.length > 0 && (
-        <Copy role="heading" size="header">
+        <AppText role="heading" size="header">
           {t('filing.attachments')}
-        </Copy>
+        </AppText>
       )}
       {request.attachments.map((file) => (
         <SentFile key={file.id} file={file} />

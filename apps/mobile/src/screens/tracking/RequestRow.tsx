@@ -2,18 +2,18 @@ import type { RequestSummary } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useHasUnsentMessage } from '../../application/chat';
-import { Copy } from '../../components/Copy';
-import { Glyph } from '../../components/Glyph';
-import { Grow, Panel, Row, Tap } from '../../components/layout';
+import { useHasUnsentMessage } from '../../application/tracking/chat';
+import { AppText } from '../../components/AppText';
+import { AppIcon } from '../../components/AppIcon';
+import { Grow, Panel, Row, Touchable } from '../../components/layout';
 import { StatusChip } from '../../components/StatusChip';
 import { UnreadBadge } from '../../components/UnreadBadge';
-import { useWords } from '../../i18n/words';
-import { serviceGlyphs } from '../shared/serviceGlyphs';
+import { useTranslation } from '../../i18n/translation';
+import { serviceIcons } from '../shared/serviceIcons';
 import { useDepartmentName } from '../shared/useDepartmentName';
 
 export function RequestRow({ request }: Readonly<{ request: RequestSummary }>) {
-  const { t, moment } = useWords();
+  const { t, moment } = useTranslation();
   const navigation = useNavigation();
   const { id, refNo, type, status, unreadCount } = request;
   const service = t(`service.${type}.name`);
@@ -23,37 +23,37 @@ export function RequestRow({ request }: Readonly<{ request: RequestSummary }>) {
   const unsent = useHasUnsentMessage(id) && t('tracking.unsent');
   const spoken = [service, refNo, t(`status.${status}`), department, updated, unread, unsent];
   return (
-    <Tap
+    <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('RequestDetail', { requestId: id })}
     >
       <Panel style={styles.row}>
         <Row>
-          <Glyph name={serviceGlyphs[type]} tone="action" />
+          <AppIcon name={serviceIcons[type]} tone="action" />
           <Grow>
-            <Copy size="strong">{service}</Copy>
+            <AppText size="strong">{service}</AppText>
           </Grow>
           <UnreadBadge count={unreadCount} />
         </Row>
         <Row wrap style={styles.spread}>
-          <Copy typed>{refNo}</Copy>
+          <AppText typed>{refNo}</AppText>
           <StatusChip status={status} />
         </Row>
         <Row wrap style={styles.spread}>
-          <Copy size="detail" tone="mutedInk">
+          <AppText size="detail" tone="mutedInk">
             {department}
-          </Copy>
-          <Copy size="detail" tone="mutedInk">
+          </AppText>
+          <AppText size="detail" tone="mutedInk">
             {updated}
-          </Copy>
+          </AppText>
         </Row>
         {unsent && (
-          <Copy size="tag" tone="alarm">
+          <AppText size="tag" tone="alarm">
             {unsent}
-          </Copy>
+          </AppText>
         )}
       </Panel>
-    </Tap>
+    </Touchable>
   );
 }
 

@@ -1,22 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useConnection } from '../../application/connection';
-import { useRequests } from '../../application/requests';
-import { Copy } from '../../components/Copy';
+import { useConnection } from '../../application/session/connection';
+import { useRequests } from '../../application/tracking/requests';
+import { AppText } from '../../components/AppText';
 import { FailureNotice, type FailureProps } from '../../components/Notice';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 
 // A covered screen stays mounted, and would speak its failure over the one in front.
 function FailureInFront(props: FailureProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     useIsFocused() && (
       <View style={styles.failure}>
         <FailureNotice {...props} />
-        <Copy size="tag" tone="attention">
+        <AppText size="tag" tone="attention">
           {t('app.outOfDate')}
-        </Copy>
+        </AppText>
       </View>
     )
   );
@@ -24,7 +24,7 @@ function FailureInFront(props: FailureProps) {
 
 /** Says when what is shown may be out of date. */
 export function SyncState({ failure, retry }: FailureProps) {
-  const { t, moment } = useWords();
+  const { t, moment } = useTranslation();
   const online = useConnection((connection) => connection.online);
   const syncedAt = useRequests((requests) => requests.syncedAt);
   if (online && failure?.code !== 'offline') {
@@ -32,9 +32,9 @@ export function SyncState({ failure, retry }: FailureProps) {
   }
   return (
     syncedAt && (
-      <Copy size="tag" tone="attention">
+      <AppText size="tag" tone="attention">
         {t('app.lastSynced', { time: moment(syncedAt) })}
-      </Copy>
+      </AppText>
     )
   );
 }

@@ -1,17 +1,17 @@
 import type { RequestDetail } from '@complaints/contracts';
 import { StyleSheet, View } from 'react-native';
 
-import { Copy } from '../../components/Copy';
-import { Glyph } from '../../components/Glyph';
+import { AppText } from '../../components/AppText';
+import { AppIcon } from '../../components/AppIcon';
 import { Grow, Row } from '../../components/layout';
 import { statusLooks } from '../../components/StatusChip';
 import { leadingEvent, nameOfStep, stepsToCome } from '../../domain/timeline';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 import { useDepartmentName } from '../shared/useDepartmentName';
 
 export function Timeline({ request }: Readonly<{ request: RequestDetail }>) {
-  const { t, moment } = useWords();
+  const { t, moment } = useTranslation();
   const backgroundColor = usePalette().outline;
   const departmentName = useDepartmentName();
   const shownAbove = leadingEvent(request);
@@ -48,17 +48,17 @@ export function Timeline({ request }: Readonly<{ request: RequestDetail }>) {
           style={styles.step}
         >
           <View style={styles.rail}>
-            <Glyph {...step.look} />
+            <AppIcon {...step.look} />
             {index < all.length - 1 && <View style={[styles.line, { backgroundColor }]} />}
           </View>
           <Grow style={styles.words}>
-            <Copy size={toCome ? 'body' : 'strong'} tone={toCome ? 'mutedInk' : 'ink'}>
+            <AppText size={toCome ? 'body' : 'strong'} tone={toCome ? 'mutedInk' : 'ink'}>
               {title}
-            </Copy>
-            {note && <Copy typed>{note}</Copy>}
-            <Copy size="detail" tone="mutedInk">
+            </AppText>
+            {note && <AppText typed>{note}</AppText>}
+            <AppText size="detail" tone="mutedInk">
               {when}
-            </Copy>
+            </AppText>
           </Grow>
         </Row>
       ))}

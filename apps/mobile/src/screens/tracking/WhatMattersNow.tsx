@@ -1,16 +1,16 @@
 import type { Status, StatusEvent } from '@complaints/contracts';
 
 import { ActionButton } from '../../components/ActionButton';
-import { Copy } from '../../components/Copy';
+import { AppText } from '../../components/AppText';
 import { Panel, Row } from '../../components/layout';
 import { StatusChip } from '../../components/StatusChip';
-import { useWords } from '../../i18n/words';
+import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 
 type Props = Readonly<{ status: Status; leading?: StatusEvent; onReply(): void }>;
 
 export function WhatMattersNow({ status, leading, onReply }: Props) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { actionTint } = usePalette();
   const asking = status === 'needsInfo';
   return (
@@ -21,15 +21,15 @@ export function WhatMattersNow({ status, leading, onReply }: Props) {
       </Row>
       {leading?.note ? (
         <>
-          <Copy role="heading" size="header">
+          <AppText role="heading" size="header">
             {t(asking ? 'tracking.question' : 'tracking.answer')}
-          </Copy>
-          <Copy typed selectable>
+          </AppText>
+          <AppText typed selectable>
             {leading.note}
-          </Copy>
+          </AppText>
         </>
       ) : (
-        <Copy>{t(`meaning.${status}`)}</Copy>
+        <AppText>{t(`meaning.${status}`)}</AppText>
       )}
       {asking && <ActionButton label={t('tracking.reply')} onPress={onReply} />}
     </Panel>

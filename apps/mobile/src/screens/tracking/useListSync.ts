@@ -1,4 +1,4 @@
-import { retryCatchUp, useCatchUps } from '../../application/catchUp';
+import { retryCatchUp, useCatchUps } from '../../application/tracking/catchUp';
 import { useAction } from '../shared/useAction';
 
 /** How the last catch-up ended, and the props with which pulling a list starts another. */

@@ -1,4 +1,4 @@
-import * as device from '../../device/upload';
+import * as device from '../../device/network/upload';
 import { apiFor } from '../api';
 import { exchange } from '../exchange';
 import { uploadAttachment } from '../files';

@@ -1,5 +1,5 @@
 import { deleteLeavers } from '../../db/repositories/erasure';
-import { dropFact, readFact, writeFact } from '../../db/repositories/facts';
+import { deleteMetadata, readMetadata, writeMetadata } from '../../db/repositories/metadata';
 import { transact, type Context } from '../context';
 import { DAY, shift } from '../time';
 
@@ -12,19 +12,19 @@ const REWRITE_EVERY = DAY;
 /** What is left to clean is noted with the deletion itself, so a crash only delays the cleaning. */
 async function cleanTraces(context: Context) {
   const { store } = context;
-  const rewrittenAt = await readFact(store.db, 'rewrittenAt');
+  const rewrittenAt = await readMetadata(store.db, 'rewrittenAt');
   const mayRewrite = !rewrittenAt || shift(rewrittenAt, REWRITE_EVERY) <= context.now();
-  if (mayRewrite && (await readFact(store.db, 'rewriteDue'))) {
+  if (mayRewrite && (await readMetadata(store.db, 'rewriteDue'))) {
     // Noted first, so that a disk too full for it is not tried again every minute.
     await transact(context, async (tx) => {
-      await writeFact(tx, 'rewrittenAt', tx.now);
-      await writeFact(tx, 'logHoldsErased', tx.now);
+      await writeMetadata(tx, 'rewrittenAt', tx.now);
+      await writeMetadata(tx, 'logHoldsErased', tx.now);
     });
     await store.rewrite();
-    await transact(context, (tx) => dropFact(tx, 'rewriteDue'));
+    await transact(context, (tx) => deleteMetadata(tx, 'rewriteDue'));
   }
-  if ((await readFact(store.db, 'logHoldsErased')) && (await store.emptyLog())) {
-    await transact(context, (tx) => dropFact(tx, 'logHoldsErased'));
+  if ((await readMetadata(store.db, 'logHoldsErased')) && (await store.emptyLog())) {
+    await transact(context, (tx) => deleteMetadata(tx, 'logHoldsErased'));
   }
 }
 
@@ -32,8 +32,8 @@ export async function eraseLeavers(context: Context) {
   const storageKeys = await transact(context, async (tx) => {
     const erased = await deleteLeavers(tx, shift(tx.now, -ERASE_AFTER));
     if (!erased) return [];
-    await writeFact(tx, 'rewriteDue', tx.now);
-    await writeFact(tx, 'logHoldsErased', tx.now);
+    await writeMetadata(tx, 'rewriteDue', tx.now);
+    await writeMetadata(tx, 'logHoldsErased', tx.now);
     return erased;
   });
   await context.files.remove(storageKeys);

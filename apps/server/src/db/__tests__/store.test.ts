@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createVault } from '../../crypto/vault';
 import { pageMessages } from '../repositories/messages';
 import { pageNotifications } from '../repositories/notifications';
-import { readFact, writeFact } from '../repositories/facts';
+import { readMetadata, writeMetadata } from '../repositories/metadata';
 import { pageRequests } from '../repositories/requests';
 import { IN_MEMORY } from '../sqlite';
 import { openStore } from '../store';
@@ -24,13 +24,15 @@ test('a write that fails takes back only its own part of a shared commit', async
   const store = await emptyStore();
 
   const outcomes = await outcomesOf([
-    store.write((db) => writeFact(db, 'before', 'kept')),
-    store.write((db) => writeFact(db, 'own', 'lost').then(() => Promise.reject(new Error('no')))),
-    store.write((db) => writeFact(db, 'after', 'kept')),
+    store.write((db) => writeMetadata(db, 'before', 'kept')),
+    store.write((db) =>
+      writeMetadata(db, 'own', 'lost').then(() => Promise.reject(new Error('no')))
+    ),
+    store.write((db) => writeMetadata(db, 'after', 'kept')),
   ]);
 
   expect(outcomes).toEqual(['done', 'no', 'done']);
-  const facts = await Promise.all(['before', 'own', 'after'].map((n) => readFact(store.db, n)));
+  const facts = await Promise.all(['before', 'own', 'after'].map((n) => readMetadata(store.db, n)));
   expect(facts).toEqual(['kept', undefined, 'kept']);
 });
 
@@ -39,14 +41,14 @@ test('when a full database ends the shared commit, nobody is told that they succ
   await sql`pragma max_page_count = 100`.execute(store.db.query);
 
   const outcomes = await outcomesOf([
-    store.write((db) => writeFact(db, 'small', 'x')),
-    store.write((db) => writeFact(db, 'large', 'x'.repeat(1_000_000))),
+    store.write((db) => writeMetadata(db, 'small', 'x')),
+    store.write((db) => writeMetadata(db, 'large', 'x'.repeat(1_000_000))),
   ]);
 
   expect(outcomes).toEqual(Array(2).fill('database or disk is full'));
-  expect(await readFact(store.db, 'small')).toBeUndefined();
-  await store.write((db) => writeFact(db, 'small', 'x'));
-  expect(await readFact(store.db, 'small')).toBe('x');
+  expect(await readMetadata(store.db, 'small')).toBeUndefined();
+  await store.write((db) => writeMetadata(db, 'small', 'x'));
+  expect(await readMetadata(store.db, 'small')).toBe('x');
 });
 
 test.each([

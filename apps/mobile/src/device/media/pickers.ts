@@ -1,0 +1,75 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+
+import { ignoreFailure } from '../../domain/failure';
+import { removeIfPresent, spareFromNextSweep, sweepInbox } from '../storage/disk';
+import { pickableTypes } from './pickableTypes';
+import type { PickedFile, PickResult, PickSource } from '../types';
+
+export type { PickedFile, PickResult, PickSource };
+
+type Asset = { uri: string; name?: string; fileName?: string | null };
+
+// The size limit is judged on the file as picked, so the picker must not compress or convert.
+const asTaken: ImagePicker.ImagePickerOptions = {
+  mediaTypes: ['images'],
+  quality: 1,
+  preferredAssetRepresentationMode:
+    ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+};
+
+const launchers: Record<PickSource, () => Promise<{ assets: Asset[] | null }>> = {
+  camera: () => ImagePicker.launchCameraAsync(asTaken),
+  // The system's photo picker needs no permission.
+  gallery: () => ImagePicker.launchImageLibraryAsync({ ...asTaken, allowsMultipleSelection: true }),
+  documents: () =>
+    getDocumentAsync({ type: pickableTypes, multiple: true, copyToCacheDirectory: true }),
+};
+
+export async function pickFiles(source: PickSource): Promise<PickResult> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    return { outcome: 'denied' };
+  }
+  try {
+    const { assets } = await launchers[source]();
+    await Promise.resolve().then(sweepInbox).catch(ignoreFailure);
+    if (!assets) return { outcome: 'cancelled' };
+    return { outcome: 'picked', files: assets.map(toPickedFile) };
+  } catch (error) {
+    // Below Android 10 the camera also asks for storage, and rejects when that is refused.
+    const { code } = error as { code?: string };
+    if (code === 'ERR_USER_REJECTED_PERMISSIONS') return { outcome: 'denied' };
+    throw error;
+  }
+}
+
+/** The photo taken while Android had killed the app. It outlives the sweep at launch. */
+export async function recoverPickedFiles(): Promise<PickedFile[]> {
+  const pending = await ImagePicker.getPendingResultAsync();
+  const assets = (pending && 'assets' in pending && pending.assets) || [];
+  for (const { uri } of assets) spareFromNextSweep(new File(uri));
+  return assets.map(toPickedFile);
+}
+
+export function openSystemSettings(): void {
+  void Linking.openSettings();
+}
+
+function toPickedFile({ uri, name, fileName }: Asset): PickedFile {
+  const file = new File(uri);
+  return {
+    name: name ?? fileName ?? file.name,
+    uri,
+    // The size that a picker reports may be missing or wrong.
+    async measure() {
+      if (!file.exists) throw new Error('The picked file cannot be read.');
+      return file.size;
+    },
+    read: () => file.bytes(),
+    discard() {
+      if (file.uri.startsWith(Paths.cache.uri)) removeIfPresent(file);
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import type { Strings } from '../en';
+import { account } from './account';
+import { app } from './app';
+import { files } from './files';
+import { forms } from './forms';
+import { help } from './help';
+import { tracking } from './tracking';
+
+export const ar: Strings = { ...account, ...app, ...files, ...forms, ...help, ...tracking };

@@ -1,0 +1,33 @@
+export const files = {
+  files: {
+    rules: 'Attaching files is optional. Up to 10 files of 10 MB each: PDF, JPG, PNG or DOCX.',
+    location: 'Location is removed from photos before they are sent.',
+    camera: 'Take a photo',
+    gallery: 'Choose from gallery',
+    documents: 'Choose a document',
+    preparing: 'Preparing files…',
+    waiting: 'Waiting',
+    uploading: 'Uploading %{percent}%',
+    uploaded: 'Uploaded',
+    remove: 'Remove',
+    removed: 'Removed',
+    kilobytes: '%{size} KB',
+    megabytes: '%{size} MB',
+    denied:
+      'The app is not allowed to use the camera. Allow it in settings, or choose a document instead.',
+    openSettings: 'Open settings',
+    open: 'Open',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    leavesApp: 'This file will open in another app, which may keep a copy.',
+  },
+  refusal: {
+    tooLarge: 'This file is larger than 10 MB.',
+    wrongType: 'This is not a PDF, JPG, PNG or DOCX file.',
+    empty: 'This file is empty.',
+    unreadable: 'This file could not be read.',
+    heic: 'This HEIC photo cannot be read here. Save it as JPG and add it again.',
+    tooMany: 'Not added: the limit is 10 files.',
+    notSaved: 'This file could not be saved on the phone.',
+  },
+};

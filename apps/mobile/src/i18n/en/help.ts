@@ -1,0 +1,3 @@
+export const help = {
+  help: { tutorials: 'How the app works', faq: 'Common questions' },
+};

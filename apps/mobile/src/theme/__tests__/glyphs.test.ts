@@ -1,7 +1,0 @@
-import fontMap from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
-
-import { glyphs } from '../glyphs';
-
-test('each icon is where the bundled font has it', () => {
-  expect(fontMap).toMatchObject(glyphs);
-});

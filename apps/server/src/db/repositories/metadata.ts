@@ -1,0 +1,26 @@
+import type { Db } from '../store';
+
+/** What the database knows about itself. */
+type MetadataName =
+  'kind' | 'keyCheck' | 'clockOffset' | 'rewriteDue' | 'rewrittenAt' | 'logHoldsErased';
+
+export async function readMetadata({ query }: Db, name: MetadataName): Promise<string | undefined> {
+  const row = await query
+    .selectFrom('facts')
+    .select('value')
+    .where('name', '=', name)
+    .executeTakeFirst();
+  return row?.value;
+}
+
+export async function writeMetadata({ query }: Db, name: MetadataName, value: string) {
+  await query
+    .insertInto('facts')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
+    .execute();
+}
+
+export async function deleteMetadata({ query }: Db, name: MetadataName) {
+  await query.deleteFrom('facts').where('name', '=', name).execute();
+}
