@@ -4,6 +4,7 @@ export * from './content';
 export * from './dates';
 export * from './errors';
 export * from './events';
+export * from './fileType';
 export * from './limits';
 export * from './normalise';
 export * from './schemas/account';
