@@ -23,6 +23,7 @@ export async function killApp() {
     captureBlocked: false,
     captureKeys: new Set(),
     switcherBlurred: false,
+    awakeTags: new Set(),
     notificationHandler: null,
     netInfoSettings: null,
   });

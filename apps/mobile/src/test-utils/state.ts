@@ -10,7 +10,7 @@ function newState() {
     /** A longer write is cut short, with no error. */
     roomPerFile: Infinity,
     /** How many of the next calls fail. */
-    failing: { secretReads: 0, storageWrites: 0, fileWrites: 0, captureCalls: 0 },
+    failing: { secretReads: 0, storageWrites: 0, fileWrites: 0, captureCalls: 0, wakeLocks: 0 },
 
     // What the user or a bystander would have seen. Tests read these.
     asked: [],
@@ -24,6 +24,8 @@ function newState() {
     settingsOpened: 0,
     captureBlocked: false,
     switcherBlurred: false,
+    /** The screen stays on while this holds a tag. */
+    awakeTags: new Set(),
 
     // The native modules' own.
     files: new Map(),

@@ -3,8 +3,12 @@ import {
   AESSealedData,
   aesDecryptAsync,
   aesEncryptAsync,
+  CryptoDigestAlgorithm,
+  digest,
   randomUUID,
 } from 'expo-crypto';
+
+const NONCE_AND_TAG_BYTES = 12 + 16;
 
 /** AES-256-GCM. Opening rejects when the key is wrong or a byte has changed. */
 export type Cipher = {
@@ -24,8 +28,11 @@ export async function loadCipher(encodedKey: string): Promise<Cipher> {
   const encoder = new TextEncoder();
   const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
 
-  const openBytes = async (sealed: Uint8Array) =>
-    aesDecryptAsync(AESSealedData.fromCombined(sealed), key);
+  const openBytes = async (sealed: Uint8Array) => {
+    const opened = await aesDecryptAsync(AESSealedData.fromCombined(sealed), key);
+    // On Android 7 to 9 the library adds 16 zero bytes.
+    return opened.subarray(0, sealed.length - NONCE_AND_TAG_BYTES);
+  };
 
   return {
     openBytes,
@@ -39,6 +46,11 @@ export async function loadCipher(encodedKey: string): Promise<Cipher> {
 
 export function newId(): string {
   return randomUUID();
+}
+
+export async function sha256Hex(bytes: Uint8Array): Promise<string> {
+  const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+  return Array.from(new Uint8Array(hash), (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
 function fromBase64(base64: string): Uint8Array {

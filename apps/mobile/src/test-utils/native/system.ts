@@ -1,5 +1,5 @@
 // The Expo modules of which the app makes one call each.
-import { nativeCall, state } from '../state';
+import { failIfDue, nativeCall, state } from '../state';
 
 export const clipboard = {
   setStringAsync: nativeCall((text) => {
@@ -13,6 +13,14 @@ export const device = {
     if (state().rooted === 'throws') throw new Error('The root check failed.');
     return state().rooted;
   }),
+};
+
+export const keepAwake = {
+  activateKeepAwakeAsync: nativeCall((tag) => {
+    failIfDue('wakeLocks');
+    state().awakeTags.add(tag);
+  }),
+  deactivateKeepAwake: nativeCall((tag) => void state().awakeTags.delete(tag)),
 };
 
 export const localization = { getLocales: () => [state().locale] };

@@ -21,13 +21,15 @@ jest.mock('socket.io-client', () => require('../native/socket'));
 
 jest.mock('expo-clipboard', () => require('../native/system').clipboard);
 jest.mock('expo-device', () => require('../native/system').device);
+jest.mock('expo-keep-awake', () => require('../native/system').keepAwake);
 jest.mock('expo-localization', () => require('../native/system').localization);
 jest.mock('expo-sharing', () => require('../native/system').sharing);
 jest.mock('expo-updates', () => require('../native/system').updates);
 jest.mock('expo-web-browser', () => require('../native/system').webBrowser);
-// The library's own mock returns undefined.
+// The library's own mocks of these return nothing.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
+  digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
 
