@@ -35,6 +35,8 @@ export const errorStatuses = {
   badRange: 416,
   validation: 422,
   wrongCode: 422,
+  samePhone: 422,
+  samePassword: 422,
   emptyFile: 422,
   fileDamaged: 422,
   rateLimited: 429,

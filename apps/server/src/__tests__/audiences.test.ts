@@ -12,6 +12,7 @@ const expectations = {
   anyone: { nobody: 'served', stranger: 'served', staff: 'served', owner: 'served' },
   citizen: { nobody: 401, stranger: 'served', staff: 401, owner: 'served' },
   reviewer: { nobody: 401, stranger: 401, staff: 'served', owner: 401 },
+  admin: { nobody: 401, stranger: 401, staff: 'served', owner: 401 },
 };
 
 test('the server has no route but those that declare an audience', async () => {

@@ -34,6 +34,7 @@ describe('registering', () => {
       phone: '+963944567890',
       locale: 'ar',
       createdAt: expect.stringMatching(/\.\d{3}Z$/),
+      textAlerts: null,
     });
     expect(await ok(caller(url, token).get('/account'))).toEqual(user);
     expect((await logIn(user.phone, 'كلمةسرية١٢')).user).toEqual(user);

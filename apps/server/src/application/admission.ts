@@ -3,18 +3,32 @@ import { countCall } from '../db/repositories/quotas';
 import { findSession, touchSession, type Session } from '../db/repositories/sessions';
 import type { Context } from './context';
 import { Refusal } from './refusal';
+import { identifyReviewer, type Reviewer } from './reviewers/identify';
 import { DAY, HOUR, MINUTE, secondsBetween, shift } from './time';
 
-export type { Session };
+export type { Reviewer, Session };
 
 export const SESSION_IDLE_LIMIT = 30 * DAY;
 
 /** Who is calling. The address is worked out only for callers with no session. */
 export type Caller = { token: string | undefined; address: () => string };
 
-async function limitCalls({ store, policy }: Context, caller: string, now: string) {
+/** Calls that are counted apart from the rest. */
+export type Allowance = 'transfers';
+
+/** Ten full files in the smallest parts, with room for repeats. */
+const TRANSFERS_PER_MINUTE = 12_000;
+
+async function limitCalls(
+  { store, policy }: Context,
+  who: string,
+  now: string,
+  allowance?: Allowance
+) {
+  const caller = allowance ? `${allowance} ${who}` : who;
+  const allowed = Math.max(policy.callsPerMinute, allowance ? TRANSFERS_PER_MINUTE : 0);
   const [window] = await countCall(store.db, { caller, now, resetsAt: shift(now, MINUTE) });
-  if (window && window.calls > policy.callsPerMinute) {
+  if (window && window.calls > allowed) {
     throw new Refusal('rateLimited', { retryAfterSeconds: secondsBetween(now, window.resetsAt) });
   }
 }
@@ -33,22 +47,37 @@ async function liveSession(context: Context, token: string | undefined, now: str
 }
 
 /** Counts the call against its session, or against its address if it has none. */
-export async function admitAnyone(context: Context, caller: Caller): Promise<Session | undefined> {
+export async function admitAnyone(
+  context: Context,
+  caller: Caller,
+  allowance?: Allowance
+): Promise<Session | undefined> {
   const now = context.now();
   const session = await liveSession(context, caller.token, now);
-  await limitCalls(context, session?.tokenHash ?? caller.address(), now);
+  await limitCalls(context, session?.tokenHash ?? caller.address(), now, allowance);
   return session;
 }
 
-export async function admitCitizen(context: Context, caller: Caller): Promise<Session> {
-  const session = await admitAnyone(context, caller);
+export async function admitCitizen(
+  context: Context,
+  caller: Caller,
+  allowance?: Allowance
+): Promise<Session> {
+  const session = await admitAnyone(context, caller, allowance);
   if (!session) throw new Refusal('unauthorized');
   return session;
 }
 
 /** The staff console speaks for every reviewer from one address, so it has no call limit. */
-export async function admitReviewer(context: Context, caller: Caller): Promise<undefined> {
-  if (isSameSecret(caller.token ?? '', context.policy.adminToken)) return;
+export async function admitReviewer(context: Context, caller: Caller): Promise<Reviewer> {
+  const reviewer = caller.token && (await identifyReviewer(context, caller.token));
+  if (reviewer) return reviewer;
   await admitAnyone(context, caller);
   throw new Refusal('unauthorized');
+}
+
+export async function admitAdmin(context: Context, caller: Caller): Promise<Reviewer> {
+  const reviewer = await admitReviewer(context, caller);
+  if (reviewer.id !== null) throw new Refusal('forbidden');
+  return reviewer;
 }

@@ -1,7 +1,14 @@
 import { errorStatuses } from '@complaints/contracts';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 
-import { admitAnyone, admitCitizen, admitReviewer, type Session } from '../application/admission';
+import {
+  admitAdmin,
+  admitAnyone,
+  admitCitizen,
+  admitReviewer,
+  type Reviewer,
+  type Session,
+} from '../application/admission';
 import type { Context } from '../application/context';
 import { errorBodyOf, Refusal } from '../application/refusal';
 import type { AddressOf } from './callerAddress';
@@ -10,11 +17,16 @@ import { routeSchema } from './routeSchema';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    session: Session | undefined;
+    session: Session | Reviewer | undefined;
   }
 }
 
-const admitters = { anyone: admitAnyone, citizen: admitCitizen, reviewer: admitReviewer };
+const admitters = {
+  anyone: admitAnyone,
+  citizen: admitCitizen,
+  reviewer: admitReviewer,
+  admin: admitAdmin,
+};
 
 /** Fastify's own errors about a call that it could not read. */
 function asRefusal(error: FastifyError) {
@@ -63,10 +75,16 @@ export function addEndpoint(
     // Before the body is read, so that a stranger's costs nothing.
     async onRequest(request) {
       const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      request.session = await admit(context, {
-        token,
-        address: () => allowance + addressOf(request.raw),
-      });
+      request.session = await admit(
+        context,
+        {
+          token,
+          address: () => allowance + addressOf(request.raw),
+        },
+        typeof endpoint.allowance === 'function'
+          ? endpoint.allowance(request.headers)
+          : endpoint.allowance
+      );
     },
 
     async handler(request, reply) {
@@ -75,7 +93,8 @@ export function addEndpoint(
         id: request.params.id?.toLowerCase() ?? '',
         body: request.body,
         query: request.query,
-        session: request.session!,
+        session: request.session as Session,
+        reviewer: request.session as Reviewer,
         address: () => addressOf(request.raw),
         reply: reply.code(usualStatus),
       });

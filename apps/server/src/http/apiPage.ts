@@ -15,7 +15,8 @@ export async function addApiPage(app: FastifyInstance) {
     openapi: {
       info: { title: 'Complaint service', version: '1', description },
       tags: [
-        { name: 'reviewer', description: 'With the admin token' },
+        { name: 'reviewer', description: "With the admin token or a reviewer's own" },
+        { name: 'admin', description: 'With the admin token alone' },
         { name: 'anyone', description: 'With no sign-in' },
         { name: 'citizen', description: 'With the token from /auth/otp/verify' },
       ],

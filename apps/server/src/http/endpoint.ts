@@ -1,8 +1,10 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
 import type { ErrorCode } from '@complaints/contracts';
 import type { TObject, TSchema } from '@sinclair/typebox';
 import type { FastifyReply } from 'fastify';
 
-import type { Session } from '../application/admission';
+import type { Allowance, Reviewer, Session } from '../application/admission';
 import type { Context } from '../application/context';
 
 /** Bodies and queries come unchecked: each use case checks its own, against the contracts. */
@@ -26,11 +28,13 @@ export type Endpoint = Readonly<
     query?: TObject;
     example?: object;
     multipart?: boolean;
+    allowance?: Allowance | ((headers: IncomingHttpHeaders) => Allowance | undefined);
     /** By status, the usual one first. An answer holds only the keys that its schema names. */
     answers: [status: number, schema?: TSchema][];
     refusals?: ErrorCode[];
   } & (
-    | { audience: 'anyone' | 'reviewer'; handle: (call: Call) => unknown }
+    | { audience: 'anyone'; handle: (call: Call) => unknown }
+    | { audience: 'reviewer' | 'admin'; handle: (call: Call & { reviewer: Reviewer }) => unknown }
     | { audience: 'citizen'; handle: (call: Call & { session: Session }) => unknown }
   )
 >;

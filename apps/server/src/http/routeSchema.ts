@@ -28,7 +28,7 @@ export function routeSchema(endpoint: Endpoint, documented: boolean) {
   return {
     summary,
     tags: [audience],
-    security: audience === 'anyone' ? [] : [{ [audience]: [] }],
+    security: audience === 'anyone' ? [] : [{ [audience === 'admin' ? 'reviewer' : audience]: [] }],
     response,
     ...(url.includes(':id') && { params: IdInPath }),
     ...(query && { querystring: query }),

@@ -11,3 +11,14 @@ export function codeText({ locale, code }: CodeMessage): string {
     ? `رمز التحقق: ${code}. لا تشاركه مع أحد.`
     : `Your verification code: ${code}. Do not share it with anyone.`;
 }
+
+export type Text = { to: string; text: string; validMinutes?: number };
+
+/**
+ * `rejected` is about that one number, and `down` about every number. An `unanswered` text reached
+ * the gateway, which may well have sent it.
+ */
+export type SmsOutcome = 'taken' | 'rejected' | 'down' | 'unanswered';
+
+/** Never rejects. `cause` is a code that is safe to log. */
+export type SendText = (text: Text) => Promise<{ outcome: SmsOutcome; cause?: string }>;

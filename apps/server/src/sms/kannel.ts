@@ -1,4 +1,9 @@
-import { codeText, type SendCode } from './gateway';
+import { once } from 'node:events';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { text as readText } from 'node:stream/consumers';
+
+import { codeText, type SendCode, type SendText, type SmsOutcome, type Text } from './gateway';
 
 const TIMEOUT_MS = 8000;
 
@@ -15,6 +20,44 @@ export function kannelSender(sendSmsUrl: string): SendCode {
     await answer.body?.cancel();
     if (!answer.ok) {
       throw Object.assign(new Error('SMS refused'), { code: `KANNEL_${answer.status}` });
+    }
+  };
+}
+
+function urlFor(sendSmsUrl: string, { to, text, validMinutes }: Text): URL {
+  const url = new URL(sendSmsUrl);
+  url.searchParams.set('to', to);
+  url.searchParams.set('text', text);
+  // Without both of these, Kannel garbles Arabic and still answers 202.
+  url.searchParams.set('charset', 'UTF-8');
+  if (/\P{ASCII}/u.test(text)) url.searchParams.set('coding', '2');
+  if (validMinutes) url.searchParams.set('validity', String(validMinutes));
+  return url;
+}
+
+async function outcomeOf(answer: IncomingMessage): Promise<SmsOutcome> {
+  const words = await readText(answer).catch(() => '');
+  if (answer.statusCode! < 300) return 'taken';
+  // Only its words tell a 403 for a number with no route from a 403 for wrong credentials.
+  return answer.statusCode === 400 || /not routable|denied by/i.test(words) ? 'rejected' : 'down';
+}
+
+/** Not `fetch`, which cannot tell a gateway that was never reached from one that fell silent. */
+export function kannelGateway(sendSmsUrl: string): SendText {
+  const { get } = new URL(sendSmsUrl).protocol === 'https:' ? https : http;
+  return async (text) => {
+    let reached = false;
+    const options = { agent: false, signal: AbortSignal.timeout(TIMEOUT_MS) };
+    const request = get(urlFor(sendSmsUrl, text), options)
+      .on('finish', () => (reached = true))
+      // An error that comes after the status changes nothing.
+      .on('error', () => {});
+    try {
+      const [answer] = (await once(request, 'response')) as [IncomingMessage];
+      return { outcome: await outcomeOf(answer), cause: `KANNEL_${answer.statusCode}` };
+    } catch (error) {
+      const cause = (error as NodeJS.ErrnoException).code;
+      return { outcome: reached ? 'unanswered' : 'down', cause };
     }
   };
 }

@@ -1,7 +1,9 @@
 import { Type, type Static } from '@sinclair/typebox';
 
+import { limits } from '../limits';
 import {
   count,
+  freeText,
   idNumber,
   instant,
   knownPassword,
@@ -29,6 +31,8 @@ export const User = Type.Object({
   phone: text,
   locale: oneOf(locales),
   createdAt: instant,
+  /** Whether to text about unread updates; null until the citizen has chosen. */
+  textAlerts: nullable(Type.Boolean()),
 });
 export type User = Static<typeof User>;
 
@@ -73,4 +77,21 @@ export const ResetConfirmBody = Type.Object({ resetToken: opaqueId, password: ne
 
 export const PasswordChangeBody = Type.Object({ oldPassword: knownPassword, newPassword });
 
-export const AccountBody = Type.Object({ locale: oneOf(locales) });
+/** What is left out stays as it is. */
+export const AccountBody = Type.Object({
+  locale: optional(oneOf(locales)),
+  textAlerts: optional(Type.Boolean()),
+});
+
+/** Opens `GET /news` and nothing else. */
+export const NewsToken = Type.Object({ token: text });
+export type NewsToken = Static<typeof NewsToken>;
+
+/** Moves the account of a citizen who has lost their number. */
+export const ApplicantPhoneBody = Type.Object({
+  phone: phoneNumber,
+  reason: freeText(1, limits.longTextLength),
+});
+
+export const SentText = Type.Object({ to: text, text, at: instant });
+export type SentText = Static<typeof SentText>;

@@ -27,7 +27,8 @@ export async function showAccount({ store }: Context, { userId }: Session): Prom
 }
 
 export function changeLocale(context: Context, { userId }: Session, input: unknown) {
-  const change = accept(context, AccountBody, input);
+  const { locale, textAlerts } = accept(context, AccountBody, input);
+  const change = { ...(locale && { locale }), ...(textAlerts !== null && { textAlerts }) };
   return transact(context, (tx) => changeProfile(tx, userId, change));
 }
 

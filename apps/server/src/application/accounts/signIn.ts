@@ -23,7 +23,15 @@ export async function createAccount(
   tx: Transaction,
   { fullName, nationalId, phone, locale, passwordHash }: Intent & { purpose: 'register' }
 ) {
-  const user = { id: randomUUID(), fullName, nationalId, phone, locale, createdAt: tx.now };
+  const user = {
+    id: randomUUID(),
+    fullName,
+    nationalId,
+    phone,
+    locale,
+    createdAt: tx.now,
+    textAlerts: null,
+  };
   const created = await insertAccount(tx, { user, passwordHash });
   return created ? openSession(tx, user.id) : new Refusal('phoneTaken');
 }

@@ -15,7 +15,7 @@ function toRow(db: Db, { user: { id, ...profile }, passwordHash }: Account) {
 
 function toAccount({ vault }: Db, { id, passwordHash, sealedProfile }: Tables['users']): Account {
   const profile = vault.open<Omit<User, 'id'>>(`user ${id}`, sealedProfile);
-  return { user: { id, ...profile }, passwordHash };
+  return { user: { id, ...profile, textAlerts: profile.textAlerts ?? null }, passwordHash };
 }
 
 export async function readAccount(db: Db, id: string): Promise<Account> {
@@ -53,12 +53,13 @@ export async function saveAccount(db: Db, account: Account) {
     .execute();
 }
 
-/** Changes nothing, but makes other processes wait before they count this user's things. */
+/** Changes nothing, but holds other writers off this user's things. It is the first lock taken. */
 export const lockUser = compileOnce((query, { userId }: { userId: string }) =>
   query
     .updateTable('users')
     .set((row) => ({ passwordHash: row.ref('passwordHash') }))
     .where('id', '=', userId)
+    .returning('deletionRequestedAt')
 );
 
 /** Frees the phone number and forgets the password; the rest waits for erasure. */

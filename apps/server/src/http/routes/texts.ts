@@ -1,0 +1,14 @@
+import { listOf, SentText } from '@complaints/contracts';
+
+import type { Endpoint } from '../endpoint';
+
+export function textsEndpoint(texts: SentText[]): Endpoint {
+  return {
+    method: 'GET',
+    url: '/admin/texts',
+    audience: 'reviewer',
+    summary: 'The texts that the stand-in would have sent since it started, oldest first',
+    answers: [[200, listOf(SentText)]],
+    handle: () => ({ items: texts }),
+  };
+}
