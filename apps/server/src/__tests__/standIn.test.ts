@@ -35,6 +35,16 @@ test('its folder keeps the data, the key and the clock over a restart', async ()
   expect((await after.staff.wait(0)).now > now).toBe(true);
 });
 
+test('its Date header follows its clock', async () => {
+  const { staff, nobody } = await standIn();
+  const { now } = await staff.wait(100 * DAYS);
+
+  for (const path of ['/health', '/account']) {
+    const told = Date.parse((await nobody.get(path)).headers.get('date'));
+    expect(Math.abs(told - Date.parse(now))).toBeLessThan(60_000);
+  }
+});
+
 test('off loopback it must be in memory, and draws its code', () => {
   const codes = (HOST) => new Set([1, 2, 3].map(() => readStandInSettings({ HOST }).code));
 

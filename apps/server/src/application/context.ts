@@ -9,8 +9,9 @@ import type {
   StatusChange,
 } from '@complaints/contracts';
 
-import type { Db, Store } from '../db/store';
+import type { Store, WritingDb } from '../db/store';
 import type { FileStore } from '../files/fileStore';
+import type { Ledger, LedgerKind } from '../files/ledger';
 import type { SendCode } from '../sms/gateway';
 import type { Background } from './background';
 
@@ -18,6 +19,7 @@ export type Announcements = {
   message: [message: Message];
   statusChange: [userId: string, change: StatusChange];
   notification: [userId: string, notification: Notification];
+  changed: [userId: string];
   sessionsEnded: [tokenHashes: string[]];
 };
 
@@ -34,6 +36,7 @@ export type Policy = {
 export type Context = Readonly<{
   store: Store;
   files: FileStore;
+  ledger: Ledger;
   content: Content;
   policy: Policy;
   now: () => string;
@@ -44,10 +47,12 @@ export type Context = Readonly<{
   logFault: (error: unknown) => void;
 }>;
 
-export type Transaction = Db &
+export type Transaction = WritingDb &
   Readonly<{
     now: string;
     announce: <Name extends keyof Announcements>(name: Name, ...what: Announcements[Name]) => void;
+    /** Goes to the ledger just before the commit, so that no restore undoes it. */
+    noteInLedger: (kind: LedgerKind, id: string) => void;
   }>;
 
 /** Runs one transaction, and makes its announcements only once it is on disk. */
@@ -55,9 +60,19 @@ export async function transact<Value>(
   context: Context,
   work: (tx: Transaction) => Promise<Value>
 ): Promise<Value> {
-  const held: [string, ...unknown[]][] = [];
-  const announce: Transaction['announce'] = (name, ...what) => void held.push([name, ...what]);
-  const value = await context.store.write((db) => work({ ...db, now: context.now(), announce }));
+  const { value, held } = await context.store.write(async (db) => {
+    const now = context.now();
+    const held: [string, ...unknown[]][] = [];
+    const notes: [LedgerKind, string][] = [];
+    const value = await work({
+      ...db,
+      now,
+      announce: (name, ...what) => void held.push([name, ...what]),
+      noteInLedger: (kind, id) => void notes.push([kind, id]),
+    });
+    for (const [kind, id] of notes) await context.ledger.note(kind, id, now);
+    return { value, held };
+  });
   for (const announcement of held) (context.announcements as EventEmitter).emit(...announcement);
   return value;
 }

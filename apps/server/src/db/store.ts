@@ -11,6 +11,12 @@ import type { Tables } from './tables';
 /** What a repository works through. Repositories seal and open, so callers see plain values. */
 export type Db = Readonly<{ query: Kysely<Tables>; vault: Vault }>;
 
+export type WritingDb = Db &
+  Readonly<{
+    /** Until this transaction ends, any other that locks the same key waits, in any process. */
+    lock: (...key: string[]) => Promise<void>;
+  }>;
+
 export type Store = Awaited<ReturnType<typeof openStore>>;
 
 export async function openStore(path: string, vault: Vault) {
@@ -23,8 +29,8 @@ export async function openStore(path: string, vault: Vault) {
     db: { query, vault } as Db,
 
     /** One transaction, on disk when it resolves. `work` must await nothing but the database. */
-    write: <Value>(work: (db: Db) => Promise<Value>) =>
-      commit((transaction) => work({ query: transaction, vault })),
+    write: <Value>(work: (db: WritingDb) => Promise<Value>) =>
+      commit((transaction) => work({ query: transaction, vault, lock: async () => {} })),
 
     emptyLog: () => emptyLog(query),
     rewrite: () => rewrite(query),

@@ -1,5 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 
+import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 
@@ -22,7 +23,10 @@ function cutOffEndlessBody(request: IncomingMessage) {
 }
 
 /** A server with the rules that hold for every route, and no route yet. */
-export function createHttpServer(context: Context, options: Options): FastifyInstance {
+export async function createHttpServer(
+  context: Context,
+  options: Options
+): Promise<FastifyInstance> {
   const headers = {
     'cache-control': 'no-store',
     'x-content-type-options': 'nosniff',
@@ -58,5 +62,11 @@ export function createHttpServer(context: Context, options: Options): FastifyIns
   acceptJsonAndUploads(app);
   app.setErrorHandler((error: Error, _request, reply) => sendError(context, error, reply));
   app.setNotFoundHandler((_request, reply) => sendError(context, new Refusal('notFound'), reply));
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    customTypes: /^application\/json/,
+    syncThreshold: 16 * 1024,
+  });
   return app;
 }

@@ -35,6 +35,9 @@ function relayAnnouncements({ announcements }: Context, io: Sockets) {
     .on('notification', (userId, notification) => {
       io.to(rooms.user(userId)).emit('notification:new', notification);
     })
+    .on('changed', (userId) => {
+      io.to(rooms.user(userId)).emit('changed', {});
+    })
     .on('sessionsEnded', (tokenHashes) => {
       // One by one: to Socket.IO, an empty list of rooms means everyone.
       for (const tokenHash of tokenHashes) io.in(rooms.session(tokenHash)).disconnectSockets(true);

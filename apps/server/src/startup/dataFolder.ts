@@ -10,8 +10,9 @@ import { readMetadata, writeMetadata } from '../db/repositories/metadata';
 import { IN_MEMORY, lockFile } from '../db/sqlite';
 import { openStore, type Db, type Store } from '../db/store';
 import { openFileStore, type FileStore } from '../files/fileStore';
+import { openLedger, type Ledger } from '../files/ledger';
 
-export type Data = { store: Store; files: FileStore; close: () => Promise<void> };
+export type Data = { store: Store; files: FileStore; ledger: Ledger; close: () => Promise<void> };
 
 type Kind = 'stand-in' | 'real';
 
@@ -19,6 +20,7 @@ export function pathsIn(folder: string) {
   return {
     database: join(folder, 'database.sqlite'),
     files: join(folder, 'files'),
+    ledger: join(folder, 'ledger'),
     lock: join(folder, 'lock'),
     standInKey: join(folder, 'stand-in.key'),
     backupNote: join(folder, 'backup.json'),
@@ -45,7 +47,7 @@ async function claim(db: Db, kind: Kind) {
 }
 
 async function openData(
-  paths: { database: string; files: string },
+  paths: { database: string; files: string; ledger: string },
   kind: Kind,
   key: Buffer,
   release: () => unknown
@@ -61,7 +63,7 @@ async function openData(
     await store.write((db) => claim(db, kind));
     const files = await openFileStore(paths.files, vault);
     await files.keepOnly(await listStorageKeys(store.db));
-    return { store, files, close };
+    return { store, files, ledger: await openLedger([paths.ledger]), close };
   } catch (error) {
     await close();
     throw error;
@@ -70,9 +72,14 @@ async function openData(
 
 /** Rows in memory, and files in a temporary folder under a key that dies with the process. */
 export async function openTemporaryData(): Promise<Data> {
-  const files = await mkdtemp(join(tmpdir(), 'complaint-service-'));
-  const release = () => rm(files, { recursive: true, force: true });
-  return openData({ database: IN_MEMORY, files }, 'stand-in', randomBytes(KEY_BYTES), release);
+  const folder = await mkdtemp(join(tmpdir(), 'complaint-service-'));
+  const release = () => rm(folder, { recursive: true, force: true });
+  return openData(
+    { ...pathsIn(folder), database: IN_MEMORY },
+    'stand-in',
+    randomBytes(KEY_BYTES),
+    release
+  );
 }
 
 export async function openDataFolder(folder: string, kind: Kind, key: Buffer): Promise<Data> {

@@ -14,7 +14,7 @@ import { addApiPage } from '../http/apiPage';
 import { callerAddress } from '../http/callerAddress';
 import { createHttpServer, JSON_BODY_BYTES } from '../http/httpServer';
 import { endpoints } from '../http/routes';
-import { clockEndpoint } from '../http/routes/clock';
+import { clockEndpoint, dateByClock } from '../http/routes/clock';
 import { addWebBuild } from '../http/webBuild';
 import { attachSockets } from '../realtime/socketServer';
 import { loadContent } from './content';
@@ -35,12 +35,16 @@ export type RunningServer = { url: string; app: FastifyInstance; stop: () => Pro
 
 const SHUTDOWN_PATIENCE = 20 * SECOND;
 
+/** Room for all the phones that reconnect at once after a restart. */
+const BACKLOG = 8192;
+
 function createContext(options: ServerOptions): Context {
   const { data, log, standIn, adminToken, smsPerHour, callsPerMinute, timeZone } = options;
   const logFault = (error: unknown) => log.error(describeFault(error));
   return {
     store: data.store,
     files: data.files,
+    ledger: data.ledger,
     content: loadContent(options.contentDir),
     policy: { adminToken, smsPerHour, callsPerMinute, timeZone },
     now: standIn?.clock.now ?? (() => new Date().toISOString()),
@@ -70,8 +74,11 @@ async function listen(options: ServerOptions): Promise<RunningServer> {
   const context = createContext(options);
   const addressOf = callerAddress(options.proxies);
 
-  const app = createHttpServer(context, { tls, strictTransport: !standIn, log });
-  if (standIn) await addApiPage(app);
+  const app = await createHttpServer(context, { tls, strictTransport: !standIn, log });
+  if (standIn) {
+    dateByClock(app, standIn.clock);
+    await addApiPage(app);
+  }
   for (const endpoint of standIn ? [...endpoints, clockEndpoint(standIn.clock)] : endpoints) {
     addEndpoint(app, { context, addressOf, documented: Boolean(standIn) }, endpoint);
   }
@@ -82,7 +89,7 @@ async function listen(options: ServerOptions): Promise<RunningServer> {
   });
 
   await runDueJobs(context);
-  await app.listen({ host, port });
+  await app.listen({ host, port, backlog: BACKLOG });
   const jobs = setInterval(() => context.background.add(runDueJobs(context)), MINUTE);
 
   const boundPort = (app.server.address() as AddressInfo).port;

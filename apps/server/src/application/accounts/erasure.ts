@@ -4,7 +4,7 @@ import { transact, type Context } from '../context';
 import { DAY, shift } from '../time';
 
 /** Leaves room for backups to age out within the 30 days that the citizen is promised. */
-const ERASE_AFTER = 7 * DAY;
+export const ERASE_AFTER = 7 * DAY;
 
 /** Rewriting the database stops the server for a moment, so it is done once a day at most. */
 const REWRITE_EVERY = DAY;

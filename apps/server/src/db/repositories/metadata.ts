@@ -6,7 +6,7 @@ type MetadataName =
 
 export async function readMetadata({ query }: Db, name: MetadataName): Promise<string | undefined> {
   const row = await query
-    .selectFrom('facts')
+    .selectFrom('metadata')
     .select('value')
     .where('name', '=', name)
     .executeTakeFirst();
@@ -15,12 +15,12 @@ export async function readMetadata({ query }: Db, name: MetadataName): Promise<s
 
 export async function writeMetadata({ query }: Db, name: MetadataName, value: string) {
   await query
-    .insertInto('facts')
+    .insertInto('metadata')
     .values({ name, value })
     .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
     .execute();
 }
 
 export async function deleteMetadata({ query }: Db, name: MetadataName) {
-  await query.deleteFrom('facts').where('name', '=', name).execute();
+  await query.deleteFrom('metadata').where('name', '=', name).execute();
 }
