@@ -28,6 +28,8 @@ export type EventsToPhone = {
   'message:new': (message: Message) => void;
   'status:changed': (change: StatusChange) => void;
   'notification:new': (notification: Notification) => void;
+  /** For a change that writes no notification: a submission, a citizen's message, a read mark. */
+  changed: (nothing: Record<string, never>) => void;
 };
 
 /** All that a notification says: it may show on a shared phone. */

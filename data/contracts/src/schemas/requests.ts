@@ -10,6 +10,7 @@ import {
   nullable,
   oneOf,
   opaqueId,
+  optional,
   text,
   uuid,
   uuidList,
@@ -17,17 +18,6 @@ import {
 
 export const notificationKinds = ['status', 'message'] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
-
-export const StatusEvent = Type.Object({
-  id: text,
-  requestId: text,
-  fromStatus: nullable(oneOf(statuses)),
-  toStatus: oneOf(statuses),
-  departmentId: nullable(text),
-  note: nullable(text),
-  at: instant,
-});
-export type StatusEvent = Static<typeof StatusEvent>;
 
 export const Attachment = Type.Object({
   id: text,
@@ -38,6 +28,18 @@ export const Attachment = Type.Object({
   sizeBytes: count,
 });
 export type Attachment = Static<typeof Attachment>;
+
+export const StatusEvent = Type.Object({
+  id: text,
+  requestId: text,
+  fromStatus: nullable(oneOf(statuses)),
+  toStatus: oneOf(statuses),
+  departmentId: nullable(text),
+  note: nullable(text),
+  at: instant,
+  attachments: Type.Array(Attachment),
+});
+export type StatusEvent = Static<typeof StatusEvent>;
 
 export const RequestSummary = Type.Object({
   id: text,
@@ -82,10 +84,45 @@ export const Notification = Type.Object({
 });
 export type Notification = Static<typeof Notification>;
 
+/** Rows as they are now, each with its request. Call again with `cursor` while there is `more`. */
+export const Changes = Type.Object({
+  requests: Type.Array(RequestDetail),
+  messages: Type.Array(Message),
+  notifications: Type.Array(Notification),
+  cursor: text,
+  more: Type.Boolean(),
+});
+export type Changes = Static<typeof Changes>;
+
+export const ChangesQuery = Type.Object({ since: optional(opaqueId) });
+
 export const UploadFields = Type.Object({
   id: uuid,
   fileName: freeText(1, limits.fileNameLength),
 });
+
+const wholeNumber = (description: string) => Type.String({ pattern: '^\\d{1,15}$', description });
+
+/** With these, an upload's `file` is one part of the whole. */
+export const PartFields = Type.Object({
+  offset: wholeNumber('Where the part begins.'),
+  sizeBytes: wholeNumber('Of the whole file.'),
+  sha256: Type.String({ pattern: '^[0-9a-fA-F]{64}$', description: 'Of the whole file.' }),
+});
+
+/** From `start` up to, but not including, `end`. */
+export type ByteRange = [start: number, end: number];
+
+export const HeldRanges = Type.Object({
+  ranges: Type.Unsafe<ByteRange[]>(Type.Array(Type.Array(count))),
+});
+export type HeldRanges = Static<typeof HeldRanges>;
+
+export const UploadProgress = Type.Object({
+  ...HeldRanges.properties,
+  attachment: nullable(Attachment),
+});
+export type UploadProgress = Static<typeof UploadProgress>;
 
 /** `checkSubmission` also checks `fields`, by the form of its `type`. */
 export const SubmitBody = Type.Object({

@@ -30,7 +30,7 @@ export async function recordEvent(
   const { id: requestId, status: toStatus, departmentId, updatedAt: at } = request;
   const event = { id: randomUUID(), requestId, fromStatus, toStatus, departmentId, note, at };
   await insertStatusEvent(tx, event);
-  return event;
+  return { ...event, attachments: [] };
 }
 
 /** Saves an updated request together with the notification of that update. */

@@ -41,6 +41,7 @@ export async function findRequestDetail(
     departmentId: row.eventDepartmentId,
     note: openNote(db, row.eventId, row.sealedNote),
     at: row.at,
+    attachments: [],
   }));
   const { userId, refNo, type, status, departmentId, createdAt, updatedAt, unreadCount } = first;
   return {

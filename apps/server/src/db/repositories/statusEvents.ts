@@ -5,7 +5,7 @@ import type { Db } from '../store';
 
 const insertRow = compileInsert('statusEvents');
 
-export function insertStatusEvent(db: Db, { note, ...event }: StatusEvent) {
+export function insertStatusEvent(db: Db, { note, ...event }: Omit<StatusEvent, 'attachments'>) {
   const sealedNote = note && db.vault.seal(`event ${event.id}`, note);
   return insertRow(db, { ...event, sealedNote });
 }
