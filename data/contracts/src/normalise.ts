@@ -1,7 +1,9 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/min';
+import { limits } from './limits';
+import { parseDialled } from './phone';
 
 const EASTERN_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const SPACES_AND_MARKS = /[\s\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const SEPARATORS = /[-./()\u2010-\u2015\u2212]/g;
 
 /** Arabic-Indic and Persian digits become 0-9; both blocks start on a multiple of 16. */
 export function westernDigits(text: string): string {
@@ -21,12 +23,15 @@ export function tidyText(text: string): string {
 
 /** The E.164 form, or null. A number without `+` or `00` needs the country that it is local to. */
 export function toE164(typed: string, localTo?: string): string | null {
-  const dialled = compact(typed)
-    .replace(/[-.()\u2010-\u2015\u2212]/g, '')
-    .replace(/^00/, '+');
-  if (!/^\+?\d{1,20}$/.test(dialled)) return null;
-  const number = parsePhoneNumberFromString(dialled, localTo as CountryCode | undefined);
-  return number?.isPossible() ? number.number : null;
+  const dialled = compact(typed).replace(SEPARATORS, '').replace(/^00/, '+');
+  return /^\+?\d{1,20}$/.test(dialled) ? parseDialled(dialled, localTo) : null;
+}
+
+/** A code typed in groups, or the one code in a pasted text message. Anything else stays wrong. */
+function codeIn(typed: string): string {
+  const numbers = westernDigits(typed).match(/\d+/g) ?? [];
+  const [code, another] = new Set(numbers.filter(({ length }) => length === limits.codeLength));
+  return code && !another ? code : compact(typed).replace(SEPARATORS, '');
 }
 
 export function countCharacters(text: string): number {
@@ -39,9 +44,15 @@ export const normalisers = {
   compact,
   // A number that cannot be dialled keeps its text, marked so that the pattern refuses it.
   phone: (typed: string) => toE164(typed) ?? (compact(typed) && `?${typed}`),
+  code: codeIn,
   password: (typed: string) => typed.normalize('NFKC'),
   lowerCase: (typed: string) => typed.toLowerCase(),
   upperCase: (typed: string) => typed.trim().toUpperCase(),
 };
 
 export type NormaliserName = keyof typeof normalisers;
+
+/** `١٢` and `12` are one password, since a keyboard's digits change with its language. */
+export function isSamePassword(one: string, other: string): boolean {
+  return westernDigits(normalisers.password(one)) === westernDigits(normalisers.password(other));
+}

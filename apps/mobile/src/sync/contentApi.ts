@@ -1,4 +1,5 @@
-import type * as contract from '@complaints/contracts';
+import { contentBody, type ContentName, type PublicContent } from '@complaints/contracts';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import type { Caller } from './exchange';
 import { jsonCalls } from './http';
@@ -7,8 +8,14 @@ export function contentApi(caller: Caller) {
   const { get } = jsonCalls(caller);
   return {
     health: () => get('/health'),
-    departments: () => get<contract.List<contract.Department>>('/departments'),
-    faq: () => get<contract.List<contract.FaqItem>>('/faq'),
-    slides: () => get<contract.List<contract.Slide>>('/tutorials'),
+
+    /** The server's content, or undefined if it is the same as `held`. */
+    async changedContent<Name extends ContentName>(name: Name, held: PublicContent[Name]) {
+      const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, contentBody(held));
+      const answer = await get<{ items?: unknown } | undefined>(`/${name}`, {
+        headers: { 'If-None-Match': `W/"${hash}"` },
+      });
+      return (answer?.items ?? answer) as PublicContent[Name] | undefined;
+    },
   };
 }

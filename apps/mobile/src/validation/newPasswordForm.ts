@@ -1,4 +1,4 @@
-import { normalisers, type Clean } from '@complaints/contracts';
+import { isSamePassword, type Clean } from '@complaints/contracts';
 import type { TObject } from '@sinclair/typebox';
 
 import type { FormValues } from '../domain/formValues';
@@ -12,8 +12,8 @@ export function readNewPasswordForm<Schema extends TObject>(
   name = 'password'
 ): Reading<Clean<Schema>> {
   const reading = readForm(schema, values);
-  const typed = (field: string) => normalisers.password(String(values[field] ?? ''));
-  if (typed(name) === typed('confirmation')) return reading;
+  const typed = (field: string) => String(values[field] ?? '');
+  if (isSamePassword(typed(name), typed('confirmation'))) return reading;
   const others = reading.ok ? {} : reading.problems;
   return { ok: false, problems: { ...others, confirmation: { code: 'passwordsDiffer' } } };
 }

@@ -10,6 +10,7 @@ import type { TObject, TSchema } from '@sinclair/typebox';
 import { format } from 'date-fns/format';
 
 import { emptyDate, type DateParts, type FormValues, type PhoneParts } from '../domain/formValues';
+import { serverNow } from '../domain/serverClock';
 import { problemFor, type Problem, type Problems, type Reading } from './problems';
 import { readTypedDate } from './typedDate';
 
@@ -48,7 +49,7 @@ export function readForm<Schema extends TObject>(
   }
 
   const checked = check(schema, input, {
-    today: format(new Date(), 'yyyy-MM-dd'),
+    today: format(serverNow(), 'yyyy-MM-dd'),
     isDepartment: (id) => departments.some((department) => department.id === id),
   });
   if (checked.ok) return checked;

@@ -54,7 +54,7 @@ export const knownPassword = Type.String({ minLength: 1, ...normalised('password
 
 export const oneTimeCode = Type.String({
   pattern: `^\\d{${limits.codeLength}}$`,
-  ...normalised('compact'),
+  ...normalised('code'),
 });
 
 export const uuid = Type.String({

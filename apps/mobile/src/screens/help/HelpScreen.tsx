@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { refreshContent, useContent } from '../../application/content';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { InputBox } from '../../components/InputBox';
 import { Page } from '../../components/Page';
 import { searchOver } from '../../domain/search';
 import { useTranslation } from '../../i18n/translation';
-import { LoadState } from '../shared/LoadState';
-import { useLoading } from '../shared/useLoading';
+import { useFreshContent } from '../shared/useFreshContent';
 import { FaqEntry } from './FaqEntry';
 
 export function HelpScreen() {
   const { t, either } = useTranslation();
   const navigation = useNavigation();
-  const faq = useContent((content) => content.faq);
-  const loading = useLoading(() => refreshContent('faq'));
+  const faq = useFreshContent('faq');
   const [query, setQuery] = useState('');
   const search = useMemo(
     () =>
@@ -43,10 +40,7 @@ export function HelpScreen() {
         value={query}
         onChangeText={setQuery}
       />
-      {faq.length === 0 && <LoadState {...loading} />}
-      {faq.length > 0 && found.length === 0 && (
-        <AppText tone="mutedInk">{t('app.noMatches')}</AppText>
-      )}
+      {found.length === 0 && <AppText tone="mutedInk">{t('app.noMatches')}</AppText>}
       {found.map((item) => (
         <FaqEntry key={item.id} item={item} />
       ))}

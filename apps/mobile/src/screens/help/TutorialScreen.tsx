@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { refreshContent, useContent } from '../../application/content';
 import { changePreferences } from '../../application/preferences';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
@@ -9,14 +8,13 @@ import { Page } from '../../components/Page';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { announce } from '../../device/ui/screenReader';
 import { useTranslation } from '../../i18n/translation';
-import { useLoading } from '../shared/useLoading';
+import { useFreshContent } from '../shared/useFreshContent';
 
 export function TutorialScreen() {
   const { t, either } = useTranslation();
   const navigation = useNavigation();
-  const slides = useContent((content) => content.slides);
+  const slides = useFreshContent('tutorials');
   const [index, setIndex] = useState(0);
-  useLoading(() => refreshContent('slides'));
   const [slide, next] = slides.slice(index);
   const reopened = navigation.canGoBack();
   const finish = () => (reopened ? navigation.goBack() : changePreferences({ tutorialSeen: true }));
