@@ -12,7 +12,7 @@ import type {
 import type { Store, WritingDb } from '../db/store';
 import type { FileStore } from '../files/fileStore';
 import type { Ledger, LedgerKind } from '../files/ledger';
-import type { SendCode } from '../sms/gateway';
+import type { SendCode, SendText } from '../sms/gateway';
 import type { Background } from './background';
 
 export type Announcements = {
@@ -42,9 +42,11 @@ export type Context = Readonly<{
   now: () => string;
   drawCode: () => string;
   sendCode: SendCode;
+  sendText: SendText;
   announcements: EventEmitter<Announcements>;
   background: Background;
   logFault: (error: unknown) => void;
+  logWarning: (message: string, details?: object) => void;
 }>;
 
 export type Transaction = WritingDb &

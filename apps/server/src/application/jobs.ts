@@ -6,7 +6,7 @@ import { deleteExpiredQuotas } from '../db/repositories/quotas';
 import { listRequestsToClose } from '../db/repositories/requests';
 import { deleteExpiredResetTokens } from '../db/repositories/resetTokens';
 import { deleteIdleSessions } from '../db/repositories/sessions';
-import { eraseLeavers } from './accounts/erasure';
+import { cleanTraces, eraseLeavers } from './accounts/erasure';
 import { RESEND_WINDOW } from './accounts/sendingCodes';
 import { SESSION_IDLE_LIMIT } from './admission';
 import { transact, type Context } from './context';
@@ -42,7 +42,7 @@ async function dropExpired(context: Context) {
 
 /** Does all that has fallen due. A job that fails is logged and holds up no other. */
 export async function runDueJobs(context: Context) {
-  for (const job of [dropExpired, closeDecidedRequests, eraseLeavers]) {
+  for (const job of [dropExpired, closeDecidedRequests, eraseLeavers, cleanTraces]) {
     await job(context).catch(context.logFault);
   }
 }

@@ -1,5 +1,5 @@
 import { drawCode } from '../crypto/secrets';
-import { kannelSender } from '../sms/kannel';
+import { kannelGateway, kannelSender } from '../sms/kannel';
 import { openDataFolder } from '../startup/dataFolder';
 import { createLog } from '../startup/log';
 import {
@@ -36,7 +36,8 @@ export async function serve(
   const { dataDir, dataKey, smsUrl, ...settings } = readServeSettings(environment);
   const data = await openDataFolder(dataDir, 'real', dataKey);
   const sendCode = kannelSender(smsUrl);
-  const server = await startServer({ ...settings, data, log, drawCode, sendCode });
+  const sendText = kannelGateway(smsUrl);
+  const server = await startServer({ ...settings, data, log, drawCode, sendCode, sendText });
   log.info({ url: server.url }, 'listening');
   return server;
 }

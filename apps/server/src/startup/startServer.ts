@@ -12,9 +12,10 @@ import { MINUTE, SECOND } from '../application/time';
 import { addEndpoint } from '../http/api';
 import { addApiPage } from '../http/apiPage';
 import { callerAddress } from '../http/callerAddress';
+import type { Endpoint } from '../http/endpoint';
 import { createHttpServer, JSON_BODY_BYTES } from '../http/httpServer';
 import { endpoints } from '../http/routes';
-import { clockEndpoint, dateByClock } from '../http/routes/clock';
+import { dateByClock } from '../http/routes/clock';
 import { addWebBuild } from '../http/webBuild';
 import { attachSockets } from '../realtime/socketServer';
 import { loadContent } from './content';
@@ -23,12 +24,12 @@ import { describeFault } from './log';
 import type { readCommonSettings } from './settings';
 
 export type ServerOptions = ReturnType<typeof readCommonSettings> &
-  Pick<Context, 'drawCode' | 'sendCode'> & {
+  Pick<Context, 'drawCode' | 'sendCode' | 'sendText'> & {
     adminToken: string;
     data: Data;
     log: Logger;
     /** All that a real server must not have. */
-    standIn?: { clock: MovableClock; webFolder?: string };
+    standIn?: { clock: MovableClock; endpoints: Endpoint[]; webFolder?: string };
   };
 
 export type RunningServer = { url: string; app: FastifyInstance; stop: () => Promise<void> };
@@ -50,9 +51,11 @@ function createContext(options: ServerOptions): Context {
     now: standIn?.clock.now ?? (() => new Date().toISOString()),
     drawCode: options.drawCode,
     sendCode: options.sendCode,
+    sendText: options.sendText,
     announcements: new EventEmitter(),
     background: createBackground(logFault),
     logFault,
+    logWarning: (message, details = {}) => log.warn(details, message),
   };
 }
 
@@ -79,7 +82,7 @@ async function listen(options: ServerOptions): Promise<RunningServer> {
     dateByClock(app, standIn.clock);
     await addApiPage(app);
   }
-  for (const endpoint of standIn ? [...endpoints, clockEndpoint(standIn.clock)] : endpoints) {
+  for (const endpoint of [...endpoints, ...(standIn?.endpoints ?? [])]) {
     addEndpoint(app, { context, addressOf, documented: Boolean(standIn) }, endpoint);
   }
   if (standIn?.webFolder) await addWebBuild(app, standIn.webFolder);

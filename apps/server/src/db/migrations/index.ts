@@ -2,10 +2,16 @@ import { Migrator, type Kysely } from 'kysely';
 
 import type { Tables } from '../tables';
 import * as firstRelease from './0001-first-release';
+import * as callersAndTokens from './0002-callers-and-tokens';
+import * as texts from './0003-texts';
+import * as lostNumbers from './0004-lost-numbers';
 import * as metadata from './0008-metadata';
 
 const migrations = {
   '0001-first-release': firstRelease,
+  '0002-callers-and-tokens': callersAndTokens,
+  '0003-texts': texts,
+  '0004-lost-numbers': lostNumbers,
   '0008-metadata': metadata,
 };
 

@@ -1,48 +1,52 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+import { allTables, untyped, type AnyTable } from '../catalog';
 import type { Db } from '../store';
 
-/**
- * Deletes all that belongs to the accounts that asked by `askedBy`, except held requests and
- * their applicants. Gives the files to remove, or null if there was nothing to delete.
- */
-export async function deleteLeavers({ query }: Db, askedBy: string): Promise<string[] | null> {
+export async function listLeavers({ query }: Db, askedBy: string): Promise<string[]> {
   const leavers = query
     .selectFrom('users')
     .select('id')
     .where('deletionRequestedAt', '<=', askedBy);
+  return (await leavers.execute()).map(({ id }) => id);
+}
 
-  const held = query
-    .selectFrom('requests')
-    .select('id')
-    .where('userId', 'in', leavers)
-    .where('held', '=', 1);
+/** The rows of `table` that belong to these accounts, less what a hold keeps. */
+function erasable({ name, erasedWith }: AnyTable, userIds: string[]): Expression<SqlBool> {
+  const [column, parentName] = erasedWith!;
+  const parent = allTables.find((table) => table.name === parentName)!;
+  const leavers = sql.join(userIds);
+  const owners =
+    parentName === 'users'
+      ? leavers
+      : sql`select id from ${sql.table(parentName)} where ${erasable(parent, userIds)}`;
+  const held = sql`from requests where "userId" in (${leavers}) and held = 1`;
+  const kept = {
+    users: sql`id in (select "userId" ${held})`,
+    requests: sql`held = 1`,
+    attachments: sql`position is not null and "requestId" in (select id ${held})`,
+  }[name];
+  return sql`${sql.ref(column)} in (${owners}) and not (${kept ?? sql`false`})`;
+}
 
-  const requests = await query
-    .deleteFrom('requests')
-    .where('userId', 'in', leavers)
-    .where('held', '=', 0)
-    .executeTakeFirstOrThrow();
+/**
+ * Deletes all that belongs to these accounts, except held requests and their applicants. Gives the
+ * files to remove, or null if there was nothing to delete.
+ */
+export async function deleteLeavers({ query }: Db, userIds: string[]): Promise<string[] | null> {
+  // A hold that another process is placing right now has the account's row, and so comes first.
+  await query.updateTable('users').set({ phoneHash: null }).where('id', 'in', userIds).execute();
 
-  await query
-    .deleteFrom('notifications')
-    .where('userId', 'in', leavers)
-    .where('requestId', 'not in', held)
-    .execute();
-
-  const files = await query
-    .deleteFrom('attachments')
-    .where('userId', 'in', leavers)
-    .where((row) => row('position', 'is', null).or('requestId', 'not in', held))
-    .returning('storageKey')
-    .execute();
-
-  const users = await query
-    .deleteFrom('users')
-    .where('deletionRequestedAt', '<=', askedBy)
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('requests').select('id').whereRef('requests.userId', '=', 'users.id')))
-    )
-    .executeTakeFirstOrThrow();
-
-  const deleted = Number(requests.numDeletedRows) + files.length + Number(users.numDeletedRows);
-  return deleted > 0 ? files.map((file) => file.storageKey) : null;
+  const storageKeys: string[] = [];
+  let deleted = 0;
+  for (const table of allTables.filter(({ erasedWith }) => erasedWith).reverse()) {
+    const deletion = untyped(query).deleteFrom(table.name).where(erasable(table, userIds));
+    if (table.fileBytes) {
+      const files = await deletion.returning('storageKey').execute();
+      for (const { storageKey } of files) storageKeys.push(storageKey as string);
+    } else {
+      deleted += Number((await deletion.executeTakeFirstOrThrow()).numDeletedRows);
+    }
+  }
+  return deleted + storageKeys.length > 0 ? storageKeys : null;
 }
