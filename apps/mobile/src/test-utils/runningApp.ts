@@ -1,4 +1,6 @@
 // The app's use cases without its screens, opened and killed as on a phone.
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { defaultDepartments } from '@complaints/contracts';
@@ -8,23 +10,9 @@ import { STAND_IN_CODE } from './standIn';
 
 export { pause };
 
-const USE_CASES = [
-  'signIn/biometricUnlock',
-  'signIn/challenge',
-  'session/connection',
-  'signIn/credentials',
-  'filing/draftFiles',
-  'filing/drafts',
-  'filing/filing',
-  'session/launch',
-  'tracking/notifications',
-  'session/openAccount',
-  'filing/picks',
-  'session/profile',
-  'tracking/requests',
-  'session/session',
-  'outbox/uploads',
-];
+const USE_CASES = readdirSync(join(__dirname, '../application'), { recursive: true }).filter(
+  (name) => name.endsWith('.ts') && !name.includes('__tests__')
+);
 
 /** Retries an assertion until it holds. */
 export async function eventually(assertion) {
@@ -73,8 +61,12 @@ export function withRunningApp() {
   const { setTimeout: startTimer, fetch: phoneFetch } = globalThis;
 
   const app = {
-    async open() {
+    /** For a test that renders the app, which then launches by itself. */
+    load() {
       for (const name of USE_CASES) Object.assign(app, require(`../application/${name}`));
+    },
+    async open() {
+      app.load();
       app.watchDevice();
       await app.launch();
     },
