@@ -22,6 +22,7 @@ export const limits = {
   codeTries: 5,
   codeLifetimeSeconds: 300,
   resendWaitSeconds: 60,
+  resendWindowSeconds: 3600,
   autoCloseDays: 30,
   erasePromiseDays: 30,
 } as const;

@@ -15,7 +15,6 @@ export type PickSource = 'camera' | 'gallery' | 'documents';
 
 export type PickedFile = {
   name: string;
-  uri: string;
   measure(): Promise<number>;
   read(): Promise<Uint8Array>;
   /** Removes the picker's copy, never the user's own file. */

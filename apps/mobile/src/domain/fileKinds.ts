@@ -1,42 +1,43 @@
-import { fileMimes, limits, tidyText } from '@complaints/contracts';
+import { fileTypeOf, limits, tidyText, type FileType } from '@complaints/contracts';
 
-export type FileKind = keyof typeof fileMimes | 'heic' | 'webp';
+/** What can be picked: the types that are sent, and photos that are sent as JPEG. */
+export type FileKind = FileType | 'heic' | 'webp';
+
+export type PhotoKind = Exclude<FileKind, 'pdf' | 'docx'>;
 
 /** Why a picked file was not attached. */
 export type FileRefusal =
-  'tooLarge' | 'wrongType' | 'empty' | 'unreadable' | 'heic' | 'tooMany' | 'notSaved';
+  | 'tooLarge'
+  | 'photoTooLarge'
+  | 'wrongType'
+  | 'empty'
+  | 'unreadable'
+  | 'heic'
+  | 'tooMany'
+  | 'notSaved';
 
-// A zip lists its entries at its end.
-const ZIP_DIRECTORY_BYTES = 256 * 1024;
-const HEIF_BRANDS = ['heic', 'heix', 'hevc', 'heim', 'heis', 'mif1', 'msf1'];
+const textAt = (bytes: Uint8Array, offset: number, length: number) =>
+  String.fromCharCode(...bytes.subarray(offset, offset + length));
 
-function hasAt(bytes: Uint8Array, offset: number, signature: string): boolean {
-  for (let index = 0; index < signature.length; index++) {
-    if (bytes[offset + index] !== signature.charCodeAt(index)) return false;
-  }
-  return true;
+/** Judged by the bytes, since pickers report missing or wrong types. */
+export function kindOfFile(bytes: Uint8Array): FileKind | null {
+  if (textAt(bytes, 0, 4) === 'RIFF' && textAt(bytes, 8, 4) === 'WEBP') return 'webp';
+  if (/^ftyp(hei[cxms]|hevc|mif1|msf1)/.test(textAt(bytes, 4, 8))) return 'heic';
+  return fileTypeOf(bytes);
 }
 
-function listsWordPart(zip: Uint8Array): boolean {
-  const start = Math.max(0, zip.length - ZIP_DIRECTORY_BYTES);
-  for (let offset = zip.length; offset >= start; offset--) {
-    if (hasAt(zip, offset, 'word/document')) return true;
+/** The entry is never compressed, but the trailer that holds it can be anywhere in the file. */
+export function isEncryptedPdf(pdf: Uint8Array): boolean {
+  const [slash, capitalE] = [0x2f, 0x45];
+  for (let at = pdf.indexOf(slash); at >= 0; at = pdf.indexOf(slash, at + 1)) {
+    if (pdf[at + 1] !== capitalE) continue;
+    if (/^\/Encrypt(\s+\d+\s+\d+\s+R|\s*<<)/.test(textAt(pdf, at, 32))) return true;
   }
   return false;
 }
 
-/** Judged by the bytes, since pickers report missing or wrong types. */
-export function kindOfFile(bytes: Uint8Array): FileKind | null {
-  if (hasAt(bytes, 0, '%PDF')) return 'pdf';
-  if (hasAt(bytes, 0, '\xff\xd8\xff')) return 'jpg';
-  if (hasAt(bytes, 0, '\x89PNG')) return 'png';
-  if (hasAt(bytes, 0, 'RIFF') && hasAt(bytes, 8, 'WEBP')) return 'webp';
-  if (HEIF_BRANDS.some((brand) => hasAt(bytes, 4, `ftyp${brand}`))) return 'heic';
-  return hasAt(bytes, 0, 'PK\x03\x04') && listsWordPart(bytes) ? 'docx' : null;
-}
-
 /** The picked name, unless its ending would make another app misread the bytes. */
-export function nameForKind(pickedName: string, kind: keyof typeof fileMimes): string {
+export function nameForKind(pickedName: string, kind: FileType): string {
   const name = tidyText(pickedName);
   const fits = new RegExp(`\\.(${kind === 'jpg' ? 'jpe?g' : kind})$`, 'i').test(name);
   const named = fits ? name : `${name.replace(/\.(hei[cf]|webp|png|jpe?g)$/i, '')}.${kind}`;

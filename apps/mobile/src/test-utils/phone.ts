@@ -27,12 +27,10 @@ export const phone = {
   willPick: (...files: Picked[]) => void state().picks.push(files),
 
   /** A photo taken while Android had killed the app. */
-  leavePendingPhoto({ name, bytes }: Picked) {
-    state().pendingPick = [{ fileName: name, uri: leaveInCache('ImagePicker', name, bytes) }];
-  },
+  leavePendingPhoto: ({ name, bytes }: Picked) => void leaveInCache('ImagePicker', name, bytes),
 
   /** How the next biometric prompts end. With none queued, they pass. */
-  willTouch: (...touches: ('pass' | 'fail' | 'cancel' | 'lockout')[]) =>
+  willTouch: (...touches: ('pass' | 'fail' | 'cancel' | 'systemCancel' | 'lockout')[]) =>
     void state().touches.push(...touches),
 
   enrolNewFingerprint() {

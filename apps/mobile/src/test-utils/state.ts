@@ -7,6 +7,8 @@ function newState() {
     sensor: 'none' as 'none' | 'notEnrolled' | 'weak' | 'strong',
     rooted: false as boolean | 'throws',
     allows: { camera: true, storage: true, notifications: true },
+    hasViewer: true,
+    screenLocked: false,
     /** A longer write is cut short, with no error. */
     roomPerFile: Infinity,
     /** How many of the next calls fail. */
@@ -17,6 +19,7 @@ function newState() {
     prompts: [],
     announced: [],
     reloads: [],
+    viewed: [],
     shared: [],
     openedLinks: [],
     tray: [],
@@ -30,6 +33,7 @@ function newState() {
     // The native modules' own.
     files: new Map(),
     folders: new Set(),
+    modified: new Map(),
     keychain: new Map(),
     asyncStorage: new Map(),
     databases: new Map(),
@@ -38,7 +42,6 @@ function newState() {
     direction: { allowed: true, forced: false },
     touches: [],
     picks: [],
-    pendingPick: null,
     lastTap: null,
     notificationHandler: null,
     netInfoSettings: null,

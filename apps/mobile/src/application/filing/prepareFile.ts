@@ -1,35 +1,69 @@
-import { fileMimes, limits } from '@complaints/contracts';
+import { fileMimes, limits, type FileMime, type FileType } from '@complaints/contracts';
 
-import { newId } from '../../device/storage/cipher';
 import { reencodePhoto } from '../../device/media/photos';
-import type { PickedFile } from '../../device/media/pickers';
-import type { DraftFile } from '../../domain/drafts';
-import { kindOfFile, nameForKind, type FileRefusal } from '../../domain/fileKinds';
+import type { PickedFile, PickSource } from '../../device/media/pickers';
+import {
+  isEncryptedPdf,
+  kindOfFile,
+  nameForKind,
+  type FileKind,
+  type FileRefusal,
+} from '../../domain/fileKinds';
 
-type Prepared = { file: DraftFile; bytes: Uint8Array };
+/** A camera's photo is judged after shrinking; this only bounds the memory that it may take. */
+const MAX_CAMERA_BYTES = 5 * limits.fileBytes;
 
-function prepared(picked: PickedFile, kind: keyof typeof fileMimes, bytes: Uint8Array): Prepared {
-  const fileName = nameForKind(picked.name, kind);
-  const mime = fileMimes[kind];
-  return { file: { id: newId(), fileName, mime, sizeBytes: bytes.length, uploaded: false }, bytes };
+export type RawFile = Readonly<{ name: string; bytes: Uint8Array; source: PickSource }>;
+
+export type PreparedFile = Readonly<{
+  fileName: string;
+  mime: FileMime;
+  bytes: Uint8Array;
+  passwordProtected: boolean;
+}>;
+
+function sizeRefusal(size: number, source: PickSource): FileRefusal | null {
+  if (size === 0) return 'empty';
+  if (size <= (source === 'camera' ? MAX_CAMERA_BYTES : limits.fileBytes)) return null;
+  return source === 'gallery' ? 'photoTooLarge' : 'tooLarge';
 }
 
-/** A picked file as it will be sent, or why it cannot be. Re-encoding drops a photo's location. */
-export async function prepareFile(picked: PickedFile): Promise<Prepared | FileRefusal> {
-  let kind;
+/** A picked file's bytes. It is measured first, so that a huge one is never read. */
+export async function readPick(
+  picked: PickedFile,
+  source: PickSource
+): Promise<Uint8Array | FileRefusal> {
   try {
-    const size = await picked.measure();
-    if (size > limits.fileBytes) return 'tooLarge';
-    if (size === 0) return 'empty';
-    const bytes = await picked.read();
-    kind = kindOfFile(bytes);
-    if (!kind) return 'wrongType';
-    if (kind === 'pdf' || kind === 'docx') return prepared(picked, kind, bytes);
+    return sizeRefusal(await picked.measure(), source) ?? (await picked.read());
+  } catch {
+    return 'unreadable';
+  }
+}
 
-    const png = kind === 'png' ? await reencodePhoto(picked, 'png') : null;
-    // A PNG can outgrow the limit when written again.
-    if (png && png.length <= limits.fileBytes) return prepared(picked, 'png', png);
-    return prepared(picked, 'jpg', await reencodePhoto(picked, 'jpeg'));
+/** Documents are untouched. Re-encoding a photo drops its location. */
+async function convert(bytes: Uint8Array, kind: FileKind): Promise<[FileType, Uint8Array]> {
+  if (kind === 'pdf' || kind === 'docx') return [kind, bytes];
+  const png = kind === 'png' ? await reencodePhoto(bytes, kind, 'png') : null;
+  // A PNG can outgrow the limit when written again.
+  if (png && png.length <= limits.fileBytes) return ['png', png];
+  return ['jpg', await reencodePhoto(bytes, kind, 'jpeg')];
+}
+
+/** A picked file as it will be sent, or why it cannot be. */
+export async function prepareFile(raw: RawFile): Promise<PreparedFile | FileRefusal> {
+  const refusal = sizeRefusal(raw.bytes.length, raw.source);
+  if (refusal) return refusal;
+  const kind = kindOfFile(raw.bytes);
+  if (!kind) return 'wrongType';
+  try {
+    const [type, bytes] = await convert(raw.bytes, kind);
+    if (bytes.length > limits.fileBytes) return 'tooLarge';
+    return {
+      fileName: nameForKind(raw.name, type),
+      mime: fileMimes[type],
+      bytes,
+      passwordProtected: type === 'pdf' && isEncryptedPdf(bytes),
+    };
   } catch {
     return kind === 'heic' ? 'heic' : 'unreadable';
   }

@@ -1,10 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 import { ignoreFailure } from '../../domain/failure';
-import { removeIfPresent, spareFromNextSweep, sweepInbox } from '../storage/disk';
+import { listIfPresent, removeIfPresent, spareFromNextSweep, sweepInbox } from '../storage/disk';
 import { pickableTypes } from './pickableTypes';
 import type { PickedFile, PickResult, PickSource } from '../types';
 
@@ -45,12 +45,17 @@ export async function pickFiles(source: PickSource): Promise<PickResult> {
   }
 }
 
-/** The photo taken while Android had killed the app. It outlives the sweep at launch. */
+/**
+ * The photo taken while Android had killed the app. It outlives the sweep at launch. The library's
+ * pending result dies with the process, but the camera has written straight into its folder.
+ */
 export async function recoverPickedFiles(): Promise<PickedFile[]> {
-  const pending = await ImagePicker.getPendingResultAsync();
-  const assets = (pending && 'assets' in pending && pending.assets) || [];
-  for (const { uri } of assets) spareFromNextSweep(new File(uri));
-  return assets.map(toPickedFile);
+  const [newest] = listIfPresent(new Directory(Paths.cache, 'ImagePicker'))
+    .filter((entry): entry is File => entry instanceof File && entry.size > 0)
+    .sort((a, b) => (b.lastModified ?? 0) - (a.lastModified ?? 0));
+  if (!newest) return [];
+  spareFromNextSweep(newest);
+  return [toPickedFile(newest)];
 }
 
 export function openSystemSettings(): void {
@@ -61,7 +66,6 @@ function toPickedFile({ uri, name, fileName }: Asset): PickedFile {
   const file = new File(uri);
   return {
     name: name ?? fileName ?? file.name,
-    uri,
     // The size that a picker reports may be missing or wrong.
     async measure() {
       if (!file.exists) throw new Error('The picked file cannot be read.');

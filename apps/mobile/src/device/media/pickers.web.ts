@@ -1,4 +1,4 @@
-import { bytesOf, exposeBlob } from '../storage/blobs.web';
+import { bytesOf } from '../storage/blobs.web';
 import { pickableTypes } from './pickableTypes';
 import type { PickedFile, PickResult, PickSource } from '../types';
 
@@ -29,12 +29,10 @@ export const recoverPickedFiles = async (): Promise<PickedFile[]> => [];
 export function openSystemSettings(): void {}
 
 function toPickedFile(file: File): PickedFile {
-  const { uri, release } = exposeBlob(file);
   return {
     name: file.name,
-    uri,
     measure: async () => file.size,
     read: () => bytesOf(file),
-    discard: release,
+    discard() {},
   };
 }

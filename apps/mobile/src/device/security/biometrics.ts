@@ -30,11 +30,15 @@ const askSensor = (prompt: BiometricPrompt) =>
     fallbackLabel: '',
   });
 
+/** The system ended the prompt or never showed it. 5 is Android's ERROR_CANCELED. */
+const INTERRUPTED =
+  /\(code: 5\)|not in the foreground|already in progress|interaction is not allowed/;
+
 /** secure-store gives one error code for every refusal, so only its words tell them apart. */
 function refusal(reason: string): TokenRelease {
   if (/lockout/i.test(reason)) return { outcome: 'lockedOut' };
-  if (/cancel/i.test(reason)) return { outcome: 'cancelled' };
-  if (/enrolled/i.test(reason)) return { outcome: 'voided' };
+  if (/cancel/i.test(reason) || INTERRUPTED.test(reason)) return { outcome: 'cancelled' };
+  if (/enrolled|not_available/i.test(reason)) return { outcome: 'voided' };
   return { outcome: 'failed' };
 }
 

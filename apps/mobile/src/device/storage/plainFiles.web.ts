@@ -9,16 +9,14 @@ export async function exposeFile(
   return exposeBlob(toBlob(bytes, mime));
 }
 
-export async function handToOtherApp(
-  bytes: Uint8Array,
-  fileName: string,
-  mime: string
-): Promise<void> {
+async function download(bytes: Uint8Array, fileName: string, mime: string): Promise<void> {
   const link = document.createElement('a');
   link.href = (await exposeFile(bytes, fileName, mime)).uri;
   link.download = fileName;
   link.click();
 }
+
+export { download as openInViewer, download as shareFile, download as handToOtherApp };
 
 export async function sweepPlainFiles(): Promise<void> {
   sweepBlobs();

@@ -19,5 +19,6 @@ export function leaveInCache(folder, name, bytes) {
   const uri = new URL(`${CACHE}/${folder}/${randomUUID()}${posix.extname(name)}`).href;
   makeFolders(posix.dirname(uri));
   if (bytes) state().files.set(uri, new Uint8Array(bytes));
+  state().modified.set(uri, Date.now() + state().modified.size);
   return uri;
 }

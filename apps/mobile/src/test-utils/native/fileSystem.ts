@@ -61,6 +61,14 @@ export class File extends Entry {
     return state().files.get(this.uri)?.length ?? 0;
   }
 
+  get lastModified() {
+    return state().modified.get(this.uri) ?? null;
+  }
+
+  get contentUri() {
+    return process.env.EXPO_OS === 'android' ? this.uri.replace('file:', 'content:') : undefined;
+  }
+
   create(options) {
     this.prepare(options);
     state().files.set(this.uri, new Uint8Array());

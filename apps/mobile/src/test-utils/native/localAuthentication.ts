@@ -1,6 +1,17 @@
 import { nativeCall, state } from '../state';
 
-const ERRORS = { fail: 'authentication_failed', cancel: 'user_cancel', lockout: 'lockout' };
+const ERRORS = {
+  cancel: 'user_cancel',
+  lockout: 'lockout',
+  ...{
+    android: { fail: 'timeout', systemCancel: 'user_cancel', notEnrolled: 'not_available' },
+    ios: {
+      fail: 'authentication_failed',
+      systemCancel: 'system_cancel',
+      notEnrolled: 'not_enrolled',
+    },
+  }[process.env.EXPO_OS],
+};
 
 const isEnrolled = () => ['weak', 'strong'].includes(state().sensor);
 
@@ -16,7 +27,7 @@ export const isEnrolledAsync = nativeCall(isEnrolled);
 
 export const authenticateAsync = nativeCall(({ promptMessage, disableDeviceFallback }) => {
   if (!disableDeviceFallback) throw new Error("The phone's passcode would pass this prompt.");
-  if (!isEnrolled()) return { success: false, error: 'not_enrolled' };
+  if (!isEnrolled()) return { success: false, error: ERRORS.notEnrolled };
   const touch = showPrompt(promptMessage);
   return touch === 'pass' ? { success: true } : { success: false, error: ERRORS[touch] };
 });

@@ -37,8 +37,5 @@ export const getDocumentAsync = nativeCall(() => {
   return pick('DocumentPicker', 'name');
 });
 
-export const getPendingResultAsync = nativeCall(() => {
-  const assets = state().pendingPick;
-  state().pendingPick = null;
-  return assets && { canceled: false, assets };
-});
+/** The library keeps a pending result in memory, which a killed app has lost. */
+export const getPendingResultAsync = nativeCall(() => null);

@@ -28,5 +28,6 @@ export const AccessibilityInfo = {
 
 export const Linking = {
   ...presetMock('Linking'),
+  openURL: async (url) => void state().openedLinks.push(url),
   openSettings: async () => void state().settingsOpened++,
 };

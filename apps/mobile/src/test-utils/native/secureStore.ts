@@ -3,14 +3,22 @@ import { showPrompt } from './localAuthentication';
 
 // The library's own words. iOS does not tell a lockout from a failure.
 const REFUSALS = {
-  android: { fail: 'Timeout', cancel: 'User canceled the authentication', lockout: 'Lockout' },
+  android: {
+    fail: 'Timeout',
+    cancel: 'User canceled the authentication',
+    // The library has no name for this one, and Android words it in the phone's language.
+    systemCancel: 'Unknown error (code: 5). تم إلغاء تشغيل بصمة الإصبع.',
+    lockout: 'Lockout',
+  },
   ios: {
     fail: 'Authentication failed.',
     cancel: 'User canceled the operation.',
+    systemCancel: 'User interaction is not allowed.',
     lockout: 'Authentication failed.',
   },
 }[process.env.EXPO_OS];
 
+export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 'afterFirstUnlockThisDeviceOnly';
 export const WHEN_UNLOCKED_THIS_DEVICE_ONLY = 'whenUnlockedThisDeviceOnly';
 
 export const canUseBiometricAuthentication = () => state().sensor === 'strong';
@@ -29,6 +37,9 @@ function authenticate(options) {
 export const getItemAsync = nativeCall((key, options) => {
   failIfDue('secretReads');
   const item = state().keychain.get(slot(key, options));
+  const needsUnlock =
+    process.env.EXPO_OS === 'ios' && item?.access === WHEN_UNLOCKED_THIS_DEVICE_ONLY;
+  if (needsUnlock && state().screenLocked) throw new Error('User interaction is not allowed.');
   if (item?.guarded) authenticate(options);
   return item?.value ?? null;
 });

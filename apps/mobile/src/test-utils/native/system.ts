@@ -15,6 +15,19 @@ export const device = {
   }),
 };
 
+export const intentLauncher = {
+  startActivityAsync: nativeCall((action, { data, type, flags }) => {
+    if (process.env.EXPO_OS !== 'android') throw new Error('Not available on iOS.');
+    if (!data.startsWith('content:')) throw new Error('android.os.FileUriExposedException');
+    if (action !== 'android.intent.action.VIEW' || !state().hasViewer) {
+      throw new Error('android.content.ActivityNotFoundException: No Activity found');
+    }
+    // The viewer can read the file only with FLAG_GRANT_READ_URI_PERMISSION.
+    const bytes = flags & 1 ? state().files.get(data.replace('content:', 'file:')) : undefined;
+    state().viewed.push({ uri: data, mimeType: type, bytes });
+  }),
+};
+
 export const keepAwake = {
   activateKeepAwakeAsync: nativeCall((tag) => {
     failIfDue('wakeLocks');

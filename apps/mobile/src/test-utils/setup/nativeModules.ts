@@ -21,6 +21,7 @@ jest.mock('socket.io-client', () => require('../native/socket'));
 
 jest.mock('expo-clipboard', () => require('../native/system').clipboard);
 jest.mock('expo-device', () => require('../native/system').device);
+jest.mock('expo-intent-launcher', () => require('../native/system').intentLauncher);
 jest.mock('expo-keep-awake', () => require('../native/system').keepAwake);
 jest.mock('expo-localization', () => require('../native/system').localization);
 jest.mock('expo-sharing', () => require('../native/system').sharing);
@@ -30,6 +31,8 @@ jest.mock('expo-web-browser', () => require('../native/system').webBrowser);
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
+  digestStringAsync: async (algorithm, text) =>
+    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
 

@@ -46,6 +46,12 @@ describe.each(['strong', 'weak'])('a %s sensor', (sensor) => {
     }
   });
 
+  test('a prompt that the system ends, as for a call, is no failure', async () => {
+    await guardToken('token', prompt);
+    phone.willTouch('systemCancel');
+    expect(await releaseToken(prompt)).toEqual({ outcome: 'cancelled' });
+  });
+
   test('has nothing to release once dropped', async () => {
     await guardToken('token', prompt);
     await dropGuardedToken();

@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
+
 import { phone, samplePdf } from '../../../test-utils';
 import { leaveInCache } from '../../../test-utils/native/disk';
 import { pickFiles } from '../../media/pickers';
-import { exposeFile, handToOtherApp, sweepPlainFiles } from '../plainFiles';
+import { exposeFile, openInViewer, shareFile, sweepPlainFiles } from '../plainFiles';
 
 const { bytes } = samplePdf();
 
@@ -24,15 +26,46 @@ test('a full disk leaves no part of the file', async () => {
   expect(phone.cacheFiles()).toEqual([]);
 });
 
-test('another app gets the bytes under their own name', async () => {
-  await handToOtherApp(bytes, 'جواز السفر (١).PDF', 'application/pdf');
-  expect(phone.state.shared).toEqual([
-    { uri: expect.stringContaining('/جواز السفر (١).PDF'), mimeType: 'application/pdf', bytes },
-  ]);
+describe('a document for another app', () => {
+  const [name, mimeType] = ['جواز السفر (١).PDF', 'application/pdf'];
+  const received = [{ uri: expect.stringContaining(`/${name}`), mimeType, bytes }];
+
+  test('opens in a viewer on Android, and through the share sheet on iOS', async () => {
+    await openInViewer(bytes, name, mimeType);
+    expect(phone.state).toMatchObject(
+      Platform.OS === 'android'
+        ? { viewed: received, shared: [] }
+        : { viewed: [], shared: received }
+    );
+  });
+
+  test('goes to the share sheet where there is no viewer', async () => {
+    phone.state.hasViewer = false;
+    await openInViewer(bytes, name, mimeType);
+    expect(phone.state.shared).toEqual(received);
+  });
+
+  test('goes to the share sheet to be saved', async () => {
+    await shareFile(bytes, name, mimeType);
+    expect(phone.state).toMatchObject({ viewed: [], shared: received });
+  });
+
+  test.each([openInViewer, shareFile])(
+    'is removed on return, and an image on screen is not: %p',
+    async (handOver) => {
+      const image = await exposeFile(bytes, 'shown.jpg', 'image/jpeg');
+      await handOver(bytes, name, mimeType);
+      phone.toBackground();
+      expect(phone.cacheFiles()).toHaveLength(Platform.OS === 'android' ? 2 : 1);
+
+      phone.toForeground();
+      expect(phone.cacheFiles()).toEqual([image.uri]);
+    }
+  );
 });
 
 test("a sweep empties our folder, the pickers' and an interrupted upload's", async () => {
-  await handToOtherApp(bytes, 'a.pdf', 'application/pdf');
+  await exposeFile(bytes, 'a.pdf', 'application/pdf');
   for (const source of ['gallery', 'documents']) {
     phone.willPick(samplePdf());
     await pickFiles(source);
