@@ -38,6 +38,7 @@ export class Directory extends Entry {
   }
 
   create(options) {
+    if (options?.idempotent && this.exists) return;
     this.prepare(options);
     makeFolders(this.uri);
   }
@@ -83,6 +84,14 @@ export class File extends Entry {
   bytes = nativeCall(() => {
     if (!this.exists) throw new Error(`${this.uri} does not exist.`);
     return state().files.get(this.uri).slice();
+  });
+
+  move = nativeCall((target, options) => {
+    if (!this.exists) throw new Error(`${this.uri} does not exist.`);
+    target.prepare(options);
+    state().files.set(target.uri, state().files.get(this.uri));
+    this.delete();
+    this.uri = target.uri;
   });
 
   /** A real multipart upload. Like the library's, it resolves on any status. */

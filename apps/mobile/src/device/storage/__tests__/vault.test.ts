@@ -27,3 +27,14 @@ test('deleting and erasing can be repeated, and spare other accounts', async () 
   expect(await vault().listVaultFiles('mother')).toEqual([]);
   expect(await vault().listVaultFiles('neighbour')).toEqual(['a']);
 });
+
+test('a file moves over its namesake, and a repeated move fails and loses nothing', async () => {
+  for (const byte of [1, 2]) {
+    await vault().writeVaultFile('mother', 'a', Uint8Array.of(byte));
+    await vault().moveVaultFile('mother', 'kept', 'a');
+  }
+  await expect(vault().moveVaultFile('mother', 'kept', 'a')).rejects.toThrow();
+
+  expect(await vault().listVaultFiles('mother')).toEqual([]);
+  expect(await vault().readVaultFile('kept', 'a')).toEqual(Uint8Array.of(2));
+});
