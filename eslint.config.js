@@ -62,6 +62,40 @@ function layerRules(source, layers, { common = [], extra = () => [] } = {}) {
   });
 }
 
+// Node and browsers have these, so only a phone would show that its engine does not.
+const notInHermes = 'Hermes, which runs the app on phones, lacks this.';
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['crypto', 'Iterator', 'Buffer'].map((name) => ({ name, message: notInHermes })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      'Array.fromAsync',
+      'Intl.DisplayNames',
+      'Intl.ListFormat',
+      'Intl.Locale',
+      'Intl.PluralRules',
+      'Intl.RelativeTimeFormat',
+      'Intl.Segmenter',
+      'Map.groupBy',
+      'Object.groupBy',
+      'globalThis.crypto',
+      'toSorted',
+    ].map((name) => {
+      const [property, object] = name.split('.').reverse();
+      return { ...(object && { object }), property, message: notInHermes };
+    }),
+  ],
+};
+const noIteratorHelpers = {
+  selector:
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+    '[object.callee.object.name!="Object"][property.name!="next"]',
+  message: `${notInHermes} Spread the iterator into an array first.`,
+};
+
 const mobileExtras = { device: [], domain: [pure], validation: [pure] };
 
 module.exports = defineConfig([
@@ -106,12 +140,18 @@ module.exports = defineConfig([
     extra: (layer) => mobileExtras[layer] ?? [noPlatform],
   }),
   {
+    files: ['apps/mobile/{App.tsx,index.ts,src/**}', 'data/contracts/src/**'],
+    ignores: ['**/*.web.*', ...TESTS],
+    rules: { ...hermesRules, 'no-restricted-syntax': ['error', noIteratorHelpers] },
+  },
+  {
     files: ['apps/mobile/**'],
     ignores: ['apps/mobile/src/device/**', ...TESTS],
     rules: {
       'no-restricted-syntax': [
         'error',
         { selector: 'Identifier[name="EXPO_OS"]', message: noPlatform.message },
+        noIteratorHelpers,
       ],
     },
   },

@@ -41,3 +41,19 @@ test('only the device layer asks which platform this is', async () => {
   assert.equal(await isAllowed('mobile', 'device', code), true);
   assert.equal(await isAllowed('mobile', 'navigation', code), false);
 });
+
+test('the app may not use what Hermes lacks, and the server may', async () => {
+  const lacking = [
+    'a.toSorted()',
+    'Object.groupBy(a)',
+    'a.b.values().map(f)',
+    'crypto.randomUUID()',
+  ];
+  for (const code of lacking) {
+    assert.equal(await isAllowed('mobile', 'device', code), false, code);
+    assert.equal(await isAllowed('mobile', 'domain', code), false, code);
+    assert.equal(await isAllowed('../data/contracts', '', code), false, code);
+    assert.equal(await isAllowed('server', 'db', code), true, code);
+  }
+  assert.equal(await isAllowed('mobile', 'domain', 'Object.values(a).map(f)'), true);
+});
