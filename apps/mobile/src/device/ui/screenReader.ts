@@ -8,3 +8,6 @@ export function announce(text: string): void {
 export function moveFocusTo(view: HostInstance | null): void {
   if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }
+
+/** A phone's own sheet announces itself. */
+export function nameDialog(_content: HostInstance | null, _name: string): void {}

@@ -21,3 +21,11 @@ export function moveFocusTo(view: HostInstance | null): void {
   if (view.tabIndex < 0) view.tabIndex = -1;
   view.focus();
 }
+
+/** @expo/ui's sheet is a dialog that takes neither a name nor the focus. */
+export function nameDialog(content: HTMLElement | null, name: string): void {
+  const dialog = content?.closest<HTMLElement>('[role=dialog]');
+  if (!dialog || dialog.ariaLabel === name) return;
+  dialog.ariaLabel = name;
+  dialog.focus();
+}

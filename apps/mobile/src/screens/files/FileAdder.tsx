@@ -1,4 +1,4 @@
-import { addFiles } from '../../application/filing/draftFiles';
+import { addFiles, type PickSource } from '../../application/filing/draftFiles';
 import { ActionButton } from '../../components/ActionButton';
 import { useTranslation } from '../../i18n/translation';
 
@@ -8,10 +8,7 @@ const sources = [
   ['documents', 'file-document-outline'],
 ] as const;
 
-export function FileAdder({
-  draftKey,
-  onChoose,
-}: Readonly<{ draftKey: string; onChoose?(): void }>) {
+export function FileSourceButtons({ onChoose }: Readonly<{ onChoose(source: PickSource): void }>) {
   const { t } = useTranslation();
   return sources.map(([source, icon]) => (
     <ActionButton
@@ -19,10 +16,21 @@ export function FileAdder({
       look="outlined"
       icon={icon}
       label={t(`files.${source}`)}
-      onPress={() => {
+      onPress={() => onChoose(source)}
+    />
+  ));
+}
+
+export function FileAdder({
+  draftKey,
+  onChoose,
+}: Readonly<{ draftKey: string; onChoose?(): void }>) {
+  return (
+    <FileSourceButtons
+      onChoose={(source) => {
         void addFiles(draftKey, source);
         onChoose?.();
       }}
     />
-  ));
+  );
 }
