@@ -1,4 +1,4 @@
-// Renders the app's icons from assets/mark.svg. Run it after changing the drawing.
+// Renders the app's icons from public/mark.svg. Run it after changing the drawing.
 import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
@@ -10,7 +10,7 @@ const asset = (name) => fileURLToPath(new URL(`../apps/mobile/assets/${name}`, i
 /** The drawing leaves the margin that Android's adaptive icons need; the others crop it. */
 const mark = (margin) => {
   const side = 2 * (1024 - 2 * margin);
-  return sharp(asset('mark.svg'), { density: 144 }).extract({
+  return sharp(asset('../public/mark.svg'), { density: 144 }).extract({
     left: 2 * margin,
     top: 2 * margin,
     width: side,

@@ -10,6 +10,7 @@ import { launch, watchDevice } from './src/application/session/launch';
 import { languageOf, usePreferences } from './src/application/preferences';
 import { useSession } from './src/application/session/session';
 import { directionProps } from './src/device/ui/direction';
+import { hideLaunchScreen, holdLaunchScreen } from './src/device/ui/launchScreen';
 import { LanguageContext } from './src/i18n/translation';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import { AppBanners } from './src/screens/shared/AppBanners';
@@ -19,6 +20,7 @@ import { PaletteContext, palettes } from './src/theme/palette';
 
 // Off by default in a browser, where the tabs left behind would stay within the keyboard's reach.
 enableScreens();
+holdLaunchScreen();
 
 export function App() {
   const [fontsLoaded, fontError] = useFonts(bundledFonts);
@@ -37,6 +39,10 @@ export function App() {
   }, []);
 
   const ready = !launching && (fontsLoaded || !!fontError);
+  useEffect(() => {
+    if (ready) hideLaunchScreen();
+  }, [ready]);
+
   return (
     <SafeAreaProvider style={{ backgroundColor: palette.ground }}>
       <KeyboardProvider>

@@ -6,6 +6,7 @@ import { version } from './package.json';
 
 const ACCENT = '#00734f';
 const GROUND = '#fbfbf9';
+const DARK_GROUND = '#121212';
 
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const appId = `org.citizenrequests.app${isDevelopment ? '.dev' : ''}`;
@@ -54,13 +55,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/icon-foreground.png',
       backgroundColor: GROUND,
     },
-    // DETECT_SCREEN_CAPTURE stays (start-up needs it on Android 14), as does
-    // WRITE_EXTERNAL_STORAGE (the camera needs it below Android 10).
+    // DETECT_SCREEN_CAPTURE stays (start-up needs it on Android 14), as do WRITE_EXTERNAL_STORAGE
+    // (the camera, below Android 10) and RECEIVE_BOOT_COMPLETED (the background check).
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_MEDIA_IMAGES',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
@@ -68,6 +68,19 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run last to first, so this one has the last word.
     './config/withLockdown',
+    './config/withConfigChanges',
+    // Without a scene manifest, a build made with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icon-foreground.png',
+        imageWidth: 200,
+        backgroundColor: GROUND,
+        dark: { backgroundColor: DARK_GROUND },
+      },
+    ],
+    'expo-background-task',
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [
       'expo-image-picker',

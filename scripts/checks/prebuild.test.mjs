@@ -4,6 +4,8 @@ import { spawnSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { after, before, test } from 'node:test';
 
+import sharp from 'sharp';
+
 import { expo, expoCli, expoSettings, releaseSettings } from '../lib/expo.mjs';
 import { fromRoot } from '../lib/run.mjs';
 
@@ -48,7 +50,6 @@ test('Android asks only for the permissions needed, and removes what libraries a
   assert.deepEqual(permissions({ removed: true }), [
     'READ_MEDIA_IMAGES',
     'RECEIVE',
-    'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
   ]);
@@ -59,6 +60,36 @@ test('iOS allows no cleartext, microphone or push', () => {
   assert.match(iosFile('Info.plist'), /NSAllowsLocalNetworking<\/key>\s*<false\/>/);
   assert.doesNotMatch(iosFile('Info.plist'), /NSMicrophoneUsageDescription|remote-notification/);
   assert.doesNotMatch(iosFile('CitizenRequests.entitlements'), /aps-environment/);
+});
+
+test('iOS has a scene manifest, and may run the background check', () => {
+  assert.match(iosFile('Info.plist'), /UIApplicationSceneManifest[^]*UISceneDelegateClassName/);
+  assert.match(
+    iosFile('Info.plist'),
+    /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>processing/
+  );
+  assert.match(iosFile('Info.plist'), /com\.expo\.modules\.backgroundtask\.processing/);
+});
+
+test('Android keeps its activity through a change of text or display size', () => {
+  const handled = /android:configChanges="([^"]+)"/.exec(manifest())[1].split('|');
+  for (const change of ['fontScale', 'density', 'orientation', 'uiMode']) {
+    assert.ok(handled.includes(change), change);
+  }
+});
+
+test("the launch screen is the app's mark on its ground, light and dark", async () => {
+  const resources = 'android/app/src/main/res';
+  assert.match(
+    read(`${resources}/values/styles.xml`),
+    /AnimatedIcon">@drawable\/splashscreen_logo/
+  );
+  assert.match(read(`${resources}/values/colors.xml`), /splashscreen_background">#fbfbf9/);
+  assert.match(read(`${resources}/values-night/colors.xml`), /splashscreen_background">#121212/);
+  assert.match(iosFile('SplashScreen.storyboard'), /image="SplashScreenLogo"/);
+
+  const logo = fromRoot(COPY, resources, 'drawable-mdpi/splashscreen_logo.png');
+  assert.ok((await sharp(logo).raw().toBuffer()).includes('00734fff', 'hex'));
 });
 
 test('updates are off, with no address', () => {

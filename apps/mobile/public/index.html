@@ -20,6 +20,13 @@
       #root {
         display: flex;
       }
+      #launch {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-items: center;
+        background: inherit;
+      }
       /* The navigators take covered screens out of the layout. A list there would measure its
          rows as zero, draw them all, fetch every page and lose its place. */
       #root [style*='display: none'] {
@@ -34,5 +41,6 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="launch"><img src="/mark.svg" width="200" height="200" alt="" /></div>
   </body>
 </html>
