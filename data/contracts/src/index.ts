@@ -1,3 +1,4 @@
+export * from './answers';
 export * from './check';
 export * from './checkBodies';
 export * from './content';
@@ -15,4 +16,6 @@ export * from './schemas/operations';
 export * from './schemas/requests';
 export * from './schemas/reviewer';
 export * from './services';
+export * from './serviceStrings';
 export * from './status';
+export * from './textDirection';

@@ -14,12 +14,7 @@ import {
 } from './schemas/inputs';
 import { limits } from './limits';
 
-export const services = ['complaint', 'travelBan', 'detainee'] as const;
-export type Service = (typeof services)[number];
-
-export const complaintSubjects = ['employee', 'service'] as const;
-
-export const relationships = [
+const relationships = [
   'child',
   'parent',
   'spouse',
@@ -34,7 +29,7 @@ const explanation = freeText(limits.explanationMinLength, limits.longTextLength)
 /** Each service's form, in the order that it is asked and shown. */
 export const serviceForms = {
   complaint: Type.Object({
-    subject: oneOf(complaintSubjects),
+    subject: oneOf(['employee', 'service']),
     departmentId: knownDepartment,
     employee: optional(nameOrPlace),
     incidentDate: pastDate,
@@ -59,6 +54,69 @@ export const serviceForms = {
     detentionPlace: optional(nameOrPlace),
     description: freeText(1, limits.longTextLength),
   }),
+};
+
+export type Service = keyof typeof serviceForms;
+
+export const services = Object.keys(serviceForms) as Service[];
+
+export type FieldName<Of extends Service> = keyof (typeof serviceForms)[Of]['properties'] & string;
+
+export type FieldKind =
+  'text' | 'longText' | 'idNumber' | 'date' | 'choice' | 'department' | 'country';
+
+export type ServiceDefinition<Name extends string = string> = Readonly<{
+  /** How each field is asked and put in words. */
+  kinds: Record<Name, FieldKind>;
+  /** The field that says whom a request is about. */
+  subjectField: Name;
+  /** Fields that are asked only after a certain answer to another. */
+  askedWhen?: Partial<Record<Name, Readonly<{ field: Name; is: string }>>>;
+  /** Fields that start with a detail of the account. */
+  prefill?: Partial<Record<Name, 'fullName' | 'nationalId'>>;
+  /** The answer may be grave news, so nothing may present it as a success. */
+  neutralAnswer?: boolean;
+}>;
+
+export const serviceDefinitions: { [Of in Service]: ServiceDefinition<FieldName<Of>> } = {
+  complaint: {
+    kinds: {
+      subject: 'choice',
+      departmentId: 'department',
+      employee: 'text',
+      incidentDate: 'date',
+      incidentPlace: 'text',
+      description: 'longText',
+    },
+    subjectField: 'departmentId',
+    askedWhen: { employee: { field: 'subject', is: 'employee' } },
+  },
+  travelBan: {
+    kinds: {
+      fullName: 'text',
+      motherName: 'text',
+      dateOfBirth: 'date',
+      nationalId: 'idNumber',
+      passportNumber: 'idNumber',
+      countryOfResidence: 'country',
+      reason: 'longText',
+    },
+    subjectField: 'fullName',
+    prefill: { fullName: 'fullName', nationalId: 'nationalId' },
+  },
+  detainee: {
+    kinds: {
+      fullName: 'text',
+      motherName: 'text',
+      dateOfBirth: 'date',
+      relationship: 'choice',
+      detentionDate: 'date',
+      detentionPlace: 'text',
+      description: 'longText',
+    },
+    subjectField: 'fullName',
+    neutralAnswer: true,
+  },
 };
 
 export type ServiceFields<Of extends Service> = Clean<(typeof serviceForms)[Of]>;
