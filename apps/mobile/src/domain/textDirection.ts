@@ -1,16 +1,43 @@
-const FIRST_LETTER =
-  /([\u05d0-\u05ea\u0620-\u064a\u066e-\u06d3\u0750-\u077f\ufb1d-\ufdff\ufe70-\ufefc])|[A-Za-z\u00c0-\u052f\u0900-\u1fff\u3040-\ud7ff]/;
-const PHONE_OR_REFERENCE = /R-\d{4}-\d+|\+?[\d\u0660-\u0669](?:[ -]?[\d\u0660-\u0669]){6,}/g;
+import { isolateNumbers, readsRightToLeft, startsRightToLeft } from '@complaints/contracts';
 
-/** By the first letter, or null where there is none. */
-export function readsRightToLeft(text: string): boolean | null {
-  const letter = FIRST_LETTER.exec(text);
-  return letter ? letter[1] !== undefined : null;
+/** Neighbouring paragraphs that read the same way. `rtl` is null where there are no words. */
+export type TextBlock = { text: string; rtl: boolean | null };
+
+// Each takes the blank lines above it.
+const PARAGRAPH = /\s*\S[^\n]*/g;
+const HEBREW_OR_ARABIC = /[\u0590-\u077f\ufb1d-\ufefc]/;
+
+/** The letter in a reference or passport number says nothing of the language around it. */
+const withoutIsolates = (text: string) => text.replace(/\u2066[^\u2069]*\u2069/g, '');
+
+/** Splits what someone wrote wherever its direction changes. */
+export function directionBlocks(text: string): TextBlock[] {
+  const blocks: TextBlock[] = [];
+  for (const paragraph of text.match(PARAGRAPH) ?? [text]) {
+    const rtl = readsRightToLeft(withoutIsolates(isolateNumbers(paragraph)));
+    const last = blocks.at(-1);
+    if (last && (rtl === null || last.rtl === null || last.rtl === rtl)) {
+      last.text += paragraph;
+      last.rtl ??= rtl;
+    } else {
+      blocks.push({ text: paragraph.replace(/^\n/, ''), rtl });
+    }
+  }
+  return blocks;
 }
 
-/** Inside Arabic, the groups of a phone number or reference would otherwise swap places. */
-export function isolateNumbers(text: string): string {
-  return text.replace(PHONE_OR_REFERENCE, '\u2066$&\u2069');
+/** Only text with Arabic letters or digits needs the marks. */
+export function withOrderedNumbers(text: string, rtl: boolean): string {
+  return rtl || HEBREW_OR_ARABIC.test(text) ? isolateNumbers(text) : text;
+}
+
+/** Starts a paragraph with a mark wherever its first letter would give it the wrong direction. */
+export function withDirectionMarks(text: string, rtl: boolean): string {
+  return text.replace(/[^\n]+/g, (paragraph) =>
+    (startsRightToLeft(withoutIsolates(paragraph)) ?? false) === rtl
+      ? paragraph
+      : (rtl ? '\u200f' : '\u200e') + paragraph
+  );
 }
 
 /** On a line of its own, a reference is never split at a hyphen. */

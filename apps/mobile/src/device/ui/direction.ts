@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import type { Language } from '../types';
 
-export { applyDirection, directionProps, textStartAlign } from './layoutDirection';
+export { applyDirection, directedText, directionProps, textStartAlign } from './layoutDirection';
 
 export function phoneLanguage(): Language {
   return getLocales()[0].languageCode === 'ar' ? 'ar' : 'en';

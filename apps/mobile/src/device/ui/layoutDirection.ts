@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { reloadAsync } from 'expo-updates';
-import { I18nManager } from 'react-native';
+import { I18nManager, Platform } from 'react-native';
 
+import { withDirectionMarks } from '../../domain/textDirection';
 import type { Language } from '../types';
 
 const RELOADED_FOR = 'direction.reloadedFor';
@@ -27,7 +28,12 @@ export function directionProps(_rtl: boolean): object {
   return {};
 }
 
-/** On a phone 'left' flips with the layout, for Text but not for TextInput. */
-export function textStartAlign(_rtl: boolean): 'left' | 'right' {
-  return 'left';
+/** The side where text of this direction starts. A mirrored layout swaps the two names, for Text. */
+export function textStartAlign(rtl: boolean): 'left' | 'right' {
+  return rtl === I18nManager.isRTL ? 'left' : 'right';
+}
+
+/** Android ignores `writingDirection`, and goes by each paragraph's first letter. */
+export function directedText(text: string, rtl: boolean): string {
+  return Platform.OS === 'android' ? withDirectionMarks(text, rtl) : text;
 }

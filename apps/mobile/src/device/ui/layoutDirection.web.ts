@@ -12,3 +12,7 @@ export function directionProps(rtl: boolean): object {
 export function textStartAlign(rtl: boolean): 'left' | 'right' {
   return rtl ? 'right' : 'left';
 }
+
+export function directedText(text: string, _rtl: boolean): string {
+  return text;
+}
