@@ -3,7 +3,7 @@ import { FlatList, Modal, StyleSheet, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announce, moveFocusTo } from '../device/ui/screenReader';
-import { searchOver } from '../domain/search';
+import { searchByName } from '../domain/optionSearch';
 import type { Option } from '../i18n/options';
 import { useTranslation } from '../i18n/translation';
 import { GUTTER } from '../theme/metrics';
@@ -27,10 +27,10 @@ function OptionLine({ option }: Readonly<{ option: Option }>) {
   return (
     <Row>
       <Grow>
-        <AppText>{option.label}</AppText>
+        <AppText tone={option.value ? 'ink' : 'mutedInk'}>{option.label}</AppText>
       </Grow>
       {option.detail && (
-        <AppText typed tone="mutedInk">
+        <AppText typed tone="mutedInk" style={styles.detail}>
           {option.detail}
         </AppText>
       )}
@@ -48,7 +48,7 @@ function OptionSearch({
   const { edge } = usePaletteStyles();
   const [query, setQuery] = useState('');
   const search = useMemo(
-    () => searchOver(options, (each) => each.aliases ?? each.label),
+    () => searchByName(options, (each) => [each.label, ...(each.aliases ?? [])]),
     [options]
   );
   const matches = search(query);
@@ -79,7 +79,7 @@ function OptionSearch({
             contentContainerStyle={styles.list}
             ListEmptyComponent={<AppText tone="mutedInk">{t('app.noMatches')}</AppText>}
             renderItem={({ item }) => (
-              <Touchable onPress={() => pick(item)} style={[styles.option, edge.field]}>
+              <Touchable onPress={() => pick(item)} style={[styles.option, edge.divider]}>
                 <OptionLine option={item} />
               </Touchable>
             )}
@@ -122,6 +122,7 @@ export function OptionPicker(props: Props) {
 }
 
 const styles = StyleSheet.create({
+  detail: { flexShrink: 0 },
   search: { marginHorizontal: GUTTER },
   option: { paddingVertical: 8, borderBottomWidth: 1 },
   list: { padding: GUTTER },

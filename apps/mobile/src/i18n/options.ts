@@ -1,37 +1,42 @@
-import { countryCodes, type Department } from '@complaints/contracts';
-import arabic from 'i18n-iso-countries/langs/ar.json';
-import english from 'i18n-iso-countries/langs/en.json';
-import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js/min';
+import {
+  callingCodeOf,
+  countryCodes,
+  countryName,
+  countryNames,
+  type Department,
+} from '@complaints/contracts';
 
 import { searchKey } from '../domain/search';
+import { countryAliases } from './countryAliases';
 import type { Translation } from './translation';
 
 /** `aliases` are searched as well as the label; `detail` is shown after it. */
-export type Option = Readonly<{ value: string; label: string; aliases?: string; detail?: string }>;
+export type Option = Readonly<{
+  value: string;
+  label: string;
+  aliases?: readonly string[];
+  detail?: string;
+}>;
 
-type Names = Record<string, string | string[]>;
-
-const namesOf = (names: Names, code: string) => [names[code] ?? code].flat();
-
-export function countryName({ rtl }: Translation, code: string): string {
-  return namesOf((rtl ? arabic : english).countries, code)[0] ?? code;
-}
-
-export function countryOptions(translation: Translation): Option[] {
+export function countryOptions({ language }: Translation): Option[] {
   return countryCodes
     .map((value) => {
-      const label = countryName(translation, value);
-      const names = [arabic, english].flatMap(({ countries }) => namesOf(countries, value));
-      return { value, label, aliases: names.join(' '), order: searchKey(label) };
+      const label = countryName(value, language);
+      const aliases = [
+        countryNames(value, 'ar'),
+        countryNames(value, 'en'),
+        countryAliases[value] ?? [],
+      ].flat();
+      return { value, label, aliases, order: searchKey(label) };
     })
     .sort((a, b) => (a.order < b.order ? -1 : 1));
 }
 
 export function diallingOptions(translation: Translation): Option[] {
-  return countryOptions(translation).flatMap((option) => {
-    if (!isSupportedCountry(option.value)) return [];
-    const code = getCountryCallingCode(option.value);
-    return { ...option, detail: `+${code}`, aliases: `${option.aliases} +${code} 00${code}` };
+  return countryOptions(translation).flatMap(({ aliases = [], ...option }) => {
+    const code = callingCodeOf(option.value);
+    if (!code) return [];
+    return { ...option, detail: `+${code}`, aliases: [...aliases, code, `+${code}`, `00${code}`] };
   });
 }
 
@@ -42,6 +47,6 @@ export function departmentOptions(
   return departments.map(({ id, nameAr, nameEn }) => ({
     value: id,
     label: either(nameAr, nameEn),
-    aliases: `${nameAr} ${nameEn}`,
+    aliases: [nameAr, nameEn],
   }));
 }
