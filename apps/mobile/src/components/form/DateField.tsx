@@ -1,9 +1,12 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CalendarPicker, hasCalendar } from '../../device/ui/calendar';
 import { emptyDate, toDateParts, type DateParts } from '../../domain/formValues';
+import { serverNow } from '../../domain/serverClock';
 import { useTranslation } from '../../i18n/translation';
+import { palettes, usePalette } from '../../theme/palette';
 import { readTypedDate } from '../../validation/typedDate';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -11,14 +14,48 @@ import { InputBox } from '../InputBox';
 import { Row } from '../layout';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-function dateOrNull(parts: DateParts): string | null {
-  const date = readTypedDate(parts, false);
-  return typeof date === 'string' ? date : null;
+type CalendarProps = Readonly<{ value: DateParts; onChange(value: DateParts): void }>;
+
+function CalendarButton({ value, onChange }: CalendarProps) {
+  const { t, language } = useTranslation();
+  const palette = usePalette();
+  const [open, setOpen] = useState(false);
+  const today = lightFormat(serverNow(), 'yyyy-MM-dd');
+  const typed = readTypedDate(value, false);
+  const shown = typeof typed === 'string' && typed <= today ? typed : today;
+
+  function toggle() {
+    // iOS reports nothing for a tap on the day that it opened on.
+    if (open) onChange(toDateParts(shown));
+    else Keyboard.dismiss();
+    setOpen(!open);
+  }
+
+  return (
+    <>
+      {open && (
+        <CalendarPicker
+          value={shown}
+          today={today}
+          language={language}
+          dark={palette === palettes.dark}
+          accent={palette.action}
+          onPick={(date) => onChange(toDateParts(date))}
+          onClose={() => setOpen(false)}
+        />
+      )}
+      <ActionButton
+        look="plain"
+        icon={open ? 'check' : 'calendar-outline'}
+        label={t(open ? 'form.useDate' : 'form.calendar')}
+        onPress={toggle}
+      />
+    </>
+  );
 }
 
 export function DateField({ calendar, ...field }: FieldProps & Readonly<{ calendar?: boolean }>) {
-  const { t, language } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const { t } = useTranslation();
   return (
     <FieldFrame<DateParts> {...field} empty={emptyDate}>
       {({ value, onChange, wrong, described, input }) => (
@@ -43,25 +80,7 @@ export function DateField({ calendar, ...field }: FieldProps & Readonly<{ calend
               </View>
             ))}
           </Row>
-          {calendar && hasCalendar && (
-            <ActionButton
-              look="plain"
-              icon="calendar-outline"
-              label={t('form.calendar')}
-              onPress={() => setOpen(!open)}
-            />
-          )}
-          {open && (
-            <CalendarPicker
-              value={dateOrNull(value)}
-              language={language}
-              onDismiss={() => setOpen(false)}
-              onPick={(date) => {
-                setOpen(false);
-                onChange(toDateParts(date));
-              }}
-            />
-          )}
+          {calendar && hasCalendar && <CalendarButton value={value} onChange={onChange} />}
         </>
       )}
     </FieldFrame>

@@ -1,44 +1,61 @@
-import { limits } from '@complaints/contracts';
+import { limits, type Locale } from '@complaints/contracts';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
-import type { CalendarProps } from '../types';
+/** Its dates are YYYY-MM-DD. */
+type Props = Readonly<{
+  value: string;
+  today: string;
+  language: Locale;
+  dark: boolean;
+  accent: string;
+  onPick(date: string): void;
+  onClose(): void;
+}>;
 
 export const hasCalendar: boolean = true;
 
 // Without a minimum, Android stops at 1970.
 const EARLIEST = new Date(limits.earliestYear, 0, 1);
 
-/** Render it only while open. Android shows a dialog; iOS draws the month in place. */
-export function CalendarPicker({ value, language, onPick, onDismiss }: CalendarProps) {
-  const [today] = useState(() => new Date());
+// With a time it parses as local. A bare date is UTC, so the day before west of Greenwich.
+const noonOf = (date: string) => new Date(`${date}T12:00:00`);
+
+/**
+ * Render it only while open. Android shows a dialog, which closes itself. iOS draws the month in
+ * place and reports a date at each turn of a wheel, so it stays until its owner removes it.
+ */
+export function CalendarPicker({ value, today, language, dark, accent, onPick, onClose }: Props) {
+  const inline = Platform.OS === 'ios';
 
   // Android reopens its dialog, losing the user's place, whenever a handler changes.
-  const latest = useRef({ onPick, onDismiss });
+  const latest = useRef({ onPick, onClose });
   useEffect(() => {
-    latest.current = { onPick, onDismiss };
+    latest.current = { onPick, onClose };
   });
+  const closeDialog = useCallback(() => void (inline || latest.current.onClose()), [inline]);
   const pick = useCallback(
-    (_event: unknown, date: Date) => latest.current.onPick(lightFormat(date, 'yyyy-MM-dd')),
-    []
+    (_event: unknown, date: Date) => {
+      closeDialog();
+      latest.current.onPick(lightFormat(date, 'yyyy-MM-dd'));
+    },
+    [closeDialog]
   );
-  const dismiss = useCallback(() => latest.current.onDismiss(), []);
-
-  // With a time it parses as local. A bare date is UTC, so the day before west of Greenwich.
-  const typed = new Date(`${value}T12:00:00`);
 
   return (
     <DateTimePicker
       mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      display={inline ? 'inline' : 'default'}
       locale={`${language}@calendar=gregorian;numbers=latn`}
-      value={typed >= EARLIEST && typed <= today ? typed : today}
+      themeVariant={dark ? 'dark' : 'light'}
+      accentColor={accent}
+      value={noonOf(value)}
       minimumDate={EARLIEST}
-      maximumDate={today}
+      maximumDate={noonOf(today)}
       onValueChange={pick}
-      onDismiss={dismiss}
+      onDismiss={closeDialog}
     />
   );
 }
