@@ -16,6 +16,7 @@ type Props = Readonly<{
   danger?: boolean;
   busy?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
 }>;
 
 export function ActionButton({
@@ -26,7 +27,7 @@ export function ActionButton({
   about,
   danger,
   busy,
-  disabled,
+  ...rest
 }: Props) {
   const palette = usePalette();
   const accent = danger ? 'alarm' : 'action';
@@ -40,7 +41,7 @@ export function ActionButton({
     <Touchable
       aria-label={about ? `${label}: ${about}` : label}
       aria-busy={busy}
-      disabled={disabled}
+      {...rest}
       onPress={() => busy || onPress()}
       style={[styles.button, looks[look]]}
     >
@@ -61,11 +62,12 @@ type IconButtonProps = Readonly<{
   label: string;
   onPress(): void;
   disabled?: boolean;
+  repeatable?: boolean;
 }>;
 
-export function IconButton({ icon, label, onPress, disabled }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, ...rest }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.icon}>
+    <Touchable aria-label={label} onPress={() => onPress()} {...rest} style={styles.icon}>
       <AppIcon name={icon} />
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { Text } from 'react-native';
+import type { GestureResponderEvent, Text } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { moveFocusTo } from '../device/ui/screenReader';
@@ -7,6 +7,7 @@ import { useTranslation } from '../i18n/translation';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Panel } from './layout';
+import { isSecondTap } from './singleTap';
 
 type Props = Readonly<{
   action: string;
@@ -31,7 +32,7 @@ export function ConfirmDialog({ action, body, danger, onConfirm, onClose }: Prop
       onModalShow={() => moveFocusTo(question.current)}
       animationIn="fadeIn"
       animationInTiming={1}
-      onBackdropPress={onClose}
+      onBackdropPress={(event?: GestureResponderEvent) => isSecondTap(event) || onClose()}
       onBackButtonPress={onClose}
     >
       <Panel>

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { useId, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -11,8 +11,9 @@ import {
 
 import { GAP, GUTTER, PRESSED, radii, TOUCH } from '../theme/metrics';
 import { usePaletteStyles } from '../theme/paletteStyles';
+import { isSecondTap } from './singleTap';
 
-export function Panel({ style, ...rest }: ViewProps) {
+export function Panel({ style, ...rest }: ViewProps & Readonly<{ ref?: Ref<View> }>) {
   return <View {...rest} style={[styles.panel, usePaletteStyles().fill.panel, style]} />;
 }
 
@@ -25,15 +26,26 @@ export function Grow({ style, ...rest }: ViewProps) {
   return <View {...rest} style={[styles.grow, style]} />;
 }
 
-type TouchableProps = Omit<PressableProps, 'style'> &
-  Readonly<{ ref?: Ref<View>; style?: StyleProp<ViewStyle> }>;
+export function Divider() {
+  return <View style={[styles.divider, usePaletteStyles().fill.divider]} />;
+}
 
-/** Anything pressable: large enough for a thumb, and it shows the press. */
-export function Touchable({ style, ...rest }: TouchableProps) {
+type TouchableProps = Omit<PressableProps, 'style'> &
+  Readonly<{
+    ref?: Ref<View>;
+    style?: StyleProp<ViewStyle>;
+    /** Each of several quick taps counts, as on Next or Zoom in. */
+    repeatable?: boolean;
+  }>;
+
+/** Anything pressable: it is large enough for a thumb, shows the press, and takes a double tap as one. */
+export function Touchable({ style, onPress, repeatable, ...rest }: TouchableProps) {
+  const id = useId();
   return (
     <Pressable
       role="button"
       {...rest}
+      onPress={(event) => isSecondTap(event, repeatable ? id : undefined) || onPress?.(event)}
       style={({ pressed }) => [styles.tap, style, (pressed || rest.disabled) && PRESSED]}
     />
   );
@@ -44,5 +56,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: GAP, rowGap: 8 },
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1, minWidth: 0 },
+  divider: { height: 1 },
   tap: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
 });

@@ -3,7 +3,8 @@ import { createContext, use } from 'react';
 const light = {
   ground: '#fbfbf9',
   panel: '#f1efec',
-  field: '#eceae7',
+  field: '#ffffff',
+  divider: '#e0ddd8',
   tabBar: '#f4f2ef',
   ink: '#1b1b1b',
   mutedInk: '#626262',
@@ -22,6 +23,7 @@ const dark: Palette = {
   ground: '#121212',
   panel: '#232323',
   field: '#2b2b2b',
+  divider: '#383838',
   tabBar: '#1e1e1e',
   ink: '#eaeaea',
   mutedInk: '#a1a1a1',
