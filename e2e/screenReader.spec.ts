@@ -42,7 +42,7 @@ test('a form can be worked by keyboard, and each box speaks its hint and error',
 }) => {
   const { app, choice, field, filing, form, hint, problem, service } = citizen.words;
   await startForm(citizen, 'complaint');
-  const radio = page.getByRole('radio', { name: choice.employee });
+  const radio = page.getByRole('radio', { name: choice.complaint.subject.employee });
   await radio.press('Space');
   await expect(radio).toBeChecked();
 
@@ -54,7 +54,7 @@ test('a form can be worked by keyboard, and each box speaks its hint and error',
 
   await citizen.press(app.continue);
   await expect(citizen.box(field.complaint.description)).toHaveAccessibleDescription(
-    `${hint.explanation} ${problem.required}`
+    `${hint.complaint.description} ${problem.required}`
   );
 
   await citizen.goBack();

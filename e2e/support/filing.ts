@@ -18,7 +18,7 @@ export async function startForm(citizen: Citizen, service: Service) {
 export const fillForm: Record<Service, (citizen: Citizen) => Promise<void>> = {
   async complaint(citizen) {
     const labels = citizen.words.field.complaint;
-    await citizen.choose(citizen.words.choice.employee);
+    await citizen.choose(citizen.words.choice.complaint.subject.employee);
     await citizen.pick(labels.departmentId, citizen.either('إدارة المرور', 'Traffic'));
     await citizen.type(citizen.optional(labels.employee), '4471');
     await citizen.typeDate(labels.incidentDate, { day: '٢٧', month: '3', year: '2024' });
@@ -39,7 +39,7 @@ export const fillForm: Record<Service, (citizen: Citizen) => Promise<void>> = {
     await citizen.type(labels.fullName, citizen.either('سامر حداد', 'Samer Haddad'));
     await citizen.type(labels.motherName, citizen.either('ليلى', 'Layla'));
     await citizen.typeDate(labels.dateOfBirth, { year: '1992' });
-    await citizen.choose(citizen.words.choice.child);
+    await citizen.choose(citizen.words.choice.detainee.relationship.child);
     await citizen.typeDate(labels.detentionDate, { month: '6', year: '2013' });
     await citizen.type(labels.description, story(citizen));
   },

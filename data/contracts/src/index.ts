@@ -8,6 +8,7 @@ export * from './events';
 export * from './fileType';
 export * from './limits';
 export * from './normalise';
+export * from './phone';
 export * from './schemas/account';
 export * from './schemas/content';
 export * from './schemas/inputs';

@@ -10,6 +10,7 @@ type Props = Readonly<{
   label: string;
   options: readonly Option[];
   value: unknown;
+  wrong?: boolean;
   onChange(value: string): void;
 }>;
 
@@ -22,7 +23,7 @@ const pressedBySpace = (press: () => void) => ({
   },
 });
 
-export function ChoiceChips({ label, options, value, onChange }: Props) {
+export function ChoiceChips({ label, options, value, wrong, onChange }: Props) {
   const palette = usePalette();
   return (
     <Row wrap role="radiogroup" aria-label={label} style={styles.group}>
@@ -40,7 +41,10 @@ export function ChoiceChips({ label, options, value, onChange }: Props) {
               styles.chip,
               chosen
                 ? { borderColor: palette.action, backgroundColor: palette.actionTint }
-                : { borderColor: palette.outline },
+                : {
+                    borderColor: wrong ? palette.alarm : palette.outline,
+                    backgroundColor: palette.field,
+                  },
             ]}
           >
             {chosen && <AppIcon name="check" tone="action" size="small" />}

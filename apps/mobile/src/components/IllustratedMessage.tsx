@@ -3,15 +3,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { GAP } from '../theme/metrics';
 import { AppText } from './AppText';
-import { Illustration } from './Illustration';
+import { Drawing } from './drawing/Drawing';
+import { pictures } from './drawing/pictures';
+import type { Layers } from './drawing/shapes';
 
-type Props = Readonly<{ picture: string; title?: string; body?: string; children?: ReactNode }>;
+type Props = Readonly<{
+  /** One of `pictures`. A slide that the authority added has none, and gets a book. */
+  picture: string;
+  title?: string;
+  body?: string;
+  children?: ReactNode;
+}>;
+
+const byName: Record<string, Layers | undefined> = pictures;
 
 /** A picture and a few words: slides, empty lists and other pages with one thing to say. */
 export function IllustratedMessage({ picture, title, body, children }: Props) {
   return (
     <View style={styles.message}>
-      <Illustration name={picture} />
+      <View style={styles.picture}>
+        <Drawing layers={byName[picture] ?? pictures.guide} size="hero" />
+      </View>
       {title && (
         <AppText role="heading" size="header" centred>
           {title}
@@ -28,5 +40,6 @@ export function IllustratedMessage({ picture, title, body, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, justifyContent: 'center', gap: GAP, paddingVertical: 24 },
+  message: { flexGrow: 1, justifyContent: 'center', gap: GAP, paddingVertical: 16 },
+  picture: { alignItems: 'center', marginBottom: 4 },
 });

@@ -1,7 +1,7 @@
-import type { Ref } from 'react';
+import { readsRightToLeft } from '@complaints/contracts';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { readsRightToLeft } from '../domain/textDirection';
 import { useTranslation } from '../i18n/translation';
 import { radii, TOUCH, typeScale } from '../theme/metrics';
 import { usePaletteStyles } from '../theme/paletteStyles';
@@ -20,9 +20,11 @@ export function useBoxStyle(wrong?: boolean) {
   return [styles.box, fill.field, wrong ? edge.alarm : edge.outline];
 }
 
-export function InputBox({ wrong, digits, style, ...rest }: InputBoxProps) {
+export function InputBox({ wrong, digits, style, onFocus, onBlur, ...rest }: InputBoxProps) {
   const { rtl } = useTranslation();
   const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const ring = wrong ? palette.alarm : palette.action;
   const readsRtl = !digits && (readsRightToLeft(rest.value ?? '') ?? rtl);
   return (
     <TextInput
@@ -30,12 +32,22 @@ export function InputBox({ wrong, digits, style, ...rest }: InputBoxProps) {
       autoComplete="off"
       autoCorrect={false}
       placeholderTextColor={palette.mutedInk}
+      cursorColor={palette.action}
       {...rest}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
       style={[
         useBoxStyle(wrong),
         styles.text,
         usePaletteStyles().text.ink,
         readsRtl ? styles.rtl : styles.ltr,
+        focused && [styles.focused, { borderColor: ring, outlineColor: ring }],
         style,
       ]}
     />
@@ -51,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
+  focused: { outlineStyle: 'solid', outlineWidth: 1 },
   text: typeScale.body,
   // An input's alignment does not flip with the layout.
   rtl: { writingDirection: 'rtl', textAlign: 'right' },

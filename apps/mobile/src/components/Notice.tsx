@@ -7,7 +7,7 @@ import { failureText } from '../i18n/failureText';
 import { useTranslation } from '../i18n/translation';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import { AppIcon } from './AppIcon';
+import { AppIcon, type IconName } from './AppIcon';
 import { Grow, Panel, Row } from './layout';
 
 const icons = {
@@ -36,6 +36,18 @@ export function Notice({ text, tone = 'mutedInk', children }: Props) {
   );
 }
 
+/** A quiet line that is worth knowing, and asks for nothing. */
+export function Footnote({ icon, text }: Readonly<{ icon: IconName; text: string }>) {
+  return (
+    <Row style={styles.footnote}>
+      <AppIcon name={icon} tone="mutedInk" size="small" />
+      <AppText size="detail" tone="mutedInk">
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
 export type FailureProps = Readonly<{ failure: Failure | null | undefined; retry(): void }>;
 
 /** The one way in which a failed action is shown. */
@@ -51,4 +63,4 @@ export function FailureNotice({ failure, retry }: FailureProps) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingVertical: 12 } });
+const styles = StyleSheet.create({ notice: { paddingVertical: 12 }, footnote: { columnGap: 8 } });

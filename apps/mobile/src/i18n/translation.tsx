@@ -1,6 +1,5 @@
-import type { Locale } from '@complaints/contracts';
+import { formatCalendarDate, type Locale } from '@complaints/contracts';
 import { format } from 'date-fns/format';
-import { ar as arabicDates } from 'date-fns/locale/ar';
 import { I18n } from 'i18n-js';
 import { createContext, use } from 'react';
 
@@ -26,7 +25,6 @@ i18n.pluralization.register('ar', (_, count) => {
 
 function translationFor(language: Locale) {
   const rtl = language === 'ar';
-  const dates = rtl ? { locale: arabicDates } : {};
   const translate = (key: TranslationKey, values?: object): string =>
     i18n.t(key, { ...values, locale: language });
   // A lookup is slow enough to show in a list, whose rows repeat the same few words.
@@ -38,13 +36,9 @@ function translationFor(language: Locale) {
       values ? translate(key, values) : (looked[key] ??= translate(key)),
     /** The one of a server text's two versions to show. */
     either: (arabic: string, english: string) => (rtl ? arabic : english),
-    moment: (at: string) => format(at, rtl ? 'd MMMM yyyy، HH:mm' : 'd MMM yyyy, HH:mm', dates),
-    /** Built from its parts, since parsing would move it through a time zone. */
-    calendarDate(date: string) {
-      const [year = 0, month, day] = date.split('-').map(Number);
-      const pattern = [day && 'd', month && 'MMMM', 'yyyy'].filter(Boolean).join(' ');
-      return format(new Date(year, (month ?? 1) - 1, day ?? 1, 12), pattern, dates);
-    },
+    /** The day of an instant, in the phone's time zone. */
+    day: (at: string | Date) => formatCalendarDate(format(at, 'yyyy-MM-dd'), language),
+    moment: (at: string) => format(at, rtl ? 'yyyy/M/d، HH:mm' : 'd MMM yyyy, HH:mm'),
   };
 }
 

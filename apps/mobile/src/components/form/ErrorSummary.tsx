@@ -1,19 +1,20 @@
 import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { moveFocusTo } from '../../device/ui/screenReader';
 import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 import { AppText } from '../AppText';
 import { Panel, Touchable } from '../layout';
+import { useScrollIntoView } from '../PageScroller';
 import type { TypedForm } from './useCheckedForm';
 
 type Props = Readonly<{
   form: TypedForm;
   /** By field name, in the form's order. */
   labels: Record<string, string>;
-  /** Each new attempt moves focus here again. */
+  /** How often the form was refused. Each time moves focus here again. */
   attempt: number;
 }>;
 
@@ -21,17 +22,22 @@ export function ErrorSummary({ form, labels, attempt }: Props) {
   const { t } = useTranslation();
   const borderColor = usePalette().alarm;
   const { errors } = useFormState({ control: form.control });
+  const panel = useRef<View>(null);
   const summary = useRef<View>(null);
   const wrong = Object.keys(labels).filter((name) => errors[name]);
-  const shown = wrong.length > 0;
+  const shown = attempt > 0 && wrong.length > 0;
+  const scrollIntoView = useScrollIntoView();
 
   useEffect(() => {
-    if (shown) moveFocusTo(summary.current);
-  }, [attempt, shown]);
+    if (!shown) return;
+    Keyboard.dismiss();
+    scrollIntoView(panel.current);
+    moveFocusTo(summary.current);
+  }, [attempt, shown, scrollIntoView]);
 
   if (!shown) return null;
   return (
-    <Panel style={[styles.summary, { borderColor }]}>
+    <Panel ref={panel} style={[styles.summary, { borderColor }]}>
       <View ref={summary} accessible>
         <AppText role="heading" size="strong">
           {t('form.summary')}

@@ -1,11 +1,12 @@
 import { useEffect, useId, useRef, type ReactNode, type RefObject } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type Text, type TextInput } from 'react-native';
 
 import { focusAtEnd } from '../../device/ui/caret';
 import { announce, moveFocusTo } from '../../device/ui/screenReader';
 import type { FormValues } from '../../domain/formValues';
 import { AppText } from '../AppText';
+import { useScrollIntoView } from '../PageScroller';
 import type { TypedForm } from './useCheckedForm';
 
 export type FieldProps = Readonly<{ form: TypedForm; name: string; label: string; hint?: string }>;
@@ -37,6 +38,8 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
   const onChange = (changed: Value) =>
     void register(name).onChange({ type: 'change', target: { name, value: changed } });
   const frame = useRef<View>(null);
+  const title = useRef<Text>(null);
+  const scrollIntoView = useScrollIntoView();
   const input = useRef<TextInput>(null);
   const error = errors[name]?.message;
   const id = useId();
@@ -46,11 +49,15 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
   };
 
   useEffect(() => {
-    const focus = () => (input.current ? focusAtEnd(input.current) : moveFocusTo(frame.current));
+    function focus() {
+      scrollIntoView(frame.current);
+      if (input.current) focusAtEnd(input.current);
+      else moveFocusTo(title.current);
+    }
     register(name).ref({ focus });
     // A field that is hidden can no longer be mended.
     return () => clearErrors(name);
-  }, [register, clearErrors, name]);
+  }, [register, clearErrors, scrollIntoView, name]);
 
   useEffect(() => {
     if (error) announce(`${label}: ${error}`);
@@ -59,7 +66,9 @@ export function FieldFrame<Value extends FormValues[string]>(props: Props<Value>
   return (
     <View ref={frame} style={styles.field}>
       <View>
-        <AppText size="strong">{label}</AppText>
+        <AppText ref={title} size="strong">
+          {label}
+        </AppText>
         <View id={id}>
           {hint && (
             <AppText size="detail" tone="mutedInk">

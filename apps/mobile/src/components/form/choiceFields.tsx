@@ -1,10 +1,8 @@
-import { toE164 } from '@complaints/contracts';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { countryOfPhone, toE164 } from '@complaints/contracts';
 import { useMemo } from 'react';
 
 import { phoneCountry } from '../../device/ui/direction';
 import type { PhoneParts } from '../../domain/formValues';
-import type { Strings } from '../../i18n/en';
 import { diallingOptions, type Option } from '../../i18n/options';
 import { useTranslation } from '../../i18n/translation';
 import { ChoiceChips } from '../ChoiceChips';
@@ -15,13 +13,12 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 export function ChipsField({
   choices,
   ...field
-}: FieldProps & Readonly<{ choices: readonly (keyof Strings['choice'])[] }>) {
-  const { t } = useTranslation();
-  const options = choices.map((value) => ({ value, label: t(`choice.${value}`) }));
+}: FieldProps & Readonly<{ choices: Record<string, string> }>) {
+  const options = Object.entries(choices).map(([value, label]) => ({ value, label }));
   return (
     <FieldFrame<string> {...field} empty="">
-      {({ value, onChange }) => (
-        <ChoiceChips label={field.label} {...{ options, value, onChange }} />
+      {({ value, onChange, wrong }) => (
+        <ChoiceChips label={field.label} {...{ options, value, onChange, wrong }} />
       )}
     </FieldFrame>
   );
@@ -41,7 +38,7 @@ export function PickerField({
 }
 
 /** A number that starts with + or 00 names its own country, whichever is picked. */
-const countryDialled = (typed: string) => parsePhoneNumberFromString(toE164(typed) ?? '')?.country;
+const countryDialled = (typed: string) => countryOfPhone(toE164(typed) ?? '');
 
 export function PhoneField(field: FieldProps) {
   const translation = useTranslation();

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { FormValues } from '../../domain/formValues';
-import { useTranslation } from '../../i18n/translation';
+import { useTranslation, type Translation } from '../../i18n/translation';
 import type { Problem, Reading } from '../../validation/problems';
 
 export type TypedForm = UseFormReturn<FormValues>;
@@ -10,26 +10,28 @@ export type TypedForm = UseFormReturn<FormValues>;
 /** Marks an error that only the server can validate, so it stands until its own field changes. */
 const REFUSED = 'refused';
 
-/** A form that is judged on Continue, and whose errors clear as they are mended. */
+export function problemText({ t }: Translation, { code, count }: Problem): string {
+  return t(`problem.${code}`, count === undefined ? {} : { count });
+}
+
+/** A form that is validated on Continue, and whose errors clear as they are mended. */
 export function useCheckedForm<Value>(
   defaultValues: FormValues,
   read: (values: FormValues) => Reading<Value>,
   onChange?: (values: FormValues) => void
 ) {
-  const { t } = useTranslation();
+  const translation = useTranslation();
   const form = useForm<FormValues>({ defaultValues });
 
-  const wordsFor = ({ code, count }: Problem) =>
-    t(`problem.${code}`, count === undefined ? {} : { count });
   const errorOf = (name: string) => form.getFieldState(name).error;
 
   function show(name: string, problem: Problem) {
-    const message = wordsFor(problem);
+    const message = problemText(translation, problem);
     if (errorOf(name)?.message !== message) form.setError(name, { message });
   }
 
   function showRefusal(name: string, reason: Problem | string) {
-    const message = typeof reason === 'string' ? reason : wordsFor(reason);
+    const message = typeof reason === 'string' ? reason : problemText(translation, reason);
     form.setError(name, { type: REFUSED, message });
   }
 

@@ -1,31 +1,38 @@
-import type { Service } from '@complaints/contracts';
-
 import { useFilingDraft } from '../../application/filing/filing';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { Footnote } from '../../components/Notice';
 import { useTranslation } from '../../i18n/translation';
-import { DraftFileRow } from '../outbox/DraftFileRow';
 import { FileAdder } from '../files/FileAdder';
+import { DraftFileRow } from '../outbox/DraftFileRow';
 import { PickNotices } from '../outbox/PickNotices';
+import { StepPage, type StepProps } from './StepPage';
 
-export function AttachmentsStep({
-  service,
-  onDone,
-}: Readonly<{ service: Service; onDone(): void }>) {
+type Props = StepProps & Readonly<{ fromReview: boolean; onDone(): void }>;
+
+export function AttachmentsStep({ service, onBack, fromReview, onDone }: Props) {
   const { t } = useTranslation();
   const files = useFilingDraft(service, (draft) => draft?.files);
   return (
-    <>
-      <AppText>{t('files.rules')}</AppText>
-      <AppText size="detail" tone="mutedInk">
-        {t('files.location')}
-      </AppText>
+    <StepPage
+      step="attachments"
+      service={service}
+      onBack={onBack}
+      footer={
+        <ActionButton
+          label={t(fromReview ? 'filing.backToReview' : 'app.continue')}
+          onPress={onDone}
+        />
+      }
+    >
+      <AppText>{`${t(`service.${service}.usefulFiles`)} ${t('filing.filesOptional')}`}</AppText>
+      <FileAdder draftKey={service} />
+      <PickNotices draftKey={service} />
       {files?.map((file) => (
         <DraftFileRow key={file.id} draftKey={service} file={file} />
       ))}
-      <PickNotices draftKey={service} />
-      <FileAdder draftKey={service} />
-      <ActionButton label={t('app.continue')} onPress={onDone} />
-    </>
+      <Footnote icon="information-outline" text={t('files.rules')} />
+      <Footnote icon="lock-outline" text={t('files.location')} />
+    </StepPage>
   );
 }

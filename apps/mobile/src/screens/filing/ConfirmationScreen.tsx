@@ -1,22 +1,34 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { copyText } from '../../application/deviceActions';
 import { useRequest } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
+import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
-import { Panel } from '../../components/layout';
+import { Panel, Row } from '../../components/layout';
 import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { IllustratedMessage } from '../../components/IllustratedMessage';
+import { ReferenceNumber } from '../../components/ReferenceNumber';
 import { announce } from '../../device/ui/screenReader';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
+import { ServiceDrawing } from '../services/ServiceDrawing';
+import { useRequestTitle } from '../services/useRequestTitle';
 import { useAction } from '../shared/useAction';
+
+const nextSteps = [
+  ['assigned', 'progress-clock'],
+  ['questions', 'message-text-outline'],
+  ['answer', 'file-document-outline'],
+] as const;
 
 export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmation'>) {
   const { t } = useTranslation();
   const { requestId } = route.params;
-  const refNo = useRequest(requestId)?.refNo ?? '';
+  const request = useRequest(requestId);
+  const refNo = request?.refNo ?? '';
+  const { name, subject } = useRequestTitle(request);
   const [copied, setCopied] = useState(false);
   const copying = useAction(async () => {
     await copyText(refNo);
@@ -32,26 +44,56 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
   }
 
   return (
-    <Page title={t('filing.received')} readOnly>
-      <IllustratedMessage picture="tracking">
-        <Panel>
+    <Page
+      title={t('filing.received')}
+      readOnly
+      footer={<ActionButton label={t('filing.track')} onPress={track} />}
+    >
+      <Panel style={styles.receipt}>
+        {request && <ServiceDrawing service={request.type} size="large" />}
+        <View>
+          <AppText size="strong" centred>
+            {name}
+          </AppText>
+          {subject && (
+            <AppText typed centred>
+              {subject}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.reference}>
           <AppText size="detail" tone="mutedInk" centred>
             {t('tracking.reference')}
           </AppText>
-          <AppText size="title" typed centred selectable>
+          <ReferenceNumber size="header" centred selectable>
             {refNo}
-          </AppText>
-          <ActionButton
-            look="outlined"
-            icon={copied ? 'check' : 'content-copy'}
-            label={t(copied ? 'filing.copied' : 'filing.copy')}
-            onPress={copying.run}
-          />
-        </Panel>
-        <FailureNotice {...copying} />
-        <AppText centred>{t('filing.whatNext')}</AppText>
-      </IllustratedMessage>
-      <ActionButton label={t('filing.track')} onPress={track} />
+          </ReferenceNumber>
+        </View>
+        <ActionButton
+          look="outlined"
+          icon={copied ? 'check' : 'content-copy'}
+          label={t(copied ? 'filing.copied' : 'filing.copy')}
+          onPress={copying.run}
+        />
+      </Panel>
+      <FailureNotice {...copying} />
+      <View style={styles.next}>
+        <AppText role="heading" size="strong">
+          {t('filing.whatNext')}
+        </AppText>
+        {nextSteps.map(([step, icon]) => (
+          <Row key={step}>
+            <AppIcon name={icon} tone="action" />
+            <AppText size="compact">{t(`filing.next.${step}`)}</AppText>
+          </Row>
+        ))}
+      </View>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  receipt: { alignItems: 'center', paddingHorizontal: 8, gap: 8 },
+  reference: { alignSelf: 'stretch' },
+  next: { gap: 8 },
+});

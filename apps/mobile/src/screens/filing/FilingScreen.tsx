@@ -1,38 +1,30 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useEffect, useState } from 'react';
 
 import { watchBackButton } from '../../application/deviceActions';
-import {
-  editFiling,
-  filingDraft,
-  readFiling,
-  useFilingDraft,
-  useIsSubmitted,
-} from '../../application/filing/filing';
-import { useOpenLimitReached, useRequest } from '../../application/tracking/requests';
-import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { editFiling, useFilingDraft, useIsSubmitted } from '../../application/filing/filing';
+import { useRequest } from '../../application/tracking/requests';
 import { filingSteps, type FilingStep } from '../../domain/drafts';
-import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
+import { useFreshContent } from '../shared/useFreshContent';
 import { AttachmentsStep } from './AttachmentsStep';
 import { DetailsStep, type Detour } from './DetailsStep';
 import { ReviewStep } from './ReviewStep';
-import { StepProgress } from './StepProgress';
+import { StepPage } from './StepPage';
+
+const position = (step: FilingStep) => filingSteps.indexOf(step);
 
 export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
   const { service } = route.params;
-  const { t } = useTranslation();
-  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  useFreshContent('departments');
+  // The draft keeps the furthest step reached, which is where it reopens.
+  const furthest = useFilingDraft(service, (draft) => draft?.step);
+  const [chosen, setChosen] = useState(furthest ?? 'details');
   const [detour, setDetour] = useState<Detour | null>(null);
-  const step = useFilingDraft(service, (draft) => draft?.step);
-  // Only the review follows the whole draft, so that typing redraws one field.
-  const reviewed = useFilingDraft(service, (draft) => (draft?.step === 'review' ? draft : null));
   const submitted = useIsSubmitted(service);
-  const atLimit = useOpenLimitReached(service);
+  const step = submitted ? 'review' : chosen;
   const [requestId] = useState(useFilingDraft(service, (draft) => draft?.requestId ?? ''));
-  const filed = !!useRequest(requestId) && !step;
+  const filed = !!useRequest(requestId) && !furthest;
 
   // Replacing acts on the screen in front, which a push may have opened over this one.
   const focused = useIsFocused();
@@ -41,44 +33,40 @@ export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
   }, [filed, focused, navigation, requestId]);
 
   function goTo(next: FilingStep, reason: Detour | null = null) {
+    setChosen(next);
     setDetour(reason);
-    editFiling(service, { step: next });
+    if (furthest && position(next) > position(furthest)) editFiling(service, { step: next });
   }
 
   function goBack() {
-    const draft = filingDraft(service);
-    const fromReview = detour && draft && readFiling(draft).ok;
-    const earlier = fromReview ? 'review' : step && filingSteps[filingSteps.indexOf(step) - 1];
-    if (earlier && !submitted) goTo(earlier);
+    const earlier = detour ? 'review' : filingSteps[position(step) - 1];
+    if (earlier && furthest && !submitted) goTo(earlier);
     else navigation.goBack();
     return true;
   }
 
   useFocusEffect(() => watchBackButton(goBack));
 
-  return (
-    <Page key={step} scroller={scroller} title={t(`service.${service}.name`)} onBack={goBack}>
-      {step && <StepProgress step={step} />}
-      {step === 'details' && atLimit && <Notice tone="attention" text={t('failure.openLimit')} />}
-      {step === 'details' && (
+  const page = { service, onBack: goBack };
+  if (!furthest) return <StepPage {...page} step={step} />;
+  switch (step) {
+    case 'details':
+      return (
         <DetailsStep
-          service={service}
+          {...page}
           detour={detour}
           onDone={() => goTo(detour ? 'review' : 'attachments')}
-          onRefused={() => scroller.current?.scrollTo({ y: 0, animated: false })}
         />
-      )}
-      {step === 'attachments' && (
-        <AttachmentsStep service={service} onDone={() => goTo('review')} />
-      )}
-      {reviewed && (
+      );
+    case 'attachments':
+      return <AttachmentsStep {...page} fromReview={!!detour} onDone={() => goTo('review')} />;
+    case 'review':
+      return (
         <ReviewStep
-          draft={reviewed}
+          {...page}
           onDetour={(reason) => goTo('details', reason)}
           onChangeFiles={() => goTo('attachments', {})}
-          onFailed={() => requestAnimationFrame(() => scroller.current?.scrollToEnd())}
         />
-      )}
-    </Page>
-  );
+      );
+  }
 }

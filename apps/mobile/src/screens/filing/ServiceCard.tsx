@@ -1,6 +1,6 @@
 import type { Service } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { discardDraft } from '../../application/filing/draftFiles';
@@ -11,25 +11,30 @@ import {
   useIsSubmitted,
 } from '../../application/filing/filing';
 import { useOpenLimitReached } from '../../application/tracking/requests';
-import { ActionButton } from '../../components/ActionButton';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { AppText } from '../../components/AppText';
 import { AppIcon } from '../../components/AppIcon';
-import { Panel, Row } from '../../components/layout';
+import { AppText } from '../../components/AppText';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Divider, Grow, Panel, Row, Touchable } from '../../components/layout';
 import { useTranslation } from '../../i18n/translation';
-import { usePalette } from '../../theme/palette';
+import { GAP } from '../../theme/metrics';
 import { SubmissionStatus } from '../outbox/SubmissionStatus';
-import { serviceIcons } from '../shared/serviceIcons';
+import { ServiceDrawing } from '../services/ServiceDrawing';
 
 export function ServiceCard({ service }: Readonly<{ service: Service }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const sentenceId = useId();
   const [asking, setAsking] = useState(false);
   const hasDraft = useFilingDraft(service, (draft) => !!draft?.updatedAt);
   const submitted = useIsSubmitted(service);
   const canStartOver = useCanStartOver(service);
-  const atLimit = useOpenLimitReached(service);
+  const atLimit = useOpenLimitReached(service) && !submitted;
+
   const name = t(`service.${service}.name`);
+  const action = t(submitted ? 'filing.open' : hasDraft ? 'filing.continueDraft' : 'filing.start');
+  const sentence = t(atLimit ? 'failure.openLimit' : `service.${service}.when`);
+  // Someone with a draft knows what the service is for, and the room goes to Start over.
+  const showsSentence = atLimit || !hasDraft;
 
   function open() {
     beginFiling(service);
@@ -43,40 +48,47 @@ export function ServiceCard({ service }: Readonly<{ service: Service }>) {
 
   return (
     <Panel style={styles.card}>
-      <Row>
-        <View style={[styles.badge, { backgroundColor: usePalette().actionTint }]}>
-          <AppIcon name={serviceIcons[service]} tone="action" size="large" />
-        </View>
-        <AppText role="heading" size="header">
-          {name}
-        </AppText>
-      </Row>
-      <AppText>{t(`service.${service}.when`)}</AppText>
-      <AppText size="detail" tone="mutedInk">
-        {t(`service.${service}.atHand`)}
-      </AppText>
-      <SubmissionStatus service={service} />
-      {!submitted && atLimit && (
-        <AppText size="tag" tone="attention">
-          {t('failure.openLimit')}
-        </AppText>
-      )}
-      <Row wrap>
-        <ActionButton
-          label={t(hasDraft ? 'filing.continueDraft' : 'filing.start')}
-          about={name}
-          onPress={open}
-        />
-        {canStartOver && (
-          <ActionButton
-            look="plain"
-            label={t('filing.startOver')}
-            about={name}
+      <Touchable
+        aria-label={`${action}: ${name}`}
+        {...(showsSentence && { accessibilityHint: sentence, 'aria-describedby': sentenceId })}
+        onPress={open}
+        style={[styles.button, !hasDraft && styles.roomy]}
+      >
+        <Row>
+          <ServiceDrawing service={service} size="medium" />
+          <Grow>
+            <AppText size="header">{name}</AppText>
+            {showsSentence && (
+              <AppText id={sentenceId} size="compact" tone={atLimit ? 'attention' : 'mutedInk'}>
+                {sentence}
+              </AppText>
+            )}
+            {hasDraft && !submitted && (
+              <AppText size="strong" tone="action">
+                {action}
+              </AppText>
+            )}
+          </Grow>
+          <AppIcon name="chevron-right" tone="mutedInk" />
+        </Row>
+      </Touchable>
+      <View style={styles.status}>
+        <SubmissionStatus service={service} />
+      </View>
+      {canStartOver && (
+        <>
+          <Divider />
+          <Touchable
+            aria-label={`${t('filing.startOver')}: ${name}`}
             onPress={() => setAsking(true)}
-          />
-        )}
-      </Row>
-      {asking && (
+          >
+            <AppText size="compact" centred>
+              {t('filing.startOver')}
+            </AppText>
+          </Touchable>
+        </>
+      )}
+      {asking && canStartOver && (
         <ConfirmDialog
           danger
           action={t('filing.startOver')}
@@ -90,12 +102,8 @@ export function ServiceCard({ service }: Readonly<{ service: Service }>) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8 },
-  badge: {
-    width: 44,
-    height: 44,
-    borderRadius: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  card: { padding: 0, gap: 0 },
+  button: { padding: GAP, paddingEnd: 8 },
+  roomy: { minHeight: 132 },
+  status: { paddingHorizontal: GAP },
 });
