@@ -1,34 +1,44 @@
-import { hashToken, isSameSecret } from '../crypto/secrets';
+import { hashToken } from '../crypto/secrets';
+import { isTokenOfDeletedAccount } from '../db/repositories/access/endedTokens';
+import { findNewsToken, type NewsGrant } from '../db/repositories/access/newsTokens';
 import { countCall } from '../db/repositories/quotas';
 import { findSession, touchSession, type Session } from '../db/repositories/sessions';
 import type { Context } from './context';
+import { horizonOf } from './quotas';
 import { Refusal } from './refusal';
 import { identifyReviewer, type Reviewer } from './reviewers/identify';
 import { DAY, HOUR, MINUTE, secondsBetween, shift } from './time';
 
-export type { Reviewer, Session };
+export type { NewsGrant, Reviewer, Session };
 
 export const SESSION_IDLE_LIMIT = 30 * DAY;
-
-/** Who is calling. The address is worked out only for callers with no session. */
-export type Caller = { token: string | undefined; address: () => string };
-
-/** Calls that are counted apart from the rest. */
-export type Allowance = 'transfers';
 
 /** Ten full files in the smallest parts, with room for repeats. */
 const TRANSFERS_PER_MINUTE = 12_000;
 
-async function limitCalls(
-  { store, policy }: Context,
-  who: string,
-  now: string,
-  allowance?: Allowance
-) {
-  const caller = allowance ? `${allowance} ${who}` : who;
-  const allowed = Math.max(policy.callsPerMinute, allowance ? TRANSFERS_PER_MINUTE : 0);
-  const [window] = await countCall(store.db, { caller, now, resetsAt: shift(now, MINUTE) });
-  if (window && window.calls > allowed) {
+/** A session's calls that are counted apart from the rest. */
+export type Allowance = 'transfers';
+
+export type Caller = {
+  token: string | undefined;
+  /** Worked out only for a call that has nothing else to be counted against. */
+  address: () => string;
+  /** What the call is counted against before all else, such as its challenge. */
+  holder?: string;
+  allowance?: Allowance;
+};
+
+/** Its holder, its token or its address: the first that it has. The count may reach a disk. */
+function countedAs({ store }: Context, caller: Caller, proven?: { tokenHash: string }): string {
+  if (proven && !caller.holder) return proven.tokenHash;
+  return store.db.vault.fingerprint('calls', caller.holder ?? caller.address());
+}
+
+async function limitCalls(context: Context, caller: string, now: string, atLeast = 0) {
+  const resetsAt = shift(now, MINUTE);
+  const call = { caller, now, resetsAt, horizon: horizonOf(resetsAt) };
+  const [window] = await countCall(context.store.db, call);
+  if (window && window.calls > Math.max(context.policy.callsPerMinute, atLeast)) {
     throw new Refusal('rateLimited', { retryAfterSeconds: secondsBetween(now, window.resetsAt) });
   }
 }
@@ -46,26 +56,34 @@ async function liveSession(context: Context, token: string | undefined, now: str
   return session;
 }
 
-/** Counts the call against its session, or against its address if it has none. */
-export async function admitAnyone(
-  context: Context,
-  caller: Caller,
-  allowance?: Allowance
-): Promise<Session | undefined> {
+async function unauthorized({ store }: Context, { token }: Caller): Promise<Refusal> {
+  const isDeleted = token && (await isTokenOfDeletedAccount(store.db, hashToken(token)));
+  return new Refusal('unauthorized', isDeleted ? { accountDeleted: true } : {});
+}
+
+export async function admitAnyone(context: Context, caller: Caller): Promise<Session | undefined> {
   const now = context.now();
   const session = await liveSession(context, caller.token, now);
-  await limitCalls(context, session?.tokenHash ?? caller.address(), now, allowance);
+  if (session && caller.allowance) {
+    await limitCalls(context, `transfers ${session.tokenHash}`, now, TRANSFERS_PER_MINUTE);
+  } else {
+    await limitCalls(context, countedAs(context, caller, session), now);
+  }
   return session;
 }
 
-export async function admitCitizen(
-  context: Context,
-  caller: Caller,
-  allowance?: Allowance
-): Promise<Session> {
-  const session = await admitAnyone(context, caller, allowance);
-  if (!session) throw new Refusal('unauthorized');
+export async function admitCitizen(context: Context, caller: Caller): Promise<Session> {
+  const session = await admitAnyone(context, caller);
+  if (!session) throw await unauthorized(context, caller);
   return session;
+}
+
+export async function admitNewsReader(context: Context, caller: Caller): Promise<NewsGrant> {
+  const now = context.now();
+  const grant = await findNewsToken(context.store.db, hashToken(caller.token ?? ''), now);
+  await limitCalls(context, countedAs(context, caller, grant), now);
+  if (!grant) throw await unauthorized(context, caller);
+  return grant;
 }
 
 /** The staff console speaks for every reviewer from one address, so it has no call limit. */

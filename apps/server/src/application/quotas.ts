@@ -1,48 +1,88 @@
-import type { CodePurpose, ErrorCode } from '@complaints/contracts';
+import type { ErrorCode } from '@complaints/contracts';
 
-import { insertQuotaUse, quotaFullUntil } from '../db/repositories/quotas';
-import type { Policy, Transaction } from './context';
+import {
+  addQuotaUse,
+  deleteQuotaGroup,
+  deleteQuotaUsesBeyond,
+  removeQuotaUse,
+  selectQuotaUsage,
+} from '../db/repositories/quotas';
+import type { Db } from '../db/store';
+import type { Transaction } from './context';
 import { Refusal } from './refusal';
-import { DAY, HOUR, MINUTE, secondsBetween, shift } from './time';
+import { SECOND, secondsBetween, shift } from './time';
 
-type Quota = { key: string[]; allowed: number; per: number; refusal: ErrorCode };
+/** At most `allowed` uses in any `per` milliseconds. */
+export type Quota = {
+  key: string[];
+  /** The quotas of one group are locked, and can be cleared, together. */
+  group?: string[];
+  allowed: number;
+  per: number;
+  /** Uses within this many milliseconds share a row, which keeps a large quota quick to count. */
+  step?: number;
+  refusal: ErrorCode;
+};
 
-type Recipient = { phone: string; purpose: CodePurpose };
+/** What hands a use back. `used` is the quota's count with this use in it. */
+export type QuotaUse = { id: string; lock: string; used: number };
 
-export function sendQuotas(
-  { phone, purpose }: Recipient,
-  address: string,
-  policy: Policy
-): Quota[] {
-  const hourly = { per: HOUR, refusal: 'sendLimit' } as const;
-  return [
-    { ...hourly, key: ['sends to', phone, purpose], allowed: 5 },
-    { ...hourly, key: ['sends from', address], allowed: Math.ceil(policy.smsPerHour / 100) },
-    { ...hourly, key: ['sends'], allowed: policy.smsPerHour },
-  ];
+const CLOCK_SKEW = 30 * SECOND;
+
+/** Anything stamped later than this was stamped before the clock was set back. */
+export const horizonOf = (now: string) => shift(now, CLOCK_SKEW);
+
+export async function usageOf(db: Db, { key }: Quota, now: string) {
+  const [usage] = await selectQuotaUsage(db, { keyHash: db.vault.fingerprint(...key), now });
+  return { used: Number(usage!.used), freesAt: usage!.freesAt };
 }
 
-export function wrongCodeQuota({ phone, purpose }: Recipient): Quota {
-  return { key: ['wrong codes', phone, purpose], allowed: 20, per: DAY, refusal: 'codeLocked' };
-}
-
-export function wrongPasswordQuota(phone: string): Quota {
-  return { key: ['wrong passwords', phone], allowed: 10, per: 15 * MINUTE, refusal: 'rateLimited' };
-}
-
-export async function refusalIfSpent(tx: Transaction, quota: Quota): Promise<Refusal | null> {
-  const fullUntil = await quotaFullUntil(tx, quota.key, quota.allowed, tx.now);
-  if (!fullUntil) return null;
-  return new Refusal(quota.refusal, { retryAfterSeconds: secondsBetween(tx.now, fullUntil) });
-}
-
-/** Takes one use from each quota or refuses. The ids that it gives can hand the uses back. */
-export async function spend(tx: Transaction, quotas: Quota[]): Promise<string[]> {
-  const useIds = [];
+/** Every caller lists its quotas from the narrowest to the widest, so their locks never cross. */
+async function lockAndCount(tx: Transaction, quotas: Quota[]) {
+  const counted = [];
   for (const quota of quotas) {
-    const refusal = await refusalIfSpent(tx, quota);
-    if (refusal) throw refusal;
-    useIds.push(await insertQuotaUse(tx, quota.key, shift(tx.now, quota.per)));
+    const keyHash = tx.vault.fingerprint(...quota.key);
+    const groupHash = quota.group ? tx.vault.fingerprint(...quota.group) : null;
+    await tx.lock(groupHash ?? keyHash);
+    await deleteQuotaUsesBeyond(tx, { keyHash, horizon: horizonOf(shift(tx.now, quota.per)) });
+    counted.push({ ...quota, keyHash, groupHash, ...(await usageOf(tx, quota, tx.now)) });
   }
-  return useIds;
+  const [longest] = counted
+    .filter(({ used, allowed }) => used >= allowed)
+    .sort((one, other) => other.freesAt.localeCompare(one.freesAt));
+  const refusal =
+    longest &&
+    new Refusal(longest.refusal, { retryAfterSeconds: secondsBetween(tx.now, longest.freesAt) });
+  return { counted, refusal };
+}
+
+export async function refusalIfSpent(tx: Transaction, quotas: Quota[]) {
+  return (await lockAndCount(tx, quotas)).refusal;
+}
+
+/** Takes one use from each quota, or from none. */
+export async function spend(tx: Transaction, quotas: Quota[]): Promise<QuotaUse[]> {
+  const { counted, refusal } = await lockAndCount(tx, quotas);
+  if (refusal) throw refusal;
+  const uses = [];
+  for (const { keyHash, groupHash, per, step = 1, used } of counted) {
+    const expiresAt = shift(tx.now, per - (Date.parse(tx.now) % step));
+    const id = `${keyHash} ${expiresAt}`;
+    await addQuotaUse(tx, { id, keyHash, groupHash, expiresAt });
+    uses.push({ id, lock: groupHash ?? keyHash, used: used + 1 });
+  }
+  return uses;
+}
+
+export async function refund(tx: Transaction, uses: QuotaUse[]) {
+  for (const { id, lock } of uses) {
+    await tx.lock(lock);
+    await removeQuotaUse(tx, { id });
+  }
+}
+
+export async function clearGroup(tx: Transaction, group: string[]) {
+  const groupHash = tx.vault.fingerprint(...group);
+  await tx.lock(groupHash);
+  await deleteQuotaGroup(tx, groupHash);
 }

@@ -1,6 +1,6 @@
 import { hash as digest, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 
-import { limits } from '@complaints/contracts';
+import { limits, westernDigits } from '@complaints/contracts';
 import { hash, verify } from '@node-rs/argon2';
 
 export function drawToken(): string {
@@ -21,12 +21,20 @@ export function isSameSecret(given: string, known: string): boolean {
 
 /** argon2id with 19 MiB and two passes: the library's default, and OWASP's minimum. */
 export function hashPassword(password: string): Promise<string> {
-  return hash(password);
+  return hash(westernDigits(password));
 }
 
-/** Takes as long without a hash as with one, so that timing does not tell who has an account. */
-export async function matchesPassword(password: string, passwordHash?: string): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, password);
-  await hashPassword(password);
-  return false;
+/**
+ * A hash is `outdated` if it was made, as 0.1.0 made it, from the digits as they were typed. Takes
+ * as long without a hash as with one, so that timing does not tell who has an account.
+ */
+export async function checkPassword(
+  typed: string,
+  passwordHash?: string
+): Promise<'right' | 'outdated' | 'wrong'> {
+  const matches = (password: string) =>
+    passwordHash ? verify(passwordHash, password) : hash(password).then(() => false);
+  const usual = westernDigits(typed);
+  if (await matches(usual)) return 'right';
+  return usual !== typed && (await matches(typed)) ? 'outdated' : 'wrong';
 }

@@ -1,11 +1,14 @@
 import { errorStatuses } from '@complaints/contracts';
-import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import type { Origin } from '../application/accounts/allowances';
 import {
   admitAdmin,
   admitAnyone,
   admitCitizen,
+  admitNewsReader,
   admitReviewer,
+  type NewsGrant,
   type Reviewer,
   type Session,
 } from '../application/admission';
@@ -17,13 +20,15 @@ import { routeSchema } from './routeSchema';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    session: Session | Reviewer | undefined;
+    /** What its audience's admitter gave. */
+    session: Session | NewsGrant | Reviewer | undefined;
   }
 }
 
 const admitters = {
   anyone: admitAnyone,
   citizen: admitCitizen,
+  news: admitNewsReader,
   reviewer: admitReviewer,
   admin: admitAdmin,
 };
@@ -54,48 +59,54 @@ export function acceptJsonAndUploads(app: FastifyInstance) {
   app.setValidatorCompiler(() => () => true);
 }
 
-export function addEndpoint(
-  app: FastifyInstance,
-  {
-    context,
-    addressOf,
-    documented,
-  }: { context: Context; addressOf: AddressOf; documented: boolean },
-  endpoint: Endpoint
-) {
-  const admit = admitters[endpoint.audience];
+type Mount = { context: Context; addressOf: AddressOf; documented: boolean };
+
+function originOf(request: FastifyRequest, addressOf: AddressOf): Origin {
+  const { socket } = request.raw;
+  return {
+    address: addressOf(request.raw),
+    deviceId: String(request.headers['x-device-id'] ?? '').slice(0, 200) || undefined,
+    userId: (request.session as Session | undefined)?.userId,
+    hasGone: () => !socket.writable,
+  };
+}
+
+function admission({ context, addressOf }: Mount, endpoint: Endpoint) {
+  const { audience, method, allowance, countedAgainst } = endpoint;
   // Apps poll the public pages, which must not use up the sign-ins of a shared address.
-  const allowance = endpoint.audience === 'anyone' && endpoint.method === 'GET' ? 'reading ' : '';
+  const prefix = audience === 'anyone' && method === 'GET' ? 'reading ' : '';
+
+  async function admit(request: FastifyRequest) {
+    const { headers, body } = request;
+    request.session = await admitters[audience](context, {
+      token: /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1],
+      address: () => prefix + addressOf(request.raw),
+      holder: countedAgainst && (await countedAgainst(context, body, originOf(request, addressOf))),
+      allowance: typeof allowance === 'function' ? allowance(headers) : allowance,
+    });
+  }
+  // Before the body is read wherever it can be, so that a stranger's costs nothing.
+  return countedAgainst ? { preHandler: admit } : { onRequest: admit };
+}
+
+export function addEndpoint(app: FastifyInstance, mount: Mount, endpoint: Endpoint) {
   const usualStatus = endpoint.answers[0]![0];
   app.route<{ Params: { id?: string } }>({
     method: endpoint.method,
     url: endpoint.url,
-    schema: routeSchema(endpoint, documented),
-
-    // Before the body is read, so that a stranger's costs nothing.
-    async onRequest(request) {
-      const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-      request.session = await admit(
-        context,
-        {
-          token,
-          address: () => allowance + addressOf(request.raw),
-        },
-        typeof endpoint.allowance === 'function'
-          ? endpoint.allowance(request.headers)
-          : endpoint.allowance
-      );
-    },
+    schema: routeSchema(endpoint, mount.documented),
+    ...admission(mount, endpoint),
 
     async handler(request, reply) {
       return endpoint.handle({
-        context,
+        context: mount.context,
         id: request.params.id?.toLowerCase() ?? '',
         body: request.body,
         query: request.query,
         session: request.session as Session,
+        grant: request.session as NewsGrant,
         reviewer: request.session as Reviewer,
-        address: () => addressOf(request.raw),
+        origin: () => originOf(request, mount.addressOf),
         reply: reply.code(usualStatus),
       });
     },

@@ -4,7 +4,9 @@ import type { ErrorCode } from '@complaints/contracts';
 import type { TObject, TSchema } from '@sinclair/typebox';
 import type { FastifyReply } from 'fastify';
 
-import type { Allowance, Reviewer, Session } from '../application/admission';
+import type { Origin } from '../application/accounts/allowances';
+import type { CallHolder } from '../application/accounts/callHolders';
+import type { Allowance, NewsGrant, Reviewer, Session } from '../application/admission';
 import type { Context } from '../application/context';
 
 /** Bodies and queries come unchecked: each use case checks its own, against the contracts. */
@@ -14,7 +16,7 @@ export type Call = Readonly<{
   id: string;
   body: unknown;
   query: unknown;
-  address: () => string;
+  origin: () => Origin;
   reply: FastifyReply;
 }>;
 
@@ -29,6 +31,7 @@ export type Endpoint = Readonly<
     example?: object;
     multipart?: boolean;
     allowance?: Allowance | ((headers: IncomingHttpHeaders) => Allowance | undefined);
+    countedAgainst?: CallHolder;
     /** By status, the usual one first. An answer holds only the keys that its schema names. */
     answers: [status: number, schema?: TSchema][];
     refusals?: ErrorCode[];
@@ -36,6 +39,7 @@ export type Endpoint = Readonly<
     | { audience: 'anyone'; handle: (call: Call) => unknown }
     | { audience: 'reviewer' | 'admin'; handle: (call: Call & { reviewer: Reviewer }) => unknown }
     | { audience: 'citizen'; handle: (call: Call & { session: Session }) => unknown }
+    | { audience: 'news'; handle: (call: Call & { grant: NewsGrant }) => unknown }
   )
 >;
 

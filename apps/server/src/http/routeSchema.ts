@@ -8,6 +8,7 @@ const IdInPath = Type.Object({ id: Type.String() });
 function refusalsOf(endpoint: Endpoint): ErrorCode[] {
   const codes = new Set(endpoint.refusals);
   if (endpoint.audience !== 'anyone') codes.add('unauthorized');
+  if (endpoint.audience === 'admin') codes.add('forbidden');
   if (endpoint.url.includes(':id')) codes.add('notFound');
   if (endpoint.body ?? endpoint.query) codes.add('validation');
   return [...codes];

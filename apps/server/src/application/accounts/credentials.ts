@@ -1,34 +1,47 @@
-import { matchesPassword } from '../../crypto/secrets';
-import { deleteUserChallenges } from '../../db/repositories/challenges';
-import { deleteQuotaUses } from '../../db/repositories/quotas';
-import { deleteUserResetTokens } from '../../db/repositories/resetTokens';
-import { deleteUserSessions } from '../../db/repositories/sessions';
-import { findAccountByPhone, type Account } from '../../db/repositories/users';
+import { checkPassword, hashPassword } from '../../crypto/secrets';
+import { findAccountByPhone, lockAccountByPhone, type Account } from '../../db/repositories/users';
 import { transact, type Context, type Transaction } from '../context';
-import { spend, wrongPasswordQuota } from '../quotas';
+import { refund, spend } from '../quotas';
 import { Refusal } from '../refusal';
+import { recognise, wrongPasswordQuotas, type Origin } from './allowances';
+import { hashingQueues } from './hashingQueue';
 
-/**
- * Checks a password, which is too slow to do inside a transaction. What it gives reads the
- * account within one, and refuses if its phone or password has changed in between.
- */
-export async function provePassword(context: Context, phone: string, password: string) {
+/** Checks a password, which is too slow to do inside a transaction. */
+export async function provePassword(
+  context: Context,
+  origin: Origin,
+  { phone, password }: { phone: string; password: string }
+) {
+  const { db } = context.store;
+  const knownAs = await recognise(db, phone, origin);
+  const quotas = wrongPasswordQuotas(phone, { knownAs, address: origin.address });
   // Counted as wrong until proven right, so that parallel guesses cannot pass the limit.
-  const useIds = await transact(context, (tx) => spend(tx, [wrongPasswordQuota(phone)]));
-  const passwordHash = (await findAccountByPhone(context.store.db, phone))?.passwordHash;
-  if (!(await matchesPassword(password, passwordHash))) throw new Refusal('wrongCredentials');
-  await transact(context, (tx) => deleteQuotaUses(tx, useIds));
+  const uses = await transact(context, (tx) => spend(tx, quotas));
+  const uncount = () => transact(context, (tx) => refund(tx, uses));
 
-  return async (tx: Transaction): Promise<Account> => {
-    const account = await findAccountByPhone(tx, phone);
-    if (!account || account.passwordHash !== passwordHash) throw new Refusal('wrongCredentials');
-    return account;
+  const passwordHash = (await findAccountByPhone(db, phone))?.passwordHash;
+  const inTurn = knownAs ? hashingQueues.knownCallers : hashingQueues.unknownCallers;
+  const { verdict, renewedHash } = await inTurn(origin, async () => {
+    const verdict = await checkPassword(password, passwordHash);
+    return {
+      verdict,
+      renewedHash: verdict === 'outdated' ? await hashPassword(password) : undefined,
+    };
+  }).catch(async (error) => {
+    await uncount();
+    throw error;
+  });
+  if (verdict === 'wrong') throw new Refusal('wrongCredentials');
+  await uncount();
+
+  return {
+    /** To replace an outdated hash with. */
+    renewedHash,
+    /** Refuses if the account's phone or password has changed since the check. */
+    async lockAccount(tx: Transaction): Promise<Account> {
+      const account = await lockAccountByPhone(tx, phone);
+      if (!account || account.passwordHash !== passwordHash) throw new Refusal('wrongCredentials');
+      return account;
+    },
   };
-}
-
-/** Shuts every way into the account that was opened under its former credentials. */
-export async function revokeAccess(tx: Transaction, userId: string, exceptSession?: string) {
-  await deleteUserChallenges(tx, userId);
-  await deleteUserResetTokens(tx, userId);
-  tx.announce('sessionsEnded', await deleteUserSessions(tx, userId, exceptSession));
 }

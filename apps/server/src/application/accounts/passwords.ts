@@ -1,23 +1,44 @@
-import { PasswordChangeBody, ResetBody, ResetConfirmBody } from '@complaints/contracts';
+import {
+  isSamePassword,
+  PasswordChangeBody,
+  ResetBody,
+  ResetConfirmBody,
+} from '@complaints/contracts';
 
 import { drawToken, hashPassword, hashToken } from '../../crypto/secrets';
-import { insertResetToken, takeResetToken } from '../../db/repositories/resetTokens';
+import { hasPhoneMoveAfter } from '../../db/repositories/access/phoneMoves';
+import { findResetToken, insertResetToken } from '../../db/repositories/resetTokens';
 import type { Session } from '../../db/repositories/sessions';
-import { findAccountByPhone, readAccount, saveAccount } from '../../db/repositories/users';
+import {
+  lockAccountByPhone,
+  lockUser,
+  readAccount,
+  saveAccount,
+} from '../../db/repositories/users';
+import type { Db } from '../../db/store';
 import { transact, type Context, type Transaction } from '../context';
 import { accept } from '../input';
+import { clearGroup } from '../quotas';
 import { Refusal } from '../refusal';
-import { MINUTE, shift } from '../time';
-import { provePassword, revokeAccess } from './credentials';
+import { DAY, MINUTE, shift } from '../time';
+import { wrongPasswordGroup, type Origin } from './allowances';
+import { revokeAccess } from './closing';
+import { provePassword } from './credentials';
+import { hashingQueues } from './hashingQueue';
+import { lockLiveUser } from './lock';
 import { startChallenge } from './sendingCodes';
 
 const RESET_TOKEN_LIFETIME = 10 * MINUTE;
 
-export function askForReset(context: Context, address: string, input: unknown) {
+/** Whoever talked staff into moving an account still needs its password, while its owner objects. */
+const RESET_WAIT_AFTER_MOVE = 7 * DAY;
+
+export function askForReset(context: Context, origin: Origin, input: unknown) {
   const { phone } = accept(context, ResetBody, input);
-  return startChallenge(context, address, async (tx) => {
-    const user = (await findAccountByPhone(tx, phone))?.user;
-    return { purpose: 'reset', userId: user?.id ?? null, phone, locale: user?.locale ?? 'en' };
+  return startChallenge(context, origin, async (tx) => {
+    const { id = null, locale = 'en' } = (await lockAccountByPhone(tx, phone))?.user ?? {};
+    const mustWait = await hasPhoneMoveAfter(tx, id ?? '', shift(tx.now, -RESET_WAIT_AFTER_MOVE));
+    return { purpose: 'reset', userId: mustWait ? null : id, phone, locale };
   });
 }
 
@@ -28,24 +49,39 @@ export async function issueResetToken(tx: Transaction, userId: string) {
   return { resetToken };
 }
 
-export async function confirmReset(context: Context, input: unknown) {
+export async function confirmReset(context: Context, origin: Origin, input: unknown) {
   const { resetToken, password } = accept(context, ResetConfirmBody, input);
-  const passwordHash = await hashPassword(password);
+  async function holderOfToken(db: Db) {
+    const live = await findResetToken(db, hashToken(resetToken), context.now());
+    if (!live) throw new Refusal('codeExpired');
+    return live.userId;
+  }
+
+  const userId = await holderOfToken(context.store.db);
+  const passwordHash = await hashingQueues.knownCallers(origin, () => hashPassword(password));
   await transact(context, async (tx) => {
-    const userId = await takeResetToken(tx, hashToken(resetToken), tx.now);
-    if (!userId) throw new Refusal('codeExpired');
-    await saveAccount(tx, { ...(await readAccount(tx, userId)), passwordHash });
-    await revokeAccess(tx, userId);
+    await lockUser(tx, { userId });
+    const { user } = await readAccount(tx, await holderOfToken(tx));
+    await saveAccount(tx, { user, passwordHash });
+    await revokeAccess(tx, userId, { deviceId: origin.deviceId });
+    await clearGroup(tx, wrongPasswordGroup(user.phone));
   });
 }
 
-export async function changePassword(context: Context, session: Session, input: unknown) {
+export async function changePassword(
+  context: Context,
+  { userId, tokenHash }: Session,
+  origin: Origin,
+  input: unknown
+) {
   const { oldPassword, newPassword } = accept(context, PasswordChangeBody, input);
-  const { user } = await readAccount(context.store.db, session.userId);
-  const provenAccount = await provePassword(context, user.phone, oldPassword);
-  const passwordHash = await hashPassword(newPassword);
+  const { phone } = (await readAccount(context.store.db, userId)).user;
+  const proof = await provePassword(context, origin, { phone, password: oldPassword });
+  if (isSamePassword(newPassword, oldPassword)) throw new Refusal('samePassword');
+  const passwordHash = await hashingQueues.knownCallers(origin, () => hashPassword(newPassword));
   await transact(context, async (tx) => {
-    await saveAccount(tx, { ...(await provenAccount(tx)), passwordHash });
-    await revokeAccess(tx, user.id, session.tokenHash);
+    await lockLiveUser(tx, userId);
+    await saveAccount(tx, { ...(await proof.lockAccount(tx)), passwordHash });
+    await revokeAccess(tx, userId, { session: tokenHash, deviceId: origin.deviceId });
   });
 }

@@ -12,59 +12,81 @@ import {
   type Intent,
   type StoredChallenge,
 } from '../../db/repositories/challenges';
-import { deleteQuotaUses } from '../../db/repositories/quotas';
+import type { Text } from '../../sms/gateway';
+import { codeText } from '../../sms/wording';
 import { transact, type Context, type Transaction } from '../context';
 import { accept } from '../input';
-import { sendQuotas, spend } from '../quotas';
+import { horizonOf, refund, type QuotaUse } from '../quotas';
 import { Refusal } from '../refusal';
-import { HOUR, SECOND, secondsBetween, shift } from '../time';
+import { deliver, deliverDecoy } from '../texts/delivery';
+import { countText } from '../texts/hourlyCap';
+import { SECOND, secondsBetween, shift } from '../time';
+import { recognise, sendQuotas, type Origin } from './allowances';
+import { refuseIfGone } from './hashingQueue';
 
-export const RESEND_WINDOW = HOUR;
+export const RESEND_WINDOW = limits.resendWindowSeconds * SECOND;
 
 export function hashCode({ vault }: Transaction, challengeId: string, code: string): string {
   return vault.fingerprint('code', challengeId, code);
 }
 
-/** A reset for a phone with no account: it looks like any other, but nothing opens it. */
+/** A reset that no account may have: it looks like any other, but nothing opens it. */
 const isDecoy = (intent: Intent) => intent.purpose === 'reset' && intent.userId === null;
 
 type Sending = { id: string; intent: Intent; earlier?: StoredChallenge };
+type CountedSending = Sending & { uses: QuotaUse[] };
 
-/** Counts the send before making it, so that parallel calls cannot pass a limit together. */
-async function sendNewCode(
-  context: Context,
-  address: string,
-  prepare: (tx: Transaction) => Promise<Sending>
-): Promise<Challenge> {
-  const code = context.drawCode();
-  const { id, intent, earlier, useIds } = await transact(context, async (tx) => {
-    const sending = await prepare(tx);
-    const { id, intent, earlier } = sending;
-    const useIds = await spend(tx, sendQuotas(intent, address, context.policy));
-    const codeHash = hashCode(tx, id, isDecoy(intent) ? drawToken() : code);
-    const fresh = { id, intent, codeHash, wrongTries: 0, sentAt: tx.now };
-    if (earlier) await saveChallenge(tx, { ...earlier, ...fresh });
-    else await insertChallenge(tx, { ...fresh, firstSentAt: tx.now });
-    return { ...sending, useIds };
-  });
+async function storeCode(tx: Transaction, { id, intent, earlier }: Sending, code: string) {
+  const codeHash = hashCode(tx, id, isDecoy(intent) ? drawToken() : code);
+  const fresh = { id, intent, codeHash, wrongTries: 0, sentAt: tx.now };
+  if (earlier) await saveChallenge(tx, { ...earlier, ...fresh });
+  else await insertChallenge(tx, { ...fresh, firstSentAt: tx.now });
+}
 
-  const send = () => context.sendCode({ phone: intent.phone, locale: intent.locale, code });
-  if (intent.purpose === 'reset') {
-    // Neither the gateway's delay nor its failure may tell who has an account.
-    if (!isDecoy(intent)) context.background.add(nextTurn().then(send));
-  } else {
-    await send().catch(async (error) => {
-      context.logFault(error);
-      await transact(context, async (tx) => {
-        await deleteQuotaUses(tx, useIds);
-        await (earlier ? saveChallenge(tx, earlier) : deleteChallenge(tx, id));
-      });
-      throw new Refusal('smsUnavailable');
+async function sendOrRefuse(context: Context, text: Text, { id, earlier, uses }: CountedSending) {
+  const outcome = await deliver(context, text, uses);
+  if (outcome === 'taken') return;
+  // An unanswered text may yet arrive, so it stays counted and its code stays good.
+  if (outcome !== 'unanswered') {
+    await transact(context, async (tx) => {
+      await (earlier ? saveChallenge(tx, earlier) : deleteChallenge(tx, id));
+      if (outcome === 'rejected') await refund(tx, uses);
     });
   }
+  throw new Refusal('smsUnavailable');
+}
+
+/** Neither the gateway's delay nor its failure may tell who has an account. */
+async function sendAfterAnswering(context: Context, text: Text, { intent, uses }: CountedSending) {
+  await nextTurn();
+  await (isDecoy(intent) ? deliverDecoy(context, uses) : deliver(context, text, uses));
+}
+
+async function sendNewCode(
+  context: Context,
+  origin: Origin,
+  prepare: (tx: Transaction) => Promise<Sending>
+): Promise<Challenge> {
+  const { address, deviceId } = origin;
+  const code = context.drawCode();
+  const sending = await transact(context, async (tx): Promise<CountedSending> => {
+    const { intent, ...rest } = await prepare(tx);
+    const knownAs = intent.knownAs ?? (await recognise(tx, intent.phone, origin));
+    await storeCode(tx, { ...rest, intent: { ...intent, knownAs, deviceId } }, code);
+    const quotas = sendQuotas(intent, { knownAs, address }, context.policy);
+    const uses = await countText(context, tx, quotas);
+    refuseIfGone(origin);
+    return { ...rest, intent, uses };
+  });
+
+  const { phone, purpose, locale } = sending.intent;
+  const validMinutes = limits.codeLifetimeSeconds / 60;
+  const text = { to: phone, text: codeText(purpose, locale, code), validMinutes };
+  if (purpose === 'reset') context.background.add(sendAfterAnswering(context, text, sending));
+  else await sendOrRefuse(context, text, sending);
 
   return {
-    challengeId: id,
+    challengeId: sending.id,
     expiresInSeconds: limits.codeLifetimeSeconds,
     resendInSeconds: limits.resendWaitSeconds,
   };
@@ -72,24 +94,24 @@ async function sendNewCode(
 
 export function startChallenge(
   context: Context,
-  address: string,
+  origin: Origin,
   intend: (tx: Transaction) => Promise<Intent>
 ): Promise<Challenge> {
-  return sendNewCode(context, address, async (tx) => ({
+  return sendNewCode(context, origin, async (tx) => ({
     id: randomUUID(),
     intent: await intend(tx),
   }));
 }
 
-export function resendCode(context: Context, address: string, input: unknown): Promise<Challenge> {
+export function resendCode(context: Context, origin: Origin, input: unknown): Promise<Challenge> {
   const { challengeId } = accept(context, ResendBody, input);
-  return sendNewCode(context, address, async (tx) => {
+  return sendNewCode(context, origin, async (tx) => {
     const earlier = await lockChallenge(tx, challengeId);
     if (!earlier || shift(earlier.firstSentAt, RESEND_WINDOW) <= tx.now) {
       throw new Refusal('codeExpired');
     }
     const allowedAt = shift(earlier.sentAt, limits.resendWaitSeconds * SECOND);
-    if (tx.now < allowedAt) {
+    if (tx.now < allowedAt && earlier.sentAt <= horizonOf(tx.now)) {
       throw new Refusal('resendTooSoon', { retryAfterSeconds: secondsBetween(tx.now, allowedAt) });
     }
     return { id: earlier.id, intent: earlier.intent, earlier };

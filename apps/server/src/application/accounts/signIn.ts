@@ -1,58 +1,73 @@
 import { randomUUID } from 'node:crypto';
 
-import { PhoneAndPasswordBody, RegisterBody, type Verified } from '@complaints/contracts';
+import {
+  PhoneAndPasswordBody,
+  RegisterBody,
+  type User,
+  type Verified,
+} from '@complaints/contracts';
 
 import { drawToken, hashPassword, hashToken } from '../../crypto/secrets';
+import { deleteSessionNewsTokens } from '../../db/repositories/access/newsTokens';
 import type { Intent } from '../../db/repositories/challenges';
 import { deleteSession, insertSession, type Session } from '../../db/repositories/sessions';
-import { insertAccount, readAccount } from '../../db/repositories/users';
+import { insertAccount, readAccount, reservePhone, saveAccount } from '../../db/repositories/users';
 import { transact, type Context, type Transaction } from '../context';
 import { accept } from '../input';
 import { Refusal } from '../refusal';
+import { rememberDevice, type Origin } from './allowances';
 import { provePassword } from './credentials';
+import { hashingQueues } from './hashingQueue';
+import { lockLiveUser } from './lock';
 import { startChallenge } from './sendingCodes';
 
-export async function register(context: Context, address: string, input: unknown) {
-  const { password, ...profile } = accept(context, RegisterBody, input);
-  const passwordHash = await hashPassword(password);
-  const intent: Intent = { purpose: 'register', userId: null, passwordHash, ...profile };
-  return startChallenge(context, address, async () => intent);
-}
-
-export async function createAccount(
+async function openSession(
   tx: Transaction,
-  { fullName, nationalId, phone, locale, passwordHash }: Intent & { purpose: 'register' }
-) {
-  const user = {
-    id: randomUUID(),
-    fullName,
-    nationalId,
-    phone,
-    locale,
-    createdAt: tx.now,
-    textAlerts: null,
-  };
-  const created = await insertAccount(tx, { user, passwordHash });
-  return created ? openSession(tx, user.id) : new Refusal('phoneTaken');
+  user: User,
+  deviceId?: string
+): Promise<Verified['login']> {
+  const token = drawToken();
+  await insertSession(tx, { tokenHash: hashToken(token), userId: user.id, lastUsedAt: tx.now });
+  await rememberDevice(tx, user.id, deviceId);
+  return { token, user };
 }
 
-export async function logIn(context: Context, address: string, input: unknown) {
-  const { phone, password } = accept(context, PhoneAndPasswordBody, input);
-  const provenAccount = await provePassword(context, phone, password);
-  return startChallenge(context, address, async (tx) => {
-    const { user } = await provenAccount(tx);
-    return { purpose: 'login', userId: user.id, phone, locale: user.locale };
+export async function register(context: Context, origin: Origin, input: unknown) {
+  const { password, ...profile } = accept(context, RegisterBody, input);
+  const passwordHash = await hashingQueues.registering(origin, () => hashPassword(password));
+  const intent: Intent = { purpose: 'register', userId: null, passwordHash, ...profile };
+  return startChallenge(context, origin, async () => intent);
+}
+
+export async function createAccount(tx: Transaction, intent: Intent & { purpose: 'register' }) {
+  const { fullName, nationalId, phone, locale, passwordHash, deviceId } = intent;
+  if (!(await reservePhone(tx, phone))) return new Refusal('phoneTaken');
+  const profile = { fullName, nationalId, phone, locale, textAlerts: null };
+  const user = { id: randomUUID(), ...profile, createdAt: tx.now };
+  await insertAccount(tx, { user, passwordHash });
+  return openSession(tx, user, deviceId);
+}
+
+export async function logIn(context: Context, origin: Origin, input: unknown) {
+  const credentials = accept(context, PhoneAndPasswordBody, input);
+  const { lockAccount, renewedHash } = await provePassword(context, origin, credentials);
+  return startChallenge(context, origin, async (tx) => {
+    const { id: userId, phone, locale } = (await lockAccount(tx)).user;
+    return { purpose: 'login', userId, phone, locale, renewedHash };
   });
 }
 
-export async function openSession(tx: Transaction, userId: string): Promise<Verified['login']> {
-  const token = drawToken();
-  await insertSession(tx, { tokenHash: hashToken(token), userId, lastUsedAt: tx.now });
-  return { token, user: (await readAccount(tx, userId)).user };
+export async function finishLogIn(tx: Transaction, intent: Intent & { purpose: 'login' }) {
+  const { user } = await readAccount(tx, intent.userId);
+  if (intent.renewedHash) await saveAccount(tx, { user, passwordHash: intent.renewedHash });
+  return openSession(tx, user, intent.deviceId);
 }
 
-export function logOut(context: Context, session: Session) {
+export function logOut(context: Context, { userId, tokenHash }: Session) {
   return transact(context, async (tx) => {
-    tx.announce('sessionsEnded', await deleteSession(tx, session.tokenHash));
+    await lockLiveUser(tx, userId);
+    await deleteSessionNewsTokens(tx, userId, tokenHash);
+    await deleteSession(tx, tokenHash);
+    tx.announce('sessionsEnded', [tokenHash]);
   });
 }

@@ -10,13 +10,14 @@ import {
 } from '../../db/repositories/challenges';
 import { transact, type Context, type Transaction } from '../context';
 import { accept } from '../input';
-import { refusalIfSpent, spend, wrongCodeQuota } from '../quotas';
+import { refusalIfSpent, spend, type Quota } from '../quotas';
 import { Refusal } from '../refusal';
 import { SECOND, shift } from '../time';
 import { confirmDeletion, movePhone } from './account';
+import { recognise, wrongCodeQuotas, type Origin } from './allowances';
 import { issueResetToken } from './passwords';
 import { hashCode } from './sendingCodes';
-import { createAccount, openSession } from './signIn';
+import { createAccount, finishLogIn } from './signIn';
 
 type Outcome = Verified[CodePurpose] | Refusal;
 
@@ -25,7 +26,7 @@ function fulfil(tx: Transaction, intent: Intent): Promise<Outcome> {
     case 'register':
       return createAccount(tx, intent);
     case 'login':
-      return openSession(tx, intent.userId);
+      return finishLogIn(tx, intent);
     case 'reset':
       // No code opens a reset that has no user.
       return issueResetToken(tx, intent.userId!);
@@ -36,37 +37,39 @@ function fulfil(tx: Transaction, intent: Intent): Promise<Outcome> {
   }
 }
 
-async function countWrongTry(tx: Transaction, challenge: StoredChallenge): Promise<Refusal> {
-  const quota = wrongCodeQuota(challenge.intent);
+async function countWrongTry(tx: Transaction, challenge: StoredChallenge, quotas: Quota[]) {
   const wrongTries = challenge.wrongTries + 1;
   await saveChallenge(tx, { ...challenge, wrongTries });
-  await spend(tx, [quota]);
+  await spend(tx, quotas);
   const attemptsLeft = limits.codeTries - wrongTries;
   return (
-    (await refusalIfSpent(tx, quota)) ??
+    (await refusalIfSpent(tx, quotas)) ??
     (attemptsLeft > 0 ? new Refusal('wrongCode', { attemptsLeft }) : new Refusal('codeLocked'))
   );
 }
 
-export async function verifyCode(context: Context, input: unknown) {
+export async function verifyCode(context: Context, origin: Origin, input: unknown) {
   const { challengeId, code } = accept(context, VerifyBody, input);
   // Refusals are returned here, not thrown, so that the try that they count is committed.
   const outcome = await transact(context, async (tx): Promise<Outcome> => {
     const challenge = await lockChallenge(tx, challengeId);
     if (!challenge) return new Refusal('codeExpired');
 
-    const lockedForToday = await refusalIfSpent(tx, wrongCodeQuota(challenge.intent));
+    const { intent } = challenge;
+    const knownAs = intent.knownAs ?? (await recognise(tx, intent.phone, origin));
+    const quotas = wrongCodeQuotas(intent, { knownAs, address: origin.address });
+    const lockedForToday = await refusalIfSpent(tx, quotas);
     if (lockedForToday) return lockedForToday;
     if (challenge.wrongTries >= limits.codeTries) return new Refusal('codeLocked');
     if (shift(challenge.sentAt, limits.codeLifetimeSeconds * SECOND) <= tx.now) {
       return new Refusal('codeExpired');
     }
     if (!isSameSecret(hashCode(tx, challengeId, code), challenge.codeHash)) {
-      return countWrongTry(tx, challenge);
+      return countWrongTry(tx, challenge, quotas);
     }
 
     await deleteChallenge(tx, challengeId);
-    return fulfil(tx, challenge.intent);
+    return fulfil(tx, { ...intent, deviceId: origin.deviceId ?? intent.deviceId });
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

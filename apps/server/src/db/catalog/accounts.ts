@@ -33,5 +33,43 @@ export const accountCatalog: Catalog<AccountTables> = {
     droppedByRestore: true,
     hashes: { tokenHash: 'unkeyed' },
   },
-  quotaUses: { primaryKey: ['id'], erasedWith: null, hashes: { keyHash: 'dropRow' } },
+  newsTokens: {
+    primaryKey: ['tokenHash'],
+    erasedWith: ['userId', 'users'],
+    droppedByRestore: true,
+    hashes: { tokenHash: 'unkeyed', sessionHash: 'unkeyed' },
+  },
+  endedTokens: {
+    primaryKey: ['tokenHash'],
+    erasedWith: ['userId', 'users'],
+    hashes: { tokenHash: 'unkeyed' },
+  },
+  devices: {
+    primaryKey: ['deviceHash'],
+    erasedWith: ['userId', 'users'],
+    hashes: { deviceHash: 'unkeyed' },
+  },
+  phoneMoves: {
+    primaryKey: ['id'],
+    erasedWith: ['userId', 'users'],
+    sealed: { sealedReason: ({ id }) => `phone move ${id}` },
+  },
+  quotaUses: {
+    primaryKey: ['id'],
+    erasedWith: null,
+    hashes: { keyHash: 'dropRow', groupHash: 'dropRow' },
+  },
+  pendingAlerts: {
+    primaryKey: ['userId', 'requestId', 'at'],
+    erasedWith: ['userId', 'users'],
+    droppedByRestore: true,
+  },
+  pendingNotices: {
+    primaryKey: ['id'],
+    erasedWith: ['userId', 'users'],
+    droppedByRestore: true,
+    sealed: { sealedText: ({ id }) => `notice ${id}` },
+  },
+  smsOutcomes: { primaryKey: ['id'], erasedWith: null },
+  decoySends: { primaryKey: ['id'], erasedWith: null },
 };

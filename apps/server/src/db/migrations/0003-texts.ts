@@ -9,7 +9,7 @@ const statements = `
     "requestId" text not null,
     at text not null,
     "dueAt" text not null,
-    reminds integer not null,
+    kind text not null,
     primary key ("userId", "requestId", at)
   );
   create index "pendingAlertsByTime" on "pendingAlerts" ("dueAt");

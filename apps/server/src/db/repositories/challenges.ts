@@ -2,9 +2,16 @@ import type { Locale } from '@complaints/contracts';
 
 import type { Db } from '../store';
 import type { Tables } from '../tables';
+import { lockUser } from './users';
 
 /** What a right code will do, and where the code goes. */
-export type Intent = { phone: string; locale: Locale } & (
+export type Intent = {
+  phone: string;
+  locale: Locale;
+  /** Who asked for it, so that later calls on it are counted as theirs. */
+  knownAs?: string;
+  deviceId?: string;
+} & (
   | {
       purpose: 'register';
       userId: null;
@@ -12,7 +19,8 @@ export type Intent = { phone: string; locale: Locale } & (
       nationalId: string | null;
       passwordHash: string;
     }
-  | { purpose: 'login' | 'delete'; userId: string }
+  | { purpose: 'login'; userId: string; renewedHash?: string }
+  | { purpose: 'delete'; userId: string }
   | { purpose: 'changePhone'; userId: string; askingSession: string }
   | { purpose: 'reset'; userId: string | null }
 );
@@ -30,8 +38,22 @@ export async function insertChallenge({ query, vault }: Db, { intent, ...rest }:
     .execute();
 }
 
+export async function findChallenge({ query }: Db, id: string) {
+  // No id holds one, and PostgreSQL refuses to look for it.
+  if (id.includes('\0')) return undefined;
+  return query
+    .selectFrom('challenges')
+    .select(['id', 'userId'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
 /** Reads it by a no-op update, so that parallel guesses are counted one by one. */
 export async function lockChallenge(db: Db, id: string): Promise<StoredChallenge | undefined> {
+  const found = await findChallenge(db, id);
+  if (!found) return undefined;
+  // Its account is locked first, as by whatever voids challenges, or the two could deadlock.
+  await lockUser(db, { userId: found.userId ?? '' });
   const row = await db.query
     .updateTable('challenges')
     .set((current) => ({ wrongTries: current.ref('wrongTries') }))

@@ -1,54 +1,65 @@
-import { randomUUID } from 'node:crypto';
-
 import { compileOnce } from '../compileOnce';
 import type { Db } from '../store';
+import type { Tables } from '../tables';
 
-/** When a quota of `allowed` uses has room again, or undefined if it has room now. */
-export async function quotaFullUntil(db: Db, key: string[], allowed: number, now: string) {
-  const blocking = await db.query
-    .selectFrom('quotaUses')
-    .select('expiresAt')
-    .where('keyHash', '=', db.vault.fingerprint(...key))
-    .where('expiresAt', '>', now)
-    .orderBy('expiresAt', 'desc')
-    .limit(1)
-    .offset(allowed - 1)
-    .executeTakeFirst();
-  return blocking?.expiresAt;
-}
-
-export async function insertQuotaUse({ query, vault }: Db, key: string[], expiresAt: string) {
-  const id = randomUUID();
-  await query
-    .insertInto('quotaUses')
-    .values({ id, keyHash: vault.fingerprint(...key), expiresAt })
-    .execute();
-  return id;
-}
-
-export async function deleteQuotaUses({ query }: Db, ids: string[]) {
-  await query.deleteFrom('quotaUses').where('id', 'in', ids).execute();
-}
-
-/** Counts one call in the caller's window, which starts anew once it is over. */
-export const countCall = compileOnce(
-  (query, { caller, now, resetsAt }: { caller: string; now: string; resetsAt: string }) =>
+/** How much of a quota is used, and when the oldest of those uses lapses. */
+export const selectQuotaUsage = compileOnce(
+  (query, { keyHash, now }: { keyHash: string; now: string }) =>
     query
-      .insertInto('unlogged.callCounts')
-      .values({ caller, calls: 1, resetsAt })
+      .selectFrom('quotaUses')
+      .select(({ fn }) => [fn.sum('uses').as('used'), fn.min('expiresAt').as('freesAt')])
+      .where('keyHash', '=', keyHash)
+      .where('expiresAt', '>', now)
+      .where('uses', '>', 0)
+);
+
+export const addQuotaUse = compileOnce(
+  (query, { id, keyHash, groupHash, expiresAt }: Omit<Tables['quotaUses'], 'uses'>) =>
+    query
+      .insertInto('quotaUses')
+      .values({ id, keyHash, groupHash, expiresAt, uses: 1 })
       .onConflict((conflict) =>
-        conflict.column('caller').doUpdateSet((row) => {
-          const whenOver = row.case().when('unlogged.callCounts.resetsAt', '<=', now);
-          return {
-            calls: whenOver
-              .then(1)
-              .else(row('unlogged.callCounts.calls', '+', 1))
-              .end(),
-            resetsAt: whenOver.then(resetsAt).else(row.ref('unlogged.callCounts.resetsAt')).end(),
-          };
-        })
+        conflict.column('id').doUpdateSet((row) => ({ uses: row('quotaUses.uses', '+', 1) }))
       )
-      .returning(['calls', 'resetsAt'])
+);
+
+export const removeQuotaUse = compileOnce((query, { id }: { id: string }) =>
+  query
+    .updateTable('quotaUses')
+    .set((row) => ({ uses: row('uses', '-', 1) }))
+    .where('id', '=', id)
+);
+
+export const deleteQuotaUsesBeyond = compileOnce(
+  (query, { keyHash, horizon }: { keyHash: string; horizon: string }) =>
+    query.deleteFrom('quotaUses').where('keyHash', '=', keyHash).where('expiresAt', '>', horizon)
+);
+
+export async function deleteQuotaGroup({ query }: Db, groupHash: string) {
+  await query.deleteFrom('quotaUses').where('groupHash', '=', groupHash).execute();
+}
+
+type CountedCall = { caller: string; now: string; resetsAt: string; horizon: string };
+
+/** Counts one call in the caller's window, which starts anew once over, or ending past `horizon`. */
+export const countCall = compileOnce((query, { caller, now, resetsAt, horizon }: CountedCall) =>
+  query
+    .insertInto('unlogged.callCounts')
+    .values({ caller, calls: 1, resetsAt })
+    .onConflict((conflict) =>
+      conflict.column('caller').doUpdateSet((row) => {
+        const end = row.ref('unlogged.callCounts.resetsAt');
+        const whenOver = row.case().when(row(end, '<=', now).or(end, '>', horizon));
+        return {
+          calls: whenOver
+            .then(1)
+            .else(row('unlogged.callCounts.calls', '+', 1))
+            .end(),
+          resetsAt: whenOver.then(resetsAt).else(end).end(),
+        };
+      })
+    )
+    .returning(['calls', 'resetsAt'])
 );
 
 export async function deleteExpiredQuotas({ query }: Db, now: string) {

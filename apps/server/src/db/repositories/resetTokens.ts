@@ -3,15 +3,13 @@ import type { Db } from '../store';
 
 export const insertResetToken = compileInsert('resetTokens');
 
-/** Uses a live token up, and gives whose it was. */
-export async function takeResetToken({ query }: Db, tokenHash: string, now: string) {
-  const taken = await query
-    .deleteFrom('resetTokens')
+export function findResetToken({ query }: Db, tokenHash: string, now: string) {
+  return query
+    .selectFrom('resetTokens')
+    .selectAll()
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now)
-    .returning('userId')
     .executeTakeFirst();
-  return taken?.userId;
 }
 
 export async function deleteUserResetTokens({ query }: Db, userId: string) {

@@ -1,6 +1,7 @@
 import { compileInsert, compileOnce } from '../compileOnce';
 import type { Db } from '../store';
 import type { Tables } from '../tables';
+import { endTokens } from './access/endedTokens';
 
 export type Session = Tables['sessions'];
 
@@ -18,29 +19,26 @@ export const touchSession = compileOnce((query, { tokenHash, lastUsedAt }: Sessi
   query.updateTable('sessions').set({ lastUsedAt }).where('tokenHash', '=', tokenHash)
 );
 
-// Each of these gives the token hashes of the sessions that it ended.
-
-const deleting = ({ query }: Db) => query.deleteFrom('sessions').returning('tokenHash');
-const hashesOf = (rows: { tokenHash: string }[]) => rows.map((row) => row.tokenHash);
-
-export async function deleteSession(db: Db, tokenHash: string) {
-  return hashesOf(await deleting(db).where('tokenHash', '=', tokenHash).execute());
+export async function deleteSession({ query }: Db, tokenHash: string) {
+  await query.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 
-export async function deleteUserSessions(db: Db, userId: string, exceptTokenHash = '') {
-  const others = deleting(db)
-    .where('userId', '=', userId)
-    .where('tokenHash', '!=', exceptTokenHash);
-  return hashesOf(await others.execute());
+export function deleteIdleSessions(db: Db, lastUsedBy: string, now = lastUsedBy) {
+  return endTokens(db, 'sessions', now, (row) => row('lastUsedAt', '<=', lastUsedBy));
 }
 
-export async function deleteIdleSessions(db: Db, lastUsedBy: string) {
-  return hashesOf(await deleting(db).where('lastUsedAt', '<=', lastUsedBy).execute());
+export function deleteUserSessions(db: Db, userId: string, now: string, exceptTokenHash = '') {
+  return endTokens(db, 'sessions', now, (row) =>
+    row('userId', '=', userId).and('tokenHash', '!=', exceptTokenHash)
+  );
 }
 
-/** Ends every session, challenge and reset token. */
-export async function deleteAllAccess({ query }: Db) {
-  for (const table of ['sessions', 'challenges', 'resetTokens'] as const) {
-    await query.deleteFrom(table).execute();
+/** Ends every session, news token, challenge and reset token. */
+export async function deleteAllAccess(db: Db) {
+  for (const table of ['sessions', 'newsTokens'] as const) {
+    await endTokens(db, table, new Date().toISOString(), ({ lit }) => lit(true));
+  }
+  for (const table of ['challenges', 'resetTokens'] as const) {
+    await db.query.deleteFrom(table).execute();
   }
 }

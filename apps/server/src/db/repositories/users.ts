@@ -1,21 +1,29 @@
 import type { User } from '@complaints/contracts';
+import type { Selectable } from 'kysely';
 
 import { compileOnce } from '../compileOnce';
-import type { Db } from '../store';
+import type { Db, WritingDb } from '../store';
 import type { Tables } from '../tables';
 
 export type Account = { user: User; passwordHash: string };
 
 const phoneHashOf = ({ vault }: Db, phone: string) => vault.fingerprint('phone', phone);
 
-function toRow(db: Db, { user: { id, ...profile }, passwordHash }: Account) {
-  const sealedProfile = db.vault.seal(`user ${id}`, profile);
-  return { id, phoneHash: phoneHashOf(db, profile.phone), passwordHash, sealedProfile };
+function toRow(db: Db, { user: { id, textAlerts, ...profile }, passwordHash }: Account) {
+  return {
+    id,
+    phoneHash: phoneHashOf(db, profile.phone),
+    passwordHash,
+    sealedProfile: db.vault.seal(`user ${id}`, profile),
+    textAlerts: textAlerts === null ? null : (Number(textAlerts) as 0 | 1),
+  };
 }
 
-function toAccount({ vault }: Db, { id, passwordHash, sealedProfile }: Tables['users']): Account {
-  const profile = vault.open<Omit<User, 'id'>>(`user ${id}`, sealedProfile);
-  return { user: { id, ...profile, textAlerts: profile.textAlerts ?? null }, passwordHash };
+function toAccount({ vault }: Db, row: Selectable<Tables['users']>): Account {
+  const { id, passwordHash, sealedProfile } = row;
+  const profile = vault.open<Omit<User, 'id' | 'textAlerts'>>(`user ${id}`, sealedProfile);
+  const textAlerts = row.textAlerts === null ? null : row.textAlerts === 1;
+  return { user: { id, ...profile, textAlerts }, passwordHash };
 }
 
 export async function readAccount(db: Db, id: string): Promise<Account> {
@@ -32,15 +40,25 @@ export async function findAccountByPhone(db: Db, phone: string): Promise<Account
   return row && toAccount(db, row);
 }
 
-/** False when the phone has an account already. */
-export async function insertAccount(db: Db, account: Account): Promise<boolean> {
-  const inserted = await db.query
-    .insertInto('users')
-    .values(toRow(db, account))
-    .onConflict((conflict) => conflict.column('phoneHash').doNothing())
-    .returning('id')
-    .execute();
-  return inserted.length > 0;
+/** As `lockUser`, and one statement whether or not the phone has an account. */
+export async function lockAccountByPhone(db: Db, phone: string): Promise<Account | undefined> {
+  const row = await db.query
+    .updateTable('users')
+    .set((user) => ({ passwordHash: user.ref('passwordHash') }))
+    .where('phoneHash', '=', phoneHashOf(db, phone))
+    .returningAll()
+    .executeTakeFirst();
+  return row && toAccount(db, row);
+}
+
+/** False if the number has an account. Otherwise nobody else can take it during this transaction. */
+export async function reservePhone(db: WritingDb, phone: string): Promise<boolean> {
+  await db.lock('phone', phone);
+  return !(await findAccountByPhone(db, phone));
+}
+
+export async function insertAccount(db: Db, account: Account) {
+  await db.query.insertInto('users').values(toRow(db, account)).execute();
 }
 
 export async function saveAccount(db: Db, account: Account) {
@@ -66,7 +84,7 @@ export const lockUser = compileOnce((query, { userId }: { userId: string }) =>
 export async function markLeaving({ query }: Db, id: string, at: string) {
   await query
     .updateTable('users')
-    .set({ phoneHash: null, passwordHash: '', deletionRequestedAt: at })
+    .set({ phoneHash: null, passwordHash: '', textAlerts: null, deletionRequestedAt: at })
     .where('id', '=', id)
     .execute();
 }

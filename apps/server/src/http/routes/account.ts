@@ -9,7 +9,7 @@ import {
 import {
   askForDeletion,
   askToChangePhone,
-  changeLocale,
+  changePreferences,
   showAccount,
 } from '../../application/accounts/account';
 import { changePassword } from '../../application/accounts/passwords';
@@ -29,10 +29,10 @@ export const accountEndpoints: Endpoint[] = [
     method: 'PATCH',
     url: '/account',
     audience: 'citizen',
-    summary: 'Change the language of text messages',
+    summary: 'Change the language, or whether to text about updates; what is left out stays',
     body: AccountBody,
     answers: [[200, User]],
-    handle: ({ context, session, body }) => changeLocale(context, session, body),
+    handle: ({ context, session, body }) => changePreferences(context, session, body),
   },
   {
     method: 'POST',
@@ -41,8 +41,9 @@ export const accountEndpoints: Endpoint[] = [
     summary: 'Change the password and end the other sessions',
     body: PasswordChangeBody,
     answers: [[204]],
-    refusals: ['wrongCredentials', 'rateLimited'],
-    handle: ({ context, session, body }) => changePassword(context, session, body),
+    refusals: ['wrongCredentials', 'samePassword', 'rateLimited'],
+    handle: ({ context, session, origin, body }) =>
+      changePassword(context, session, origin(), body),
   },
   {
     method: 'POST',
@@ -51,9 +52,9 @@ export const accountEndpoints: Endpoint[] = [
     summary: 'Send a code to a new phone number',
     body: PhoneAndPasswordBody,
     answers: [[200, Challenge]],
-    refusals: ['wrongCredentials', 'rateLimited', 'sendLimit', 'smsUnavailable'],
-    handle: ({ context, session, address, body }) =>
-      askToChangePhone(context, session, address(), body),
+    refusals: ['wrongCredentials', 'samePhone', 'rateLimited', 'sendLimit', 'smsUnavailable'],
+    handle: ({ context, session, origin, body }) =>
+      askToChangePhone(context, session, origin(), body),
   },
   {
     method: 'POST',
@@ -62,7 +63,7 @@ export const accountEndpoints: Endpoint[] = [
     summary: 'Send the code that confirms deleting the account',
     answers: [[200, Challenge]],
     refusals: ['sendLimit', 'smsUnavailable'],
-    handle: ({ context, session, address }) => askForDeletion(context, session, address()),
+    handle: ({ context, session, origin }) => askForDeletion(context, session, origin()),
   },
   {
     method: 'POST',
