@@ -1,6 +1,6 @@
 import { contentBody, type ContentName, type PublicContent } from '@complaints/contracts';
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
+import { sha256Hex } from '../device/storage/cipher';
 import type { Caller } from './exchange';
 import { jsonCalls } from './http';
 
@@ -11,7 +11,7 @@ export function contentApi(caller: Caller) {
 
     /** The server's content, or undefined if it is the same as `held`. */
     async changedContent<Name extends ContentName>(name: Name, held: PublicContent[Name]) {
-      const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, contentBody(held));
+      const hash = await sha256Hex(new TextEncoder().encode(contentBody(held)));
       const answer = await get<{ items?: unknown } | undefined>(`/${name}`, {
         headers: { 'If-None-Match': `W/"${hash}"` },
       });
