@@ -6,13 +6,17 @@ import { createSaveQueue } from '../domain/saveQueue';
 
 const NAME = 'challenge';
 
+/** Its moments are by the server's clock. */
 export type StoredChallenge = Readonly<{
   id: string;
   purpose: CodePurpose;
   phone: string;
+  /** Who was signed in when it was asked for. */
+  accountId?: string;
   resendAt: number;
+  /** When the server will neither take its code nor send another. */
   expiresAt: number;
-  /** A try went out, and no answer to it was seen. */
+  /** A try went out, and no answer to it was seen, so the code may be spent. */
   replyLost: boolean;
 }>;
 
@@ -25,9 +29,7 @@ export function storeChallenge(challenge: StoredChallenge | null): Promise<unkno
   return saves.add(NAME, save).catch(ignoreFailure);
 }
 
-export async function readLiveChallenge(): Promise<StoredChallenge | null> {
-  const challenge: StoredChallenge | null = JSON.parse((await readSecret(NAME)) ?? 'null');
-  if (!challenge || challenge.expiresAt > Date.now()) return challenge;
-  await storeChallenge(null);
-  return null;
+export async function readStoredChallenge(): Promise<StoredChallenge | null> {
+  await saves.settled();
+  return JSON.parse((await readSecret(NAME)) ?? 'null');
 }

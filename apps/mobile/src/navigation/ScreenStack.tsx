@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { usePreferences } from '../application/preferences';
 import { useSession } from '../application/session/session';
+import { useNoticeFor } from '../application/signIn/notice';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
 import { ChangePhoneScreen } from '../screens/account/ChangePhoneScreen';
 import { DeleteDataScreen } from '../screens/account/DeleteDataScreen';
@@ -10,6 +11,7 @@ import { ChatScreen } from '../screens/chat/ChatScreen';
 import { ImageViewerScreen } from '../screens/files/ImageViewerScreen';
 import { ConfirmationScreen } from '../screens/filing/ConfirmationScreen';
 import { FilingScreen } from '../screens/filing/FilingScreen';
+import { SignInHelpScreen } from '../screens/help/HelpScreen';
 import { TutorialScreen } from '../screens/help/TutorialScreen';
 import { BiometricOfferScreen, UnlockScreen } from '../screens/signIn/biometricScreens';
 import { ForgotPasswordScreen } from '../screens/signIn/ForgotPasswordScreen';
@@ -22,10 +24,20 @@ import { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
 import { RequestDetailScreen } from '../screens/tracking/RequestDetailScreen';
 import type { StackRoutes } from './routes';
 import { SectionTabs } from './SectionTabs';
+import { useAwaitedCode } from './useAwaitedCode';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const byRequest = ({ params }: { params: { requestId: string } }) => params.requestId;
+
+/** The key closes these when a session begins or ends. */
+const onBothSides = (side: string) => (
+  <Stack.Group navigationKey={side}>
+    <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+    <Stack.Screen name="SignInHelp" component={SignInHelpScreen} />
+    <Stack.Screen name="Tutorial" component={TutorialScreen} />
+  </Stack.Group>
+);
 
 const stages = {
   language: <Stack.Screen name="Language" component={LanguageScreen} />,
@@ -38,7 +50,7 @@ const stages = {
       <Stack.Screen name="Register" component={RegisterScreen} />
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
-      <Stack.Screen name="VerifyCode" navigationKey="signedOut" component={VerifyCodeScreen} />
+      {onBothSides('signedOut')}
     </>
   ),
   signedIn: (
@@ -49,12 +61,11 @@ const stages = {
       <Stack.Screen name="RequestDetail" component={RequestDetailScreen} getId={byRequest} />
       <Stack.Screen name="Chat" component={ChatScreen} getId={byRequest} />
       <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
-      <Stack.Screen name="Tutorial" component={TutorialScreen} />
       <Stack.Screen name="MyDetails" component={MyDetailsScreen} />
       <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
-      <Stack.Screen name="VerifyCode" navigationKey="signedIn" component={VerifyCodeScreen} />
+      {onBothSides('signedIn')}
     </>
   ),
 };
@@ -71,7 +82,8 @@ export function useStage(): keyof typeof stages {
 
 export function ScreenStack() {
   const stage = useStage();
-  const mustLogIn = useSession(({ notice }) => notice === 'expired' || notice === 'usePassword');
+  const mustLogIn = useNoticeFor('LogIn') !== null;
+  useAwaitedCode(stage);
   // A stage opens on its first screen. `initialRouteName` is read only when the stack mounts.
   const logIn = stage === 'signedOut' && <Stack.Screen name="LogIn" component={LogInScreen} />;
   return (

@@ -4,23 +4,18 @@ import type { RouteName } from './routes';
 const TRANSITION_MS = 500;
 
 // Lists what may be captured, so that a new screen is blocked until someone decides otherwise.
+// None of these shows a phone, an ID or a password.
 const capturable: readonly RouteName[] = [
   'Language',
   'FirstTutorial',
   'Welcome',
-  'Register',
-  'LogIn',
-  'ForgotPassword',
-  'NewPassword',
-  'VerifyCode',
   'Unlock',
   'BiometricOffer',
   'New',
   'Help',
+  'SignInHelp',
   'Account',
   'Tutorial',
-  'ChangePhone',
-  'ChangePassword',
   'DeleteData',
 ];
 

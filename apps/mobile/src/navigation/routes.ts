@@ -1,13 +1,15 @@
-import type { Attachment, Service } from '@complaints/contracts';
+import type { Attachment, CodePurpose, Service } from '@complaints/contracts';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { PhoneParts } from '../domain/formValues';
 
 export type TabRoutes = {
   Requests: undefined;
   New: undefined;
   Notifications: undefined;
   Help: undefined;
-  Account: { changed: 'phoneChanged' | 'passwordChanged' } | undefined;
+  Account: undefined;
 };
 
 export type StackRoutes = {
@@ -16,9 +18,11 @@ export type StackRoutes = {
   Welcome: undefined;
   Register: undefined;
   LogIn: { phone: string } | undefined;
-  ForgotPassword: undefined;
-  NewPassword: undefined;
-  VerifyCode: undefined;
+  ForgotPassword: { phone?: PhoneParts };
+  NewPassword: { phone: string; resetToken: string };
+  VerifyCode: { purpose: CodePurpose; phone: string };
+  /** Help, where there are no tabs. `topic` is the id of the question to open on. */
+  SignInHelp: { topic?: string };
   Unlock: undefined;
   BiometricOffer: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -1,108 +1,152 @@
-import type * as contract from '@complaints/contracts';
+import { limits, type Challenge, type CodePurpose } from '@complaints/contracts';
 import { create } from 'zustand';
 
-import { readLiveChallenge, storeChallenge } from '../../db/storedChallenge';
-import { noteConfirmingDeletion } from '../../db/storedSession';
+import {
+  readStoredChallenge,
+  storeChallenge,
+  type StoredChallenge,
+} from '../../db/storedChallenge';
 import { canUseBiometrics } from '../../device/security/biometrics';
-import { asFailure } from '../../domain/failure';
+import { asFailure, Failure } from '../../domain/failure';
+import { serverNow } from '../../domain/serverClock';
 import { publicApi, requireOnline } from '../session/connection';
-import { noteUser, refreshProfile } from '../session/profile';
+import { openAccount } from '../session/openAccount';
+import { noteUser, refreshProfile, useProfile } from '../session/profile';
 import { beginSession, endSession, useSession } from '../session/session';
+import { leaveNotice } from './notice';
 
-export const useChallenge = create(() => ({
-  id: '',
-  purpose: 'login' as contract.CodePurpose,
-  phone: '',
-  /** A moment rather than a count, since timers pause in the background. */
-  resendAt: 0,
-  expiresAt: 0,
-  /** A try went unanswered, so the code may already be spent. */
-  replyLost: false,
-  resumed: false,
-  resetToken: '',
-}));
+export type SentCode = Readonly<{ purpose: CodePurpose; phone: string }>;
 
-async function keepForRestart(replyLost = useChallenge.getState().replyLost): Promise<void> {
-  const { id, purpose, phone, resendAt, expiresAt } = useChallenge.getState();
-  if (useSession.getState().phase !== 'signedOut') return;
-  await storeChallenge({ id, purpose, phone, resendAt, expiresAt, replyLost });
+export type Verification =
+  | { outcome: 'done' }
+  | { outcome: 'resetAllowed'; resetToken: string }
+  /** An earlier try, whose reply was lost, may have used the code. */
+  | { outcome: 'spent' };
+
+/** The one code that is awaited. */
+const useChallenge = create(() => ({ awaited: null as StoredChallenge | null }));
+
+export const useResendAt = () => useChallenge(({ awaited }) => awaited?.resendAt ?? 0);
+
+const inSeconds = (seconds: number) => serverNow() + seconds * 1000;
+
+const apiOf = ({ accountId }: StoredChallenge) => (accountId ? openAccount().api : publicApi);
+
+function setAwaited(awaited: StoredChallenge | null): Promise<unknown> {
+  useChallenge.setState({ awaited });
+  return storeChallenge(awaited);
 }
 
-function noteSent({ challengeId, resendInSeconds, expiresInSeconds }: contract.Challenge): void {
-  const after = (seconds: number) => Date.now() + seconds * 1000;
-  const [resendAt, expiresAt] = [after(resendInSeconds), after(expiresInSeconds)];
-  useChallenge.setState({ id: challengeId, resendAt, expiresAt });
+function awaitedChallenge(): StoredChallenge {
+  const { awaited } = useChallenge.getState();
+  if (!awaited) throw new Failure('codeExpired');
+  return awaited;
 }
+
+const update = (change: Partial<StoredChallenge>) =>
+  setAwaited({ ...awaitedChallenge(), ...change });
 
 export async function startChallenge(
-  purpose: contract.CodePurpose,
-  phone: string,
-  ask: () => Promise<contract.Challenge>
-): Promise<void> {
+  sent: SentCode,
+  ask: () => Promise<Challenge>,
+  signal?: AbortSignal
+): Promise<SentCode> {
   await requireOnline();
-  noteSent(await ask());
-  useChallenge.setState({ purpose, phone, replyLost: false });
-  await keepForRestart();
+  const { challengeId, resendInSeconds } = await ask();
+  await setAwaited({
+    ...sent,
+    id: challengeId,
+    accountId: useProfile.getState().user?.id,
+    resendAt: inSeconds(resendInSeconds),
+    expiresAt: inSeconds(limits.resendWindowSeconds),
+    replyLost: false,
+  });
+  if (!signal?.aborted) return sent;
+  await setAwaited(null);
+  throw new Failure('cancelled');
 }
 
-export async function resendCode(): Promise<void> {
+/** Takes up a code that was awaited when the app ended, if it is this account's, or nobody's. */
+export async function resumeChallenge(accountId?: string): Promise<SentCode | null> {
+  const stored = await readStoredChallenge();
+  if (!stored) return null;
+  const usable = stored.accountId === accountId && stored.expiresAt > serverNow();
+  await setAwaited(usable ? stored : null);
+  return usable ? { purpose: stored.purpose, phone: stored.phone } : null;
+}
+
+export function abandonChallenge(): Promise<unknown> {
+  const { awaited } = useChallenge.getState();
+  if (awaited?.purpose === 'changePhone' && awaited.replyLost) leaveNotice('phoneMayHaveChanged');
+  return setAwaited(null);
+}
+
+export async function resendCode(signal?: AbortSignal): Promise<void> {
   await requireOnline();
-  noteSent(await publicApi.resend(useChallenge.getState().id));
-  await keepForRestart();
+  const challenge = awaitedChallenge();
+  try {
+    const sent = await apiOf(challenge).resend(challenge.id, signal);
+    const expiresAt = Math.max(challenge.expiresAt, inSeconds(sent.expiresInSeconds));
+    // A used challenge is never resent, so no lost try has spent this one.
+    await update({ resendAt: inSeconds(sent.resendInSeconds), expiresAt, replyLost: false });
+  } catch (error) {
+    const { code, details } = asFailure(error);
+    if (code === 'resendTooSoon')
+      await update({ resendAt: inSeconds(details.retryAfterSeconds ?? 0) });
+    if (code === 'codeExpired') await abandonChallenge();
+    throw error;
+  }
 }
 
-/** Takes up a code that was on its way when the app was ended. */
-export async function resumeChallenge(): Promise<void> {
-  const challenge = await readLiveChallenge();
-  if (challenge) useChallenge.setState({ ...challenge, resumed: true });
-}
-
-export function forgetChallenge(): Promise<unknown> {
-  useChallenge.setState({ resumed: false });
-  return storeChallenge(null);
-}
-
-async function spend(purpose: contract.CodePurpose, body: { challengeId: string; code: string }) {
-  if (purpose === 'reset') {
-    useChallenge.setState(await publicApi.verify<'reset'>(body));
-  } else if (purpose === 'changePhone') {
-    noteUser((await publicApi.verify<'changePhone'>(body)).user);
-  } else if (purpose === 'delete') {
-    await noteConfirmingDeletion(Date.now());
-    await publicApi.verify<'delete'>(body);
+async function spend(
+  challenge: StoredChallenge,
+  code: string,
+  signal?: AbortSignal
+): Promise<Verification> {
+  const { verify } = apiOf(challenge);
+  const body = { challengeId: challenge.id, code };
+  if (challenge.purpose === 'reset') {
+    return { outcome: 'resetAllowed', ...(await verify<'reset'>(body, signal)) };
+  }
+  if (challenge.purpose === 'changePhone') {
+    noteUser((await verify<'changePhone'>(body, signal)).user);
+    leaveNotice('phoneChanged');
+  } else if (challenge.purpose === 'delete') {
+    await verify<'delete'>(body, signal);
     await endSession('deleted');
   } else {
-    const { token, user } = await publicApi.verify<'login'>(body);
+    const { token, user } = await verify<'login'>(body, signal);
     useSession.setState({ offerBiometrics: await canUseBiometrics().catch(() => false) });
     await beginSession(token, user);
   }
+  return { outcome: 'done' };
 }
 
-/** `spent` means that an earlier try, whose reply was lost, may have used the code. */
-export async function verifyCode(code: string): Promise<'verified' | 'spent'> {
-  await requireOnline();
-  const { id, purpose, phone, replyLost } = useChallenge.getState();
-  await keepForRestart(true);
-  try {
-    await spend(purpose, { challengeId: id, code });
-    // A reset goes on to Log in, which is given the phone.
-    if (purpose !== 'reset') useChallenge.setState({ phone: '' });
-    void forgetChallenge();
-    return 'verified';
-  } catch (error) {
-    const failure = asFailure(error);
-    if (failure.unanswered) useChallenge.setState({ replyLost: true });
-    else if (replyLost && failure.code === 'codeExpired') {
-      if (purpose === 'register' || purpose === 'login') {
-        useSession.setState({ notice: 'codeUsed' });
-        return 'spent';
-      }
-      // The account tells: it has the new phone, or it is gone and this call ends the session.
-      const user = purpose === 'reset' ? null : await refreshProfile();
-      if (purpose === 'changePhone' && user?.phone === phone) return 'verified';
-    }
-    await keepForRestart();
-    if (purpose === 'delete' && !failure.unanswered) await noteConfirmingDeletion(undefined);
-    throw error;
+/** What it means that a code is refused as used or expired, after a try that went unanswered. */
+async function settleLostReply(challenge: StoredChallenge): Promise<Verification> {
+  if (!challenge.accountId) {
+    leaveNotice(challenge.purpose === 'reset' ? 'resetCodeUsed' : 'codeUsed');
+    return { outcome: 'spent' };
   }
+  // The account tells: it has the new phone, or the server answers that it is deleted.
+  const { phone } = await refreshProfile();
+  if (challenge.purpose === 'delete' || phone !== challenge.phone) throw new Failure('codeExpired');
+  leaveNotice('phoneChanged');
+  return { outcome: 'done' };
+}
+
+export async function verifyCode(code: string, signal?: AbortSignal): Promise<Verification> {
+  await requireOnline();
+  const challenge = awaitedChallenge();
+  // Stored first, since the app may be ended before the reply.
+  await update({ replyLost: true });
+  const verification = await spend(challenge, code, signal).catch(async (error) => {
+    const failure = asFailure(error);
+    if (failure.code === 'codeExpired' && challenge.replyLost) return settleLostReply(challenge);
+    if (failure.code === 'phoneTaken') await setAwaited(null);
+    else if (failure.status) await update({ replyLost: challenge.replyLost });
+    throw error;
+  });
+  await setAwaited(null);
+  return verification;
 }

@@ -1,36 +1,36 @@
-import type * as contract from '@complaints/contracts';
+// The five reasons for a code. Each call is abandoned when its `signal` aborts.
+import type { Clean, PhoneAndPasswordBody, RegisterBody } from '@complaints/contracts';
 
-import { startChallenge, useChallenge } from './challenge';
-import { publicApi, requireOnline } from '../session/connection';
+import { publicApi } from '../session/connection';
 import { openAccount } from '../session/openAccount';
-import { useProfile } from '../session/profile';
-import { useSession } from '../session/session';
+import { refreshProfile } from '../session/profile';
+import { startChallenge } from './challenge';
 
-type PhoneAndPassword = contract.Clean<typeof contract.PhoneAndPasswordBody>;
+type PhoneAndPassword = Clean<typeof PhoneAndPasswordBody>;
 
-export const register = (body: contract.Clean<typeof contract.RegisterBody>) =>
-  startChallenge('register', body.phone, () => publicApi.register(body));
-
-export const logIn = (body: PhoneAndPassword) =>
-  startChallenge('login', body.phone, () => publicApi.logIn(body));
-
-export const askPasswordReset = (phone: string) =>
-  startChallenge('reset', phone, () => publicApi.askReset(phone));
-
-export const askPhoneChange = (body: PhoneAndPassword) =>
-  startChallenge('changePhone', body.phone, () => openAccount().api.askPhoneChange(body));
-
-export const askDeletion = () =>
-  startChallenge('delete', useProfile.getState().user?.phone ?? '', openAccount().api.askDeletion);
-
-export async function finishPasswordReset(password: string): Promise<void> {
-  await requireOnline();
-  await publicApi.confirmReset({ resetToken: useChallenge.getState().resetToken, password });
-  useChallenge.setState({ resetToken: '', phone: '' });
-  useSession.setState({ notice: 'passwordReset' });
+export function register(body: Clean<typeof RegisterBody>, signal?: AbortSignal) {
+  const ask = () => publicApi.register(body, signal);
+  return startChallenge({ purpose: 'register', phone: body.phone }, ask, signal);
 }
 
-export async function changePassword(body: contract.Clean<typeof contract.PasswordChangeBody>) {
-  await requireOnline();
-  await openAccount().api.changePassword(body);
+export function logIn(body: PhoneAndPassword, signal?: AbortSignal) {
+  const ask = () => publicApi.logIn(body, signal);
+  return startChallenge({ purpose: 'login', phone: body.phone }, ask, signal);
+}
+
+export function askPasswordReset(phone: string, signal?: AbortSignal) {
+  const ask = () => publicApi.askReset(phone, signal);
+  return startChallenge({ purpose: 'reset', phone }, ask, signal);
+}
+
+export function askPhoneChange(body: PhoneAndPassword, signal?: AbortSignal) {
+  const ask = () => openAccount().api.askPhoneChange(body, signal);
+  return startChallenge({ purpose: 'changePhone', phone: body.phone }, ask, signal);
+}
+
+export async function askDeletion(signal?: AbortSignal) {
+  // Asked afresh: a change of number whose reply was lost would have left the old one here.
+  const { phone } = await refreshProfile();
+  const ask = () => openAccount().api.askDeletion(signal);
+  return startChallenge({ purpose: 'delete', phone }, ask, signal);
 }

@@ -6,6 +6,7 @@ const screenOfNotice = {
   expired: 'LogIn',
   usePassword: 'LogIn',
   codeUsed: 'LogIn',
+  resetCodeUsed: 'LogIn',
   passwordReset: 'LogIn',
   tryNewPassword: 'LogIn',
   phoneChanged: 'Account',
@@ -24,8 +25,12 @@ export function leaveNotice(notice: AccountNotice): void {
   useNotice.setState({ waiting: notice });
 }
 
+export function isNoticeWaiting(notice: AccountNotice): boolean {
+  return useNotice.getState().waiting === notice;
+}
+
 export function dropNotice(notice: AccountNotice): void {
-  if (useNotice.getState().waiting === notice) useNotice.setState({ waiting: null });
+  if (isNoticeWaiting(notice)) useNotice.setState({ waiting: null });
 }
 
 export function useNoticeFor(screen: NoticeScreen): AccountNotice | null {

@@ -1,3 +1,7 @@
+import { limits } from '@complaints/contracts';
+
+import { plural } from '../plural';
+
 export const app = {
   app: {
     name: 'Citizen Requests',
@@ -39,21 +43,31 @@ export const app = {
     wrongCredentials: 'The phone number or password is wrong.',
     notFound: 'This could not be found.',
     phoneTaken: 'This phone number already has an account. Log in with it, or use another.',
-    openLimit: 'You have 5 open requests of this kind. You can file another once one is answered.',
+    openLimit: `You have ${limits.openRequestsPerService} open requests of this kind. You can file another once one is answered.`,
     storageLimit: 'No more files can be stored. Remove some first.',
     chatUnassigned: 'You can write here once a department has been assigned to your request.',
     chatClosed: 'This request is closed, so no more messages can be sent.',
     codeExpired: 'This code has expired. Ask for a new one, or go back and start again.',
-    fileTooLarge: 'This file is larger than 10 MB.',
+    fileTooLarge: `This file is larger than ${limits.fileBytes / 2 ** 20} MB.`,
     fileType: 'Only PDF, JPG, PNG and DOCX files are accepted.',
     emptyFile: 'This file is empty.',
     validation: 'Some answers were not accepted. Check them and try again.',
     wrongCode: 'That code is wrong. Tries left: %{attemptsLeft}',
-    rateLimited: 'Too many tries. Wait a few minutes.',
+    rateLimited: 'Too many tries, or the service is busy. Try again later.',
     codeLocked: 'Too many wrong codes. Resend the code to try again.',
-    resendTooSoon: 'Wait a minute before asking for another code.',
-    sendLimit: 'Too many codes were sent. Try again in an hour.',
     smsUnavailable: 'Text messages cannot be sent right now. Try again shortly.',
     storageFull: 'The service cannot store anything right now. Try again later.',
+  },
+  /** Refusals for which the server says how long they last. */
+  locked: {
+    rateLimited: 'Too many tries, or the service is busy. Try again in %{wait}.',
+    codeLocked: 'Too many wrong codes. Try again in %{wait}.',
+    resendTooSoon: 'You can ask for another code in %{wait}.',
+    sendLimit: 'No more codes can be sent for now. Try again in %{wait}.',
+  },
+  wait: {
+    seconds: plural('1 second', '%{count} seconds'),
+    minutes: plural('1 minute', '%{count} minutes'),
+    hours: plural('1 hour', '%{count} hours'),
   },
 };

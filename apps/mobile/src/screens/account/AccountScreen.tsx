@@ -1,35 +1,31 @@
 import { locales, type Locale } from '@complaints/contracts';
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { changePreferences, usePreferences } from '../../application/preferences';
-import { refreshProfile } from '../../application/session/profile';
 import { logOut } from '../../application/session/session';
+import { chooseLanguage } from '../../application/signIn/language';
+import { setTextAlerts } from '../../application/signIn/textAlerts';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/layout';
 import { MenuRow } from '../../components/MenuRow';
-import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { ignoreFailure } from '../../domain/failure';
 import { appearances, type Appearance } from '../../domain/preferences';
 import { languageNames, useTranslation } from '../../i18n/translation';
-import type { TabRoutes } from '../../navigation/routes';
+import { WaitingNotice } from '../signIn/WaitingNotice';
 import { BiometricToggle } from './BiometricToggle';
-
-function chooseLanguage(language: string) {
-  changePreferences({ language: language as Locale });
-  refreshProfile().catch(ignoreFailure);
-}
+import { SettingSwitch } from './SettingSwitch';
+import { useFreshProfile } from './useFreshProfile';
 
 export function AccountScreen() {
   const { t, language } = useTranslation();
   const { navigate } = useNavigation();
-  const changed = useRoute<RouteProp<TabRoutes, 'Account'>>().params?.changed;
+  const textAlerts = useFreshProfile().user?.textAlerts === true;
   const appearance = usePreferences((preferences) => preferences.appearance);
   return (
     <Page title={t('tabs.Account')} readOnly>
-      {changed && <Notice tone="action" text={t(`account.${changed}`)} />}
+      <WaitingNotice screen="Account" />
       <Panel style={styles.menu}>
         <MenuRow
           icon="account-outline"
@@ -47,6 +43,12 @@ export function AccountScreen() {
           onPress={() => navigate('ChangePassword')}
         />
       </Panel>
+      <SettingSwitch
+        label={t('account.textAlerts')}
+        hint={t('account.textAlertsHint')}
+        on={textAlerts}
+        onChange={setTextAlerts}
+      />
       <BiometricToggle />
       <Panel>
         <AppText size="strong">{t('account.language')}</AppText>
@@ -54,7 +56,7 @@ export function AccountScreen() {
           label={t('account.language')}
           options={locales.map((value) => ({ value, label: languageNames[value] }))}
           value={language}
-          onChange={chooseLanguage}
+          onChange={(value) => chooseLanguage(value as Locale)}
         />
         <AppText size="strong">{t('account.appearance')}</AppText>
         <ChoiceChips

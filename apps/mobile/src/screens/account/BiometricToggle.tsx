@@ -1,38 +1,25 @@
 import { useEffect, useState } from 'react';
-import { Switch } from 'react-native';
 
-import { canUseBiometrics, setBiometrics } from '../../application/signIn/biometricUnlock';
 import { useSession } from '../../application/session/session';
-import { AppText } from '../../components/AppText';
-import { Grow, Panel, Row } from '../../components/layout';
-import { FailureNotice } from '../../components/Notice';
+import { canUseBiometrics, setBiometrics } from '../../application/signIn/biometricUnlock';
 import { ignoreFailure } from '../../domain/failure';
-import { usePalette } from '../../theme/palette';
-import { useAction } from '../shared/useAction';
+import { useTranslation } from '../../i18n/translation';
 import { useBiometricPrompt } from '../shared/useBiometricPrompt';
+import { SettingSwitch } from './SettingSwitch';
 
 export function BiometricToggle() {
+  const { t } = useTranslation();
   const prompt = useBiometricPrompt();
-  const { action } = usePalette();
   const on = useSession(({ biometricsOn }) => biometricsOn);
   const [possible, setPossible] = useState(false);
-  const switching = useAction(() => setBiometrics(!on, prompt));
   useEffect(() => void canUseBiometrics().then(setPossible, ignoreFailure), []);
   if (!possible) return null;
   return (
-    <Panel>
-      <Row>
-        <Grow>
-          <AppText>{prompt.message}</AppText>
-        </Grow>
-        <Switch
-          aria-label={prompt.message}
-          value={on}
-          onValueChange={switching.run}
-          trackColor={{ true: action }}
-        />
-      </Row>
-      <FailureNotice {...switching} />
-    </Panel>
+    <SettingSwitch
+      label={t('signIn.biometrics')}
+      hint={t('signIn.biometricsBody')}
+      on={on}
+      onChange={(wanted) => setBiometrics(wanted, prompt)}
+    />
   );
 }

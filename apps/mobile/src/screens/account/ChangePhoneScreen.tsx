@@ -7,15 +7,17 @@ import { Page } from '../../components/Page';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readForm } from '../../validation/readForm';
-import { useShortForm } from '../shared/useShortForm';
+import { usePhoneForm } from '../signIn/usePhoneForm';
 
 export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>) {
   const { t } = useTranslation();
-  const { form, footer } = useShortForm({
-    label: t('signIn.sendCode'),
+  const { form, footer } = usePhoneForm({
     read: (values) => readForm(PhoneAndPasswordBody, values),
-    send: (body) => askPhoneChange(body).then(() => navigation.navigate('VerifyCode')),
-    blame: ({ code }) => code === 'wrongCredentials' && ['password', t('account.wrongPassword')],
+    askForCode: askPhoneChange,
+    blame: {
+      wrongCredentials: ['password', t('account.wrongPassword')],
+      samePhone: ['phone', t('account.samePhone')],
+    },
   });
   return (
     <Page title={t('account.changePhone')} onBack={navigation.goBack}>

@@ -4,11 +4,13 @@ import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAction } from '../shared/useAction';
+import { useScreenAction } from '../shared/useScreenAction';
 
 export function DeleteDataScreen({ navigation }: ScreenProps<'DeleteData'>) {
   const { t } = useTranslation();
-  const asking = useAction(() => askDeletion().then(() => navigation.navigate('VerifyCode')));
+  const asking = useScreenAction(async (signal) =>
+    navigation.navigate('VerifyCode', await askDeletion(signal))
+  );
   return (
     <Page title={t('account.deletion')} onBack={navigation.goBack}>
       <Notice tone="attention" text={t('account.deletionBody')} />

@@ -1,13 +1,14 @@
-import { useProfile } from '../../application/session/profile';
 import { LabelledValue } from '../../components/LabelledValue';
 import { Panel } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
+import { useFreshProfile } from './useFreshProfile';
 
 export function MyDetailsScreen({ navigation }: ScreenProps<'MyDetails'>) {
-  const { t, moment } = useTranslation();
-  const { user } = useProfile();
+  const { t, day } = useTranslation();
+  const { user, unchecked } = useFreshProfile();
   return (
     <Page title={t('account.profile')} onBack={navigation.goBack}>
       {user && (
@@ -15,12 +16,13 @@ export function MyDetailsScreen({ navigation }: ScreenProps<'MyDetails'>) {
           <LabelledValue label={t('signIn.fullName')} value={user.fullName} />
           <LabelledValue
             label={t('signIn.nationalId')}
-            value={user.nationalId ?? t('filing.notGiven')}
+            value={user.nationalId ?? t('missing.answer')}
           />
           <LabelledValue label={t('signIn.phone')} value={user.phone} />
-          <LabelledValue label={t('account.since')} value={moment(user.createdAt)} />
+          <LabelledValue label={t('account.since')} value={day(user.createdAt)} />
         </Panel>
       )}
+      {unchecked && <Notice text={t('account.profileUnchecked')} />}
     </Page>
   );
 }

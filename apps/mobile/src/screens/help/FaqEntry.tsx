@@ -22,16 +22,18 @@ function followLink(url: string): boolean {
   return false;
 }
 
-export function FaqEntry({ item }: Readonly<{ item: FaqItem }>) {
+type Props = Readonly<{ item: FaqItem; startsOpen: boolean }>;
+
+export function FaqEntry({ item, startsOpen }: Props) {
   const { either, rtl } = useTranslation();
   const palette = usePalette();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(startsOpen);
   const look = StyleSheet.create({
     body: { ...typeScale.body, color: palette.ink },
     textgroup: { textAlign: textStartAlign(rtl), writingDirection: rtl ? 'rtl' : 'ltr' },
     strong: { ...typeScale.strong, fontWeight: 'normal' },
     link: { color: palette.action },
-    code_inline: { backgroundColor: palette.field, borderWidth: 0, padding: 0 },
+    code_inline: { backgroundColor: palette.divider, borderWidth: 0, padding: 0 },
   });
   return (
     <Panel style={styles.entry}>

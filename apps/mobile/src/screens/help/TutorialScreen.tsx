@@ -9,24 +9,32 @@ import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { announce } from '../../device/ui/screenReader';
 import { useTranslation } from '../../i18n/translation';
 import { useFreshContent } from '../shared/useFreshContent';
+import { LanguageSwitch } from '../signIn/LanguageSwitch';
 
 export function TutorialScreen() {
   const { t, either } = useTranslation();
   const navigation = useNavigation();
   const slides = useFreshContent('tutorials');
-  const [index, setIndex] = useState(0);
+  const [turned, setTurned] = useState(0);
+  // The authority's own slides may arrive meanwhile, and be fewer.
+  const index = Math.min(turned, slides.length - 1);
   const [slide, next] = slides.slice(index);
   const reopened = navigation.canGoBack();
   const finish = () => (reopened ? navigation.goBack() : changePreferences({ tutorialSeen: true }));
 
   function advance() {
     if (!next) return finish();
-    setIndex(index + 1);
+    setTurned(index + 1);
     announce(either(next.titleAr, next.titleEn));
   }
 
   return (
-    <Page title={t('help.tutorials')} onBack={reopened ? finish : undefined}>
+    <Page
+      title={t('help.tutorials')}
+      onBack={reopened ? finish : undefined}
+      actions={!reopened && <LanguageSwitch />}
+      readOnly
+    >
       {slide && (
         <IllustratedMessage
           picture={slide.id}
@@ -35,9 +43,13 @@ export function TutorialScreen() {
         />
       )}
       <AppText size="detail" tone="mutedInk" centred>
-        {t('filing.step', { step: index + 1, steps: slides.length })}
+        {t('help.slide', { slide: index + 1, slides: slides.length })}
       </AppText>
-      <ActionButton label={t(next ? 'signIn.next' : 'signIn.done')} onPress={advance} />
+      <ActionButton
+        label={t(next ? 'signIn.next' : 'signIn.done')}
+        repeatable={!!next}
+        onPress={advance}
+      />
       {next && <ActionButton look="plain" label={t('signIn.skip')} onPress={finish} />}
     </Page>
   );

@@ -1,30 +1,34 @@
 import { ActionButton } from '../../components/ActionButton';
 import { useCheckedForm } from '../../components/form/useCheckedForm';
 import { FailureNotice } from '../../components/Notice';
-import { asFailure, type Failure } from '../../domain/failure';
+import { asFailure, type FailureCode } from '../../domain/failure';
 import type { FormValues } from '../../domain/formValues';
 import type { Reading } from '../../validation/problems';
-import { useAction } from './useAction';
+import { useScreenAction } from './useScreenAction';
 
-type Setup<Value> = Readonly<{
+export type ShortFormSetup<Value> = Readonly<{
   label: string;
+  danger?: boolean;
   initial?: FormValues;
   read(values: FormValues): Reading<Value>;
-  send(value: Value): Promise<unknown>;
+  onChange?(): void;
+  /** Leaving the screen aborts `signal`. */
+  send(value: Value, signal: AbortSignal): Promise<unknown>;
   /** The field and words for a refusal that is about one field. */
-  blame?(failure: Failure): readonly [string, string] | false;
+  blame?: Partial<Record<FailureCode, readonly [field: string, message: string]>>;
 }>;
 
 /** A form of a few fields with one button. `footer` is that button and any failure. */
-export function useShortForm<Value>({ label, initial = {}, read, send, blame }: Setup<Value>) {
-  const { form, validate, showRefusal } = useCheckedForm(initial, read);
-  const sending = useAction(async () => {
+export function useShortForm<Value>(setup: ShortFormSetup<Value>) {
+  const { label, danger, initial = {}, read, onChange, send, blame } = setup;
+  const { form, validate, showRefusal } = useCheckedForm(initial, read, onChange);
+  const sending = useScreenAction(async (signal) => {
     const reading = validate();
     if (!reading.ok) return form.setFocus(Object.keys(reading.problems)[0] ?? '');
     try {
-      await send(reading.value);
+      await send(reading.value, signal);
     } catch (error) {
-      const blamed = blame?.(asFailure(error));
+      const blamed = blame?.[asFailure(error).code];
       if (!blamed) throw error;
       showRefusal(...blamed);
     }
@@ -32,8 +36,8 @@ export function useShortForm<Value>({ label, initial = {}, read, send, blame }: 
   const footer = (
     <>
       <FailureNotice {...sending} />
-      <ActionButton label={label} busy={sending.busy} onPress={sending.run} />
+      <ActionButton label={label} danger={danger} busy={sending.busy} onPress={sending.run} />
     </>
   );
-  return { form, footer, submit: sending.run };
+  return { form, footer, submit: sending.run, failure: sending.failure };
 }

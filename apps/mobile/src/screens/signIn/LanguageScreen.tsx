@@ -13,7 +13,7 @@ export function LanguageScreen() {
   return (
     <Page title={t('app.name')}>
       <IllustratedMessage
-        picture="account"
+        picture="language"
         title={`${ar.signIn.chooseLanguage}\n${en.signIn.chooseLanguage}`}
       />
       {locales.map((language) => (

@@ -3,21 +3,22 @@ import { RegisterBody } from '@complaints/contracts';
 import { register } from '../../application/signIn/credentials';
 import { PhoneField } from '../../components/form/choiceFields';
 import { IdNumberField, NewPasswordFields, TextField } from '../../components/form/textFields';
+import { Footnote } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { readNewPasswordForm } from '../../validation/newPasswordForm';
-import { useShortForm } from '../shared/useShortForm';
+import { usePhoneForm } from './usePhoneForm';
 
 export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
   const { t, language } = useTranslation();
-  const { form, footer } = useShortForm({
-    label: t('signIn.sendCode'),
+  const { form, footer } = usePhoneForm({
     read: (values) => readNewPasswordForm(RegisterBody, { ...values, locale: language }),
-    send: (body) => register(body).then(() => navigation.navigate('VerifyCode')),
+    askForCode: register,
   });
   return (
     <Page title={t('signIn.register')} onBack={navigation.goBack}>
+      <Footnote icon="shield-lock-outline" text={t('signIn.whoSees')} />
       <TextField
         form={form}
         name="fullName"

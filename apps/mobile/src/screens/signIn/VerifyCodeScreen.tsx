@@ -1,70 +1,94 @@
-import { VerifyBody } from '@complaints/contracts';
+import { formatPhone, VerifyBody, type CodePurpose } from '@complaints/contracts';
 import { useEffect, useState } from 'react';
 
 import {
-  forgetChallenge,
+  abandonChallenge,
   resendCode,
-  useChallenge,
   verifyCode,
+  type Verification,
 } from '../../application/signIn/challenge';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { TextField } from '../../components/form/textFields';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import type { FormValues } from '../../domain/formValues';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
+import type { Reading } from '../../validation/problems';
 import { readForm } from '../../validation/readForm';
-import { useAction } from '../shared/useAction';
+import { useScreenAction } from '../shared/useScreenAction';
 import { useShortForm } from '../shared/useShortForm';
-import { restartAtLogIn } from './restartAtLogIn';
+import { HelpButton } from './HelpButton';
+import { LanguageSwitch } from './LanguageSwitch';
+import { ResendButton } from './ResendButton';
 
-function ResendButton() {
-  const { t } = useTranslation();
-  const resendAt = useChallenge((challenge) => challenge.resendAt);
-  const [now, setNow] = useState(Date.now);
-  const [resent, setResent] = useState(false);
-  const resending = useAction(() => resendCode().then(() => setResent(true)));
-  useEffect(() => {
-    const ticking = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(ticking);
-  }, []);
-  const seconds = Math.ceil((resendAt - now) / 1000);
-  return (
-    <>
-      {resent && seconds > 0 && <Notice tone="action" text={t('signIn.resent')} />}
-      <FailureNotice {...resending} />
-      <ActionButton
-        look="plain"
-        label={t(seconds > 0 ? 'signIn.resendIn' : 'signIn.resend', { seconds })}
-        disabled={seconds > 0}
-        busy={resending.busy}
-        onPress={resending.run}
-      />
-    </>
-  );
+function wordingFor(purpose: CodePurpose) {
+  const deleting = purpose === 'delete';
+  // The server does not say whether a reset's number has an account, or was sent anything.
+  const unsure = purpose === 'reset';
+  return {
+    title: deleting ? 'account.confirmDeletion' : 'signIn.verifyTitle',
+    action: deleting ? 'account.deleteNow' : 'signIn.verify',
+    sent: unsure ? 'signIn.codeSentIfKnown' : 'signIn.codeSent',
+    resent: unsure ? 'signIn.resentIfKnown' : 'signIn.resent',
+  } as const;
 }
 
-export function VerifyCodeScreen({ navigation }: ScreenProps<'VerifyCode'>) {
+function readCode(values: FormValues): Reading<string> {
+  // The use case adds the real challenge.
+  const reading = readForm(VerifyBody, { ...values, challengeId: 'awaited' });
+  if (reading.ok) return { ok: true, value: reading.value.code };
+  return { ok: false, problems: { code: { code: 'codeDigits' } } };
+}
+
+type CodeFormProps = ScreenProps<'VerifyCode'> & Readonly<{ resent: boolean; onResent(): void }>;
+
+function CodeForm({ navigation, route, resent, onResent }: CodeFormProps) {
   const { t } = useTranslation();
-  const { id, purpose, phone } = useChallenge();
-  useEffect(() => navigation.addListener('beforeRemove', forgetChallenge), [navigation]);
-  const { form, footer, submit } = useShortForm({
-    label: t('signIn.verify'),
-    read(values) {
-      const reading = readForm(VerifyBody, { ...values, challengeId: id });
-      return reading.ok ? reading : { ok: false, problems: { code: { code: 'codeDigits' } } };
-    },
-    async send({ code }) {
-      if ((await verifyCode(code)) === 'spent') restartAtLogIn(navigation, phone);
-      else if (purpose === 'reset') navigation.replace('NewPassword');
-      else if (purpose === 'changePhone')
-        navigation.popTo('Tabs', { screen: 'Account', params: { changed: 'phoneChanged' } });
-    },
+  const { purpose, phone } = route.params;
+  const wording = wordingFor(purpose);
+
+  // A fresh Log in with the phone filled in. An earlier one may still hold a wrong password.
+  const logIn = [{ name: 'Welcome' }, { name: 'LogIn', params: { phone } }] as const;
+  const goToLogIn = () => navigation.reset({ index: 1, routes: [...logIn] });
+
+  function goOn(verification: Verification) {
+    if (verification.outcome === 'spent') goToLogIn();
+    else if (verification.outcome === 'resetAllowed') {
+      const params = { phone, resetToken: verification.resetToken };
+      navigation.reset({ index: 2, routes: [...logIn, { name: 'NewPassword', params }] });
+    } else if (purpose === 'changePhone') navigation.popTo('Tabs', { screen: 'Account' });
+  }
+
+  const resending = useScreenAction((signal) => resendCode(signal).then(onResent));
+  const { form, footer, submit, failure } = useShortForm({
+    label: t(wording.action),
+    danger: purpose === 'delete',
+    read: readCode,
+    send: (code, signal) => verifyCode(code, signal).then(goOn),
   });
+
+  if (failure?.code === 'phoneTaken') {
+    const registering = purpose === 'register';
+    return (
+      <Notice tone="attention" text={t(registering ? 'failure.phoneTaken' : 'account.phoneTaken')}>
+        {registering && <ActionButton label={t('signIn.logIn')} onPress={goToLogIn} />}
+        <ActionButton look="outlined" label={t('signIn.otherNumber')} onPress={navigation.goBack} />
+      </Notice>
+    );
+  }
+  if (resending.failure?.code === 'codeExpired') {
+    return (
+      <Notice tone="attention" text={t('signIn.cannotResend')}>
+        <ActionButton label={t('signIn.startAgain')} onPress={navigation.goBack} />
+      </Notice>
+    );
+  }
   return (
-    <Page title={t('signIn.verifyTitle')} onBack={navigation.goBack}>
-      <AppText>{t('signIn.codeSent', { phone })}</AppText>
+    <>
+      {purpose === 'delete' && <Notice tone="attention" text={t('account.codeDeletes')} />}
+      <AppText>{t(wording.sent, { phone: formatPhone(phone) })}</AppText>
       <TextField
         form={form}
         name="code"
@@ -73,11 +97,39 @@ export function VerifyCodeScreen({ navigation }: ScreenProps<'VerifyCode'>) {
           digits: true,
           inputMode: 'numeric',
           autoComplete: 'one-time-code',
-          onSubmitEditing: submit,
+          // Closing the keyboard must not delete an account.
+          onSubmitEditing: purpose === 'delete' ? undefined : submit,
         }}
       />
       {footer}
-      <ResendButton />
+      {resent && !failure && !resending.failure && (
+        <Notice tone="action" text={t(wording.resent)} />
+      )}
+      <FailureNotice {...resending} />
+      <ResendButton busy={resending.busy} onPress={resending.run} />
+    </>
+  );
+}
+
+export function VerifyCodeScreen(props: ScreenProps<'VerifyCode'>) {
+  const { t } = useTranslation();
+  const { navigation, route } = props;
+  const [resends, setResends] = useState(0);
+  useEffect(() => navigation.addListener('beforeRemove', abandonChallenge), [navigation]);
+  return (
+    <Page
+      title={t(wordingFor(route.params.purpose).title)}
+      onBack={navigation.goBack}
+      actions={<LanguageSwitch />}
+    >
+      {/* Each new code gets a new form, without the last one's digits or error. */}
+      <CodeForm
+        key={resends}
+        {...props}
+        resent={resends > 0}
+        onResent={() => setResends(resends + 1)}
+      />
+      <HelpButton topic="code" />
     </Page>
   );
 }

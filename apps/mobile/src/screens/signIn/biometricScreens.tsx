@@ -16,7 +16,7 @@ export function BiometricOfferScreen() {
   const enabling = useAction(() => setBiometrics(true, prompt));
   return (
     <Page title={t('signIn.biometrics')}>
-      <IllustratedMessage picture="account" body={t('signIn.biometricsBody')} />
+      <IllustratedMessage picture="biometrics" body={t('signIn.biometricsBody')} />
       <FailureNotice {...enabling} />
       <ActionButton
         label={t('signIn.enable')}
@@ -37,7 +37,7 @@ export function UnlockScreen() {
   useEffect(() => void askAtOnce(), []);
   return (
     <Page title={t('app.name')}>
-      <IllustratedMessage picture="account" title={t('signIn.biometrics')} />
+      <IllustratedMessage picture="locked" title={t('signIn.biometrics')} />
       <FailureNotice {...unlocking} />
       <ActionButton
         label={t('signIn.unlock')}

@@ -20,13 +20,18 @@ const readPhone = (country, number) =>
 
 afterEach(() => jest.useRealTimers());
 
-test.each(['١٢٣٤٥٦', '۱۲۳۴۵۶', '123 456'])('the code %s reads as 123456', (code) => {
-  expect(readForm(VerifyBody, { challengeId: 'c', code }).value.code).toBe('123456');
-});
+test.each(['١٢٣٤٥٦', '۱۲۳۴۵۶', '123 456', '123-456', 'رمز التحقق: 123456. لا تشاركه مع أحد.'])(
+  'the code %s reads as 123456',
+  (code) => {
+    expect(readForm(VerifyBody, { challengeId: 'c', code }).value.code).toBe('123456');
+  }
+);
 
 test.each([
   ['DE', '00963 944 567 890', '+963944567890'],
   ['', '+49 0151-23456789', '+4915123456789'],
+  ['DE', '0151/23456789', '+4915123456789'],
+  ['DE', '4915123456789', '+4915123456789'],
   ['SY', '0944567890', '+963944567890'],
   ['SY', '٠٩٤٤٥٦٧٨٩٠', '+963944567890'],
   ['DE', '\u202d+963 944 567 890\u202c', '+963944567890'],
@@ -44,6 +49,11 @@ test('an Arabic password is accepted, and its confirmation must match', () => {
   expect(readNewPasswordForm(ResetConfirmBody, { ...values, confirmation: 'x' }).problems).toEqual({
     confirmation: { code: 'passwordsDiffer' },
   });
+});
+
+test('a password is sent as typed, and its confirmation may use the other digits', () => {
+  const values = { resetToken: 't', password: 'كلمةسرية١٢', confirmation: 'كلمةسرية12' };
+  expect(readNewPasswordForm(ResetConfirmBody, values).value.password).toBe('كلمةسرية١٢');
 });
 
 test.each([

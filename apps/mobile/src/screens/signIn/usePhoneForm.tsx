@@ -1,0 +1,53 @@
+import { formatPhone, looksLikeMobile } from '@complaints/contracts';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import type { SentCode } from '../../application/signIn/challenge';
+import { ActionButton } from '../../components/ActionButton';
+import { Notice } from '../../components/Notice';
+import { useTranslation } from '../../i18n/translation';
+import { useShortForm, type ShortFormSetup } from '../shared/useShortForm';
+
+type Setup<Value> = Pick<ShortFormSetup<Value>, 'initial' | 'read' | 'blame'> &
+  Readonly<{ askForCode(value: Value, signal: AbortSignal): Promise<SentCode> }>;
+
+/** A form that has a code texted to a typed number, after a question if it looks mistyped. */
+export function usePhoneForm<Value extends { phone: string }>({
+  askForCode,
+  ...setup
+}: Setup<Value>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [doubted, setDoubted] = useState<string | null>(null);
+  const confirmed = useRef<string>(null);
+  const { form, footer, submit } = useShortForm<Value>({
+    ...setup,
+    label: t('signIn.sendCode'),
+    onChange: () => setDoubted(null),
+    async send(value, signal) {
+      const { phone } = value;
+      if (!looksLikeMobile(phone) && phone !== confirmed.current) setDoubted(phone);
+      else navigation.navigate('VerifyCode', await askForCode(value, signal));
+    },
+  });
+
+  function correct() {
+    setDoubted(null);
+    form.setFocus('phone');
+  }
+
+  function insist() {
+    confirmed.current = doubted;
+    setDoubted(null);
+    void submit();
+  }
+
+  if (!doubted) return { form, footer };
+  const question = (
+    <Notice tone="attention" text={t('signIn.isNumberRight', { phone: formatPhone(doubted) })}>
+      <ActionButton label={t('signIn.correctNumber')} onPress={correct} />
+      <ActionButton look="outlined" label={t('signIn.numberIsRight')} onPress={insist} />
+    </Notice>
+  );
+  return { form, footer: question };
+}
