@@ -27,6 +27,9 @@ export const limits = {
   erasePromiseDays: 30,
 } as const;
 
+/** The file limit as people are told it. */
+export const fileMegabytes = limits.fileBytes / MEBIBYTE;
+
 /** The accepted kinds of file, by extension. */
 export const fileMimes = {
   pdf: 'application/pdf',

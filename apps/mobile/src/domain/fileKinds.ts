@@ -7,7 +7,15 @@ export type PhotoKind = Exclude<FileKind, 'pdf' | 'docx'>;
 
 /** Why a picked file was not attached. */
 export type FileRefusal =
-  'tooLarge' | 'wrongType' | 'empty' | 'unreadable' | 'heic' | 'tooMany' | 'notSaved';
+  | 'tooLarge'
+  | 'photoTooLarge'
+  | 'wrongType'
+  | 'empty'
+  | 'unreadable'
+  | 'heic'
+  | 'tooMany'
+  | 'notSaved'
+  | 'lost';
 
 const textAt = (bytes: Uint8Array, offset: number, length: number) =>
   String.fromCharCode(...bytes.subarray(offset, offset + length));

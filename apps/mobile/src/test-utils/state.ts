@@ -42,6 +42,7 @@ function newState() {
     direction: { allowed: true, forced: false },
     touches: [],
     picks: [],
+    sheetOpen: false,
     lastTap: null,
     notificationHandler: null,
     netInfoSettings: null,
@@ -51,13 +52,14 @@ function newState() {
   };
 }
 
-globalThis.fakePhone ??= { state: newState(), launch: 0, listeners: new Set() };
+// Bound at load, so that two module registries can each have a phone.
+const fakePhone = (globalThis.fakePhone ??= { state: newState(), launch: 0, listeners: new Set() });
 
-export const state = () => globalThis.fakePhone.state;
+export const state = () => fakePhone.state;
 
 export function resetState() {
   for (const database of state().databases.values()) database.close();
-  globalThis.fakePhone.state = newState();
+  fakePhone.state = newState();
 }
 
 export function failIfDue(kind) {
@@ -68,20 +70,20 @@ export function failIfDue(kind) {
 
 export function listen(event, handler) {
   const listener = { event, handler };
-  globalThis.fakePhone.listeners.add(listener);
-  return { remove: () => void globalThis.fakePhone.listeners.delete(listener) };
+  fakePhone.listeners.add(listener);
+  return { remove: () => void fakePhone.listeners.delete(listener) };
 }
 
 export function emit(event, value?) {
-  for (const listener of [...globalThis.fakePhone.listeners]) {
+  for (const listener of [...fakePhone.listeners]) {
     if (listener.event === event) listener.handler(value);
   }
 }
 
 // This module is loaded afresh with each launch, so it knows which one its callers belong to.
-const launch = globalThis.fakePhone.launch;
+const launch = fakePhone.launch;
 
-export const isKilled = () => launch !== globalThis.fakePhone.launch;
+export const isKilled = () => launch !== fakePhone.launch;
 
 export const never = () => new Promise(() => {});
 

@@ -26,7 +26,7 @@ export type PreparedFile = Readonly<{
 function sizeRefusal(size: number, source: PickSource): FileRefusal | null {
   if (size === 0) return 'empty';
   if (size <= (source === 'camera' ? MAX_CAMERA_BYTES : limits.fileBytes)) return null;
-  return 'tooLarge';
+  return source === 'gallery' ? 'photoTooLarge' : 'tooLarge';
 }
 
 /** A picked file's bytes. It is measured first, so that a huge one is never read. */

@@ -1,6 +1,8 @@
+import { fileMegabytes, limits } from '@complaints/contracts';
+
 export const files = {
   files: {
-    rules: 'Attaching files is optional. Up to 10 files of 10 MB each: PDF, JPG, PNG or DOCX.',
+    rules: `Attaching files is optional. Up to ${limits.filesPerSubmission} files of ${fileMegabytes} MB each: PDF, JPG, PNG or DOCX.`,
     location: 'Location is removed from photos before they are sent.',
     camera: 'Take a photo',
     gallery: 'Choose from gallery',
@@ -19,15 +21,21 @@ export const files = {
     open: 'Open',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    moveLeft: 'Move left',
+    moveRight: 'Move right',
     leavesApp: 'This file will open in another app, which may keep a copy.',
   },
   refusal: {
-    tooLarge: 'This file is larger than 10 MB.',
+    tooLarge: `This file is larger than ${fileMegabytes} MB.`,
+    photoTooLarge: `This photo is larger than ${fileMegabytes} MB. Use “Take a photo” instead, which makes it smaller.`,
     wrongType: 'This is not a PDF, JPG, PNG or DOCX file.',
     empty: 'This file is empty.',
     unreadable: 'This file could not be read.',
     heic: 'This HEIC photo cannot be read here. Save it as JPG and add it again.',
-    tooMany: 'Not added: the limit is 10 files.',
+    tooMany: `Not added: the limit is ${limits.filesPerSubmission} files.`,
+    lost: 'The app closed before this file was saved. Add it again.',
     notSaved: 'This file could not be saved on the phone.',
   },
 };

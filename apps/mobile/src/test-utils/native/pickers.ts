@@ -5,6 +5,8 @@ import { leaveInCache } from './disk';
 export const UIImagePickerPreferredAssetRepresentationMode = { Current: 'current' };
 
 function pick(folder, nameField) {
+  if (process.env.EXPO_OS === 'ios' && state().sheetOpen)
+    throw new Error('iOS presents nothing over a sheet that is leaving.');
   const assets = (state().picks.shift() ?? []).map(({ name, bytes }) => ({
     [nameField]: name,
     uri: leaveInCache(folder, name, bytes),

@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { phoneFetch } from '../native/fetch';
 import { state } from '../state';
 
@@ -31,8 +33,6 @@ jest.mock('expo-web-browser', () => require('../native/system').webBrowser);
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   digest: (algorithm, bytes) => require('node:crypto').subtle.digest(algorithm, bytes),
-  digestStringAsync: async (algorithm, text) =>
-    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
 
@@ -54,6 +54,7 @@ jest.mock('react-native/Libraries/Linking/Linking', () => ({
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => require('../native/views').datePicker);
+jest.mock('@expo/ui/community/bottom-sheet', () => require('../native/bottomSheet'));
 jest.mock('expo-font', () => require('../native/views').fonts);
 // Not flash-list's jestSetup, which names an export that 2.0.2 does not have.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

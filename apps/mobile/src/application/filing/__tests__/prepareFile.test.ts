@@ -48,7 +48,7 @@ test("only the app's camera may give a photo over the limit", async () => {
   const { name, bytes } = await samplePhoto();
   const large = { name, bytes: Buffer.concat([bytes], limits.fileBytes + 1) };
 
-  expect(await pickAndPrepare(large, 'gallery')).toBe('tooLarge');
+  expect(await pickAndPrepare(large, 'gallery')).toBe('photoTooLarge');
   expect(await pickAndPrepare(large, 'documents')).toBe('tooLarge');
   expect((await pickAndPrepare(large, 'camera')).bytes.length).toBeLessThan(limits.fileBytes);
   expect(await pickAndPrepare(samplePdf({ sizeBytes: limits.fileBytes + 1 }), 'camera')).toBe(
