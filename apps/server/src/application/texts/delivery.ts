@@ -36,7 +36,7 @@ async function takeDecoysOfOutage(tx: Transaction) {
 /** Hands a counted text to the gateway. If that is down, the text's `uses` are given back. */
 export async function deliver(context: Context, text: Text, uses: QuotaUse[]): Promise<SmsOutcome> {
   const { outcome, cause } = await context.sendText(text);
-  if (outcome !== 'taken') context.logWarning('A text was not taken', { outcome, cause });
+  if (outcome !== 'taken') context.logWarning('A text was not taken', { outcome, code: cause });
   const uncounted = await transact(context, async (tx) => {
     await insertOutcome(tx, outcome, tx.now);
     return outcome === 'down' ? [uses, ...(await takeDecoysOfOutage(tx))] : [];
