@@ -1,8 +1,8 @@
-import { checkPartly, verdict, type CheckContext, type Clean } from './check';
+import { check, checkPartly, verdict, type CheckContext, type Clean } from './check';
 import type { FieldReasons } from './errors';
 import { MessageBody, SubmitBody } from './schemas/requests';
 import { StatusBody } from './schemas/reviewer';
-import { checkServiceFields } from './services';
+import { serviceForms } from './services';
 import { needsNote } from './status';
 
 // The bodies in which one field's rule depends on another.
@@ -15,7 +15,7 @@ export function checkSubmission(input: unknown, context: CheckContext) {
   const body = checkPartly(SubmitBody, input, context);
   const { type, fields } = body.value;
   if (!type || !fields) return body;
-  const form = checkServiceFields(type, fields, context);
+  const form = check(serviceForms[type], fields, context);
   return verdict<Clean<typeof SubmitBody>>(
     { ...body.value, fields: form.ok ? form.value : undefined },
     { ...reasonsOf(body), ...reasonsOf(form) }
@@ -31,7 +31,8 @@ export function checkMessage(input: unknown, context: CheckContext) {
 
 export function checkStatusMove(input: unknown, context: CheckContext) {
   const move = checkPartly(StatusBody, input, context);
-  const { status, note } = move.value;
-  if (!status || !needsNote(status) || note !== null) return move;
-  return verdict(move.value, { note: 'required' });
+  const { status, note, attachmentIds = [] } = move.value;
+  const wantsNote = attachmentIds.length > 0 || (status && needsNote(status));
+  if (!wantsNote || note !== null) return move;
+  return verdict(move.value, { ...reasonsOf(move), note: 'required' });
 }

@@ -51,14 +51,18 @@ async function serverWithCase() {
 
 test.each(endpoints)('$method $url survives odd bodies, paths and queries', async (endpoint) => {
   const { nobody, owner, staff, id, faults } = await serverWithCase();
-  const who = { anyone: nobody, citizen: owner, reviewer: staff }[endpoint.audience];
+  const who =
+    { anyone: nobody, citizen: owner, reviewer: staff, admin: staff }[endpoint.audience] ?? owner;
   const blank = Object.keys(endpoint.body?.properties ?? {}).map((name) => [name, 'text 1234']);
   const sound = { ...Object.fromEntries(blank), ...endpoint.example };
   const oddText = fc.string({ unit: 'grapheme' }).map(encodeURIComponent);
   const target = fc.oneof(fc.constant(id), oddText, fc.constantFrom('%', '%00', 'x'.repeat(500)));
   const query = fc.oneof(
-    oddText.map((text) => `before=${text}&status=${text}`),
-    fc.constantFrom('', 'before=a&before=b', 'before=%ff', '__proto__=1')
+    fc
+      .tuple(fc.constantFrom('other', ...Object.keys(endpoint.query?.properties ?? {})), oddText)
+      .map((pair) => pair.join('=')),
+    fc.constant(''),
+    fc.constantFrom('before=a&before=b', 'before=%ff', '__proto__=1')
   );
 
   await fc.assert(
@@ -146,7 +150,9 @@ test('calls are limited per session, and per address without one, public pages a
   expect(await phone.join('any')).toEqual({ error: limited.body });
   for (let call = 0; call < 6; call++) await ok(nobody.get('/health'));
   expect(await nobody.get('/faq')).toMatchObject(limited);
-  await ok(nobody.post('/auth/password/reset', { phone: quiet.user.phone }));
+  for (let call = 0; call < 3; call++) {
+    await ok(nobody.post('/auth/password/reset', { phone: quiet.user.phone }));
+  }
   expect((await caller(url, 'guess').get('/admin/requests')).status).toBe(401);
   expect(await caller(url, 'another guess').get('/admin/requests')).toMatchObject(limited);
   await ok(quiet.get('/requests'));

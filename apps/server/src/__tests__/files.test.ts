@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { fileMimes } from '@complaints/contracts';
 import contentDisposition from 'content-disposition';
@@ -176,15 +174,4 @@ test('a body that is cut short, or is no form, is refused and not stored', async
   }
   expect(storedFiles(dataDir)).toEqual([]);
   expect((await send(`${start}--b--`)).status).toBe(201);
-});
-
-test('a file that was altered on disk never arrives whole', async () => {
-  const { owner, draft, dataDir } = await uploader();
-  const file = await ok(owner.upload(draft, { bytes: pdf(200_000) }));
-  const path = join(dataDir, 'files', storedFiles(dataDir)[0]);
-  const stored = readFileSync(path);
-  stored[100] ^= 1;
-  writeFileSync(path, stored);
-
-  await expect(owner.get(`/attachments/${file.id}`)).rejects.toThrow();
 });

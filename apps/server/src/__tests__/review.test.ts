@@ -24,6 +24,7 @@ test('assigning starts the review, and the phone hears it live', async () => {
   expect(items.map(({ id }) => id)).toEqual([first.id, second.id]);
   expect(await ok(staff.get(`/admin/requests/${first.id}`))).toEqual({
     ...{ ...summary, events, fields, attachments },
+    ...{ held: false, citizenWroteLast: false, eraseAt: null },
     applicant: owner.user,
     messages: [],
   });

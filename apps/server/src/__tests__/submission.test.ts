@@ -31,7 +31,13 @@ test.each(Object.keys(forms))('a %s is stored as typed, with its first event', a
     updatedAt: body.createdAt,
     unreadCount: 0,
   };
-  const event = { fromStatus: null, toStatus: 'submitted', departmentId: null, note: null };
+  const event = {
+    attachments: [],
+    fromStatus: null,
+    toStatus: 'submitted',
+    departmentId: null,
+    note: null,
+  };
   expect(body).toEqual({
     ...summary,
     fields,

@@ -5,7 +5,7 @@ import { limits } from '@complaints/contracts';
 import { Busboy, type BusboyHeaders } from '@fastify/busboy';
 
 import { Refusal } from '../application/refusal';
-import type { ReadUpload } from '../application/requests/uploads';
+import type { ReadUpload } from '../application/uploads/receive';
 
 /** A file somewhat too large is read to its end, since phones hear no answer until then. */
 export const LARGEST_BODY_READ = 3 * limits.fileBytes;

@@ -103,8 +103,9 @@ export const UploadFields = Type.Object({
 
 const wholeNumber = (description: string) => Type.String({ pattern: '^\\d{1,15}$', description });
 
-/** With these, an upload's `file` is one part of the whole. */
+/** The fields of an upload whose `file` is one part of the whole. */
 export const PartFields = Type.Object({
+  ...UploadFields.properties,
   offset: wholeNumber('Where the part begins.'),
   sizeBytes: wholeNumber('Of the whole file.'),
   sha256: Type.String({ pattern: '^[0-9a-fA-F]{64}$', description: 'Of the whole file.' }),

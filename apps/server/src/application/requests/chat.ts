@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   chatBlock,
   checkMessage,
-  DepartmentMessageBody,
   JoinBody,
   PageQuery,
   type Attachment,
@@ -16,20 +13,16 @@ import {
   pageMessages,
   withAttachments,
 } from '../../db/repositories/messages';
-import {
-  findRequest,
-  lockRequest,
-  saveRequest,
-  type StoredRequest,
-} from '../../db/repositories/requests';
+import { findRequest, type StoredRequest } from '../../db/repositories/requests';
+import { lockLiveUser } from '../accounts/lock';
 import { transact, type Context, type Transaction } from '../context';
 import { accept, rulesOf } from '../input';
 import { found, owned, Refusal } from '../refusal';
 import { acceptWithFiles } from './attachments';
-import { moveRequest, saveAndNotify, touched } from './updates';
+import { moveRequest, saveUpdate, touched } from './updates';
 
 /** Writes a message, and gives it with the request as the caller must then save it. */
-async function post(
+export async function postMessage(
   tx: Transaction,
   before: StoredRequest,
   draft: Pick<Message, 'id' | 'senderRole' | 'body'>,
@@ -37,7 +30,8 @@ async function post(
 ) {
   const block = chatBlock(before);
   if (block) throw new Refusal(block);
-  const request = touched(tx, before);
+  const citizenWroteLast = draft.senderRole === 'citizen' ? 1 : 0;
+  const request = touched(tx, { ...before, citizenWroteLast });
   const bare = { ...draft, requestId: request.id, sentAt: request.updatedAt, readAt: null };
   await insertMessage(tx, bare);
   const message = withAttachments(bare, attachments);
@@ -48,37 +42,26 @@ async function post(
 /** Exactly once per client id: a repeat is answered with what the first call stored. */
 export function sendCitizenMessage(context: Context, userId: string, input: unknown) {
   const checked = checkMessage(input, rulesOf(context));
-  const { id: messageId = null, requestId } = checked.value;
+  const { id: messageId, requestId } = checked.value;
 
   return transact(context, async (tx): Promise<Message> => {
-    const target = requestId ? await lockRequest(tx, requestId) : undefined;
+    await lockLiveUser(tx, userId);
     const earlier = messageId && (await findMessage(tx, messageId));
     if (earlier) {
       owned(userId, await findRequest(tx, earlier.requestId));
       return found(earlier.senderRole === 'citizen' ? earlier : undefined);
     }
 
-    if (requestId) owned(userId, target);
-    const binding = { userId, requestId, messageId };
+    const target = requestId ? owned(userId, await findRequest(tx, requestId)) : undefined;
+    const binding = { userId, byStaff: 0, requestId, messageId } as const;
     const { value, attachments } = await acceptWithFiles(tx, checked, binding);
     const draft = { id: value.id, senderRole: 'citizen', body: value.body } as const;
-    const { message, request } = await post(tx, found(target), draft, attachments);
+    const { message, request } = await postMessage(tx, found(target), draft, attachments);
+    await saveUpdate(tx, request);
     if (request.status === 'needsInfo') {
-      await moveRequest(tx, request, { status: 'underReview', byCitizen: true });
-    } else {
-      await saveRequest(tx, request);
+      await moveRequest(tx, request, { status: 'underReview', by: 'citizen' });
     }
-    return message;
-  });
-}
-
-export function sendDepartmentMessage(context: Context, requestId: string, input: unknown) {
-  const { body } = accept(context, DepartmentMessageBody, input);
-  const draft = { id: randomUUID(), senderRole: 'department', body } as const;
-  return transact(context, async (tx): Promise<Message> => {
-    const { message, request } = await post(tx, found(await lockRequest(tx, requestId)), draft, []);
-    const { notification } = await saveAndNotify(tx, request, 'message');
-    tx.announce('notification', request.userId, notification);
+    tx.announce('changed', userId);
     return message;
   });
 }

@@ -1,3 +1,5 @@
+import { compact } from '@complaints/contracts';
+
 import { skipToReferenceNumber, takeReferenceNumber } from '../../db/repositories/references';
 import type { Db } from '../../db/store';
 
@@ -14,6 +16,12 @@ function yearIn(timeZone: string, instant: string): number {
 
 const formatReference = (year: number, number: number) =>
   `R-${year}-${String(number).padStart(6, '0')}`;
+
+/** Takes a reference as a clerk types it: in either case, with any dashes, with no leading zeros. */
+export function tidyReference(typed: string): string | null {
+  const [, year, number] = /^R?\p{Pd}?(\d{4})\p{Pd}?(\d{1,9})$/iu.exec(compact(typed)) ?? [];
+  return year ? formatReference(Number(year), Number(number)) : null;
+}
 
 export async function takeReference(db: Db, timeZone: string, now: string): Promise<string> {
   const year = yearIn(timeZone, now);

@@ -1,9 +1,11 @@
 import { PageQuery, ReadBody, type RequestSummary } from '@complaints/contracts';
 
+import { insertChange } from '../../db/repositories/changes';
 import { markMessagesRead } from '../../db/repositories/messages';
 import { markNotificationsRead, pageNotifications } from '../../db/repositories/notifications';
 import { findRequestDetail } from '../../db/repositories/requestDetails';
-import { listUserRequests, lockRequest, saveRequest } from '../../db/repositories/requests';
+import { findRequest, listUserRequests, setUnreadCount } from '../../db/repositories/requests';
+import { lockLiveUser } from '../accounts/lock';
 import { transact, type Context } from '../context';
 import { accept } from '../input';
 import { owned } from '../refusal';
@@ -19,12 +21,16 @@ export async function showRequest({ store: { db } }: Context, userId: string, id
 export function markRead(context: Context, userId: string, id: string, input: unknown) {
   const { kind, upTo } = accept(context, ReadBody, input);
   return transact(context, async (tx): Promise<RequestSummary> => {
-    const before = owned(userId, await lockRequest(tx, id));
-    const newlyRead = before.unreadCount && (await markNotificationsRead(tx, before, kind, upTo));
-    if (newlyRead === 0) return before;
+    await lockLiveUser(tx, userId);
+    const before = owned(userId, await findRequest(tx, id));
+    const marked = before.unreadCount ? await markNotificationsRead(tx, before, kind, upTo) : [];
+    if (marked.length === 0) return before;
+
     if (kind === 'message') await markMessagesRead(tx, id, upTo, tx.now);
-    const request = { ...before, unreadCount: before.unreadCount - newlyRead };
-    await saveRequest(tx, request);
+    const request = { ...before, unreadCount: before.unreadCount - marked.length };
+    await setUnreadCount(tx, request);
+    for (const at of marked) await insertChange(tx, { userId, requestId: id, at, isReadMark: 1 });
+    tx.announce('changed', userId);
     return request;
   });
 }

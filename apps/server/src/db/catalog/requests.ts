@@ -25,4 +25,19 @@ export const requestCatalog: Catalog<RequestTables> = {
     sealed: { sealedName: ({ id }) => `attachment ${id}` },
     fileBytes: ({ sizeBytes }) => sizeBytes,
   },
+  uploads: { primaryKey: ['id'], erasedWith: ['userId', 'users'] },
+  uploadParts: {
+    primaryKey: ['storageKey'],
+    erasedWith: ['uploadId', 'uploads'],
+    fileBytes: ({ sizeBytes }) => sizeBytes,
+  },
+  changes: { primaryKey: ['userId', 'number'], erasedWith: ['userId', 'users'] },
+  reviewers: {
+    primaryKey: ['id'],
+    erasedWith: null,
+    sealed: { sealedName: ({ id }) => `reviewer ${id}` },
+    hashes: { tokenHash: 'unkeyed' },
+  },
+  reviewerCalls: { primaryKey: ['requestId', 'id'], erasedWith: ['requestId', 'requests'] },
+  audit: { primaryKey: ['at', 'id'], erasedWith: null },
 };

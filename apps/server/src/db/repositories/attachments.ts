@@ -4,16 +4,18 @@ import { compileInsert, compileOnce } from '../compileOnce';
 import type { Db } from '../store';
 import type { Tables } from '../tables';
 
-type Row = Tables['attachments'];
+export type AttachmentRow = Tables['attachments'];
 
-export type StoredAttachment = {
+/** Staff's files are kept under the applicant's id too, so that they are erased with the case. */
+export type Uploader = Pick<AttachmentRow, 'userId' | 'byStaff'>;
+
+export type StoredAttachment = Uploader & {
   attachment: Attachment;
-  userId: string;
   storageKey: string;
   bound: boolean;
 };
 
-function toAttachment({ vault }: Db, row: Row): Attachment {
+export function toAttachment({ vault }: Db, row: AttachmentRow): Attachment {
   const { id, requestId, messageId, mime, sizeBytes } = row;
   const fileName = vault.open<string>(`attachment ${id}`, row.sealedName);
   return { id, requestId, messageId, fileName, mime, sizeBytes };
@@ -24,21 +26,26 @@ const insertRow = compileInsert('attachments');
 export function insertAttachment(
   db: Db,
   { fileName, ...attachment }: Attachment,
-  upload: Pick<Row, 'userId' | 'storageKey' | 'uploadedAt'>
+  upload: Uploader & Pick<AttachmentRow, 'storageKey' | 'uploadedAt'>
 ) {
   const sealedName = db.vault.seal(`attachment ${attachment.id}`, fileName);
-  return insertRow(db, { ...attachment, ...upload, sealedName, position: null });
+  return insertRow(db, { ...attachment, ...upload, sealedName, eventId: null, position: null });
 }
+
+const selectById = compileOnce((query, { id }: { id: string }) =>
+  query.selectFrom('attachments').selectAll().where('id', '=', id)
+);
 
 export async function findAttachment(db: Db, id: string): Promise<StoredAttachment | undefined> {
-  const select = db.query.selectFrom('attachments').selectAll().where('id', '=', id);
-  const row = await select.executeTakeFirst();
+  const [row] = await selectById(db, { id });
   if (!row) return undefined;
-  const { userId, storageKey, position } = row;
-  return { attachment: toAttachment(db, row), userId, storageKey, bound: position !== null };
+  const { userId, byStaff, storageKey, position } = row;
+  const attachment = toAttachment(db, row);
+  return { attachment, userId, byStaff, storageKey, bound: position !== null };
 }
 
-const selectBound = compileOnce((query, { requestId }: { requestId: string }) =>
+/** A request has few files, so one query serves its submission, its events and its messages. */
+export const selectBoundFiles = compileOnce((query, { requestId }: { requestId: string }) =>
   query
     .selectFrom('attachments')
     .selectAll()
@@ -47,27 +54,20 @@ const selectBound = compileOnce((query, { requestId }: { requestId: string }) =>
     .orderBy('position')
 );
 
-export async function listSubmittedAttachments(db: Db, requestId: string) {
-  const rows = await selectBound(db, { requestId });
-  return rows.filter((row) => !row.messageId).map((row) => toAttachment(db, row));
-}
+/** With neither a message nor an event, the files are the submission's. */
+export type Binding = Uploader & { requestId: string; messageId?: string; eventId?: string };
 
-export async function listMessageAttachments(db: Db, requestId: string) {
-  const rows = await selectBound(db, { requestId });
-  return rows.filter((row) => row.messageId).map((row) => toAttachment(db, row));
-}
-
-export type Binding = { userId: string; requestId: string; messageId: string | null };
-
-/** Binds the files in the order given, skipping any that is not this user's to bind here. */
+/** Binds the files in the order given, skipping any that is not this uploader's to bind here. */
 export async function bindAttachments(db: Db, ids: string[], binding: Binding) {
+  const { messageId = null, eventId = null } = binding;
   const bound: Attachment[] = [];
   for (const [position, id] of ids.entries()) {
     const row = await db.query
       .updateTable('attachments')
-      .set({ position, messageId: binding.messageId })
+      .set({ position, messageId, eventId })
       .where('id', '=', id)
       .where('userId', '=', binding.userId)
+      .where('byStaff', '=', binding.byStaff)
       .where('requestId', '=', binding.requestId)
       .where('position', 'is', null)
       .returningAll()
@@ -75,18 +75,6 @@ export async function bindAttachments(db: Db, ids: string[], binding: Binding) {
     if (row) bound.push(toAttachment(db, row));
   }
   return bound;
-}
-
-export async function measureUploads({ query }: Db, userId: string, requestId: string) {
-  const { unboundBytes, requestFiles } = await query
-    .selectFrom('attachments')
-    .select(({ fn }) => [
-      fn.sum('sizeBytes').filterWhere('position', 'is', null).as('unboundBytes'),
-      fn.countAll().filterWhere('requestId', '=', requestId).as('requestFiles'),
-    ])
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return { unboundBytes: Number(unboundBytes), requestFiles: Number(requestFiles) };
 }
 
 const keysOf = (rows: { storageKey: string }[]) => rows.map((row) => row.storageKey);
@@ -103,5 +91,7 @@ export async function deleteAbandonedAttachments(db: Db, uploadedBy: string) {
 }
 
 export async function listStorageKeys({ query }: Db): Promise<Set<string>> {
-  return new Set(keysOf(await query.selectFrom('attachments').select('storageKey').execute()));
+  const parts = query.selectFrom('uploadParts').select('storageKey');
+  const all = query.selectFrom('attachments').select('storageKey').unionAll(parts);
+  return new Set(keysOf(await all.execute()));
 }

@@ -4,7 +4,7 @@ import { compileInsert, compileOnce } from '../compileOnce';
 import { newestFirst } from '../paging';
 import type { Db } from '../store';
 import type { Tables } from '../tables';
-import { listMessageAttachments } from './attachments';
+import { selectBoundFiles, toAttachment, type AttachmentRow } from './attachments';
 
 export type BareMessage = Omit<Message, 'attachmentIds' | 'attachments'>;
 
@@ -12,15 +12,19 @@ export function withAttachments(message: BareMessage, attachments: Attachment[])
   return { ...message, attachmentIds: attachments.map(({ id }) => id), attachments };
 }
 
-async function toMessages(db: Db, rows: Tables['messages'][]): Promise<Message[]> {
-  // A request has at most 100 files, so one query serves any page of its messages.
-  const files = rows[0] ? await listMessageAttachments(db, rows[0].requestId) : [];
-  return rows.map(({ sealedBody, ...row }) =>
-    withAttachments(
-      { ...row, body: db.vault.open<string>(`message ${row.id}`, sealedBody) },
-      files.filter((file) => file.messageId === row.id)
-    )
+/** `files` may hold other messages' too. */
+export function toMessage(db: Db, row: Tables['messages'], files: AttachmentRow[]): Message {
+  const { id, requestId, senderRole, sentAt, readAt } = row;
+  const body = db.vault.open<string>(`message ${id}`, row.sealedBody);
+  return withAttachments(
+    { id, requestId, senderRole, body, sentAt, readAt },
+    files.filter((file) => file.messageId === id).map((file) => toAttachment(db, file))
   );
+}
+
+async function toMessages(db: Db, rows: Tables['messages'][]): Promise<Message[]> {
+  const files = rows[0] ? await selectBoundFiles(db, rows[0]) : [];
+  return rows.map((row) => toMessage(db, row, files));
 }
 
 const insertRow = compileInsert('messages');

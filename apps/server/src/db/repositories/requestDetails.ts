@@ -2,7 +2,7 @@ import type { RequestDetail, StatusEvent } from '@complaints/contracts';
 
 import { compileOnce } from '../compileOnce';
 import type { Db } from '../store';
-import { listSubmittedAttachments } from './attachments';
+import { selectBoundFiles, toAttachment } from './attachments';
 import { openFields, summaryColumns } from './requests';
 import { openNote } from './statusEvents';
 
@@ -33,6 +33,11 @@ export async function findRequestDetail(
   const [first] = rows;
   if (!first) return undefined;
 
+  const files = Number(first.files) > 0 ? await selectBoundFiles(db, { requestId: id }) : [];
+  const filesOf = (eventId: string | null) =>
+    files
+      .filter((file) => !file.messageId && file.eventId === eventId)
+      .map((file) => toAttachment(db, file));
   const events = rows.map((row): StatusEvent => ({
     id: row.eventId,
     requestId: id,
@@ -41,7 +46,7 @@ export async function findRequestDetail(
     departmentId: row.eventDepartmentId,
     note: openNote(db, row.eventId, row.sealedNote),
     at: row.at,
-    attachments: [],
+    attachments: filesOf(row.eventId),
   }));
   const { userId, refNo, type, status, departmentId, createdAt, updatedAt, unreadCount } = first;
   return {
@@ -56,6 +61,6 @@ export async function findRequestDetail(
     unreadCount,
     fields: openFields(db, id, first.sealedFields),
     events,
-    attachments: Number(first.files) > 0 ? await listSubmittedAttachments(db, id) : [],
+    attachments: filesOf(null),
   };
 }

@@ -1,18 +1,17 @@
 import {
   openStatuses,
-  statuses,
   type RequestFields,
   type RequestSummary,
   type Service,
-  type Status,
 } from '@complaints/contracts';
 
 import { compileInsert, compileOnce } from '../compileOnce';
-import { newestFirst } from '../paging';
 import type { Db } from '../store';
+import type { Tables } from '../tables';
 
 /** A summary, with what only the server knows. Answers drop the extra keys by their schema. */
-export type StoredRequest = RequestSummary & { userId: string; closesAt: string | null };
+export type StoredRequest = RequestSummary &
+  Pick<Tables['requests'], 'userId' | 'closesAt' | 'citizenWroteLast'>;
 
 export const summaryColumns = [
   'id',
@@ -24,11 +23,12 @@ export const summaryColumns = [
   'updatedAt',
   'unreadCount',
 ] as const;
-const storedColumns = [...summaryColumns, 'userId', 'closesAt'] as const;
+const storedColumns = [...summaryColumns, 'userId', 'closesAt', 'citizenWroteLast'] as const;
 
 type ById = { id: string };
 
-export function toSummary({ userId, closesAt, ...summary }: StoredRequest): RequestSummary {
+export function toSummary(request: StoredRequest): RequestSummary {
+  const { userId, closesAt, citizenWroteLast, ...summary } = request;
   return summary;
 }
 
@@ -51,25 +51,31 @@ export async function findRequest(db: Db, id: string): Promise<StoredRequest | u
   return (await selectStored(db, { id }))[0];
 }
 
-const updateNothing = compileOnce((query, { id }: ById) =>
+const lockApplicant = compileOnce((query, { id }: ById) =>
   query
-    .updateTable('requests')
-    .set((row) => ({ held: row.ref('held') }))
-    .where('id', '=', id)
-    .returning(storedColumns)
+    .updateTable('users')
+    .set((row) => ({ passwordHash: row.ref('passwordHash') }))
+    .where('id', '=', query.selectFrom('requests').select('userId').where('id', '=', id))
+    .returning('id')
 );
 
-/** Reads it by a no-op update, so that other processes wait until this one has saved it. */
+/** Its account's row is the one lock on a request, its files and its place in the change feed. */
 export async function lockRequest(db: Db, id: string): Promise<StoredRequest | undefined> {
-  return (await updateNothing(db, { id }))[0];
+  const [locked] = await lockApplicant(db, { id });
+  return locked && findRequest(db, id);
 }
 
-export const saveRequest = compileOnce(
-  (query, { id, status, departmentId, updatedAt, unreadCount, closesAt }: StoredRequest) =>
-    query
-      .updateTable('requests')
-      .set({ status, departmentId, updatedAt, unreadCount, closesAt })
-      .where('id', '=', id)
+export const updateRequest = compileOnce((query, request: StoredRequest) => {
+  const { id, status, departmentId, updatedAt, unreadCount, closesAt, citizenWroteLast } = request;
+  return query
+    .updateTable('requests')
+    .set({ status, departmentId, updatedAt, unreadCount, closesAt, citizenWroteLast })
+    .where('id', '=', id);
+});
+
+/** Apart from `updateRequest`, which rewrites the request's entry in every index. */
+export const setUnreadCount = compileOnce((query, { id, unreadCount }: StoredRequest) =>
+  query.updateTable('requests').set({ unreadCount }).where('id', '=', id)
 );
 
 export async function setHeld({ query }: Db, id: string, held: boolean) {
@@ -101,15 +107,6 @@ const selectOpenCount = compileOnce((query, { userId, type }: { userId: string; 
 export async function countOpenRequests(db: Db, userId: string, type: Service): Promise<number> {
   const [row] = await selectOpenCount(db, { userId, type });
   return Number(row?.count);
-}
-
-export function pageRequests({ query }: Db, status: Status | null, before: string | null) {
-  // Naming every status lets one index serve both lists, which spares each write a second one.
-  const chosen = query
-    .selectFrom('requests')
-    .select(summaryColumns)
-    .where('status', 'in', status ? [status] : statuses);
-  return newestFirst(chosen, 'requests', 'updatedAt', before);
 }
 
 export function listRequestsToClose({ query }: Db, now: string, limit: number) {

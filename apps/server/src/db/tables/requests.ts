@@ -1,4 +1,11 @@
-import type { FileMime, Message, NotificationKind, Service, Status } from '@complaints/contracts';
+import type {
+  AuditEntry,
+  FileMime,
+  Message,
+  NotificationKind,
+  Service,
+  Status,
+} from '@complaints/contracts';
 
 type Flag = 0 | 1;
 
@@ -16,6 +23,7 @@ export type RequestTables = {
     unreadCount: number;
     closesAt: string | null;
     held: Flag;
+    citizenWroteLast: Flag;
     sealedFields: string;
   };
   statusEvents: {
@@ -48,7 +56,9 @@ export type RequestTables = {
     userId: string;
     requestId: string;
     messageId: string | null;
-    /** Its place among the files of its submission or message; null while it is unbound. */
+    eventId: string | null;
+    byStaff: Flag;
+    /** Its place among the files of its submission, message or event; null while it is unbound. */
     position: number | null;
     sealedName: string;
     mime: FileMime;
@@ -56,4 +66,39 @@ export type RequestTables = {
     storageKey: string;
     uploadedAt: string;
   };
+  /** A file of which some parts have arrived. Once whole, it is an attachment with the same id. */
+  uploads: {
+    id: string;
+    userId: string;
+    byStaff: Flag;
+    requestId: string;
+    sizeBytes: number;
+    storedBytes: number;
+    ranges: string;
+    uploadedAt: string;
+  };
+  uploadParts: { uploadId: string; start: number; sizeBytes: number; storageKey: string };
+  /**
+   * An account's history. `at` names one update of a request, and with it the message and the
+   * notification of that instant.
+   */
+  changes: {
+    userId: string;
+    number: number;
+    tag: string;
+    requestId: string;
+    at: string;
+    isReadMark: Flag;
+  };
+  reviewers: {
+    id: string;
+    tokenHash: string;
+    sealedName: string;
+    departmentId: string | null;
+    createdAt: string;
+    revokedAt: string | null;
+  };
+  /** The client ids of assignments and status changes that have been made. */
+  reviewerCalls: { requestId: string; id: string };
+  audit: AuditEntry;
 };

@@ -1,4 +1,6 @@
 import {
+  Changes,
+  ChangesQuery,
   listOf,
   Message,
   Notification,
@@ -10,6 +12,7 @@ import {
   SubmitBody,
 } from '@complaints/contracts';
 
+import { pullChanges } from '../../application/requests/changes';
 import { listChat } from '../../application/requests/chat';
 import { submitRequest } from '../../application/requests/submission';
 import {
@@ -89,5 +92,15 @@ export const requestEndpoints: Endpoint[] = [
     query: PageQuery,
     answers: [[200, pageOf(Notification)]],
     handle: ({ context, session, query }) => listNotifications(context, session.userId, query),
+  },
+  {
+    method: 'GET',
+    url: '/changes',
+    audience: 'citizen',
+    summary: "The user's requests, messages and notifications that changed after a cursor, or all",
+    query: ChangesQuery,
+    answers: [[200, Changes]],
+    refusals: ['cursorExpired'],
+    handle: ({ context, session, query }) => pullChanges(context, session.userId, query),
   },
 ];

@@ -1,0 +1,79 @@
+import {
+  QueueQuery,
+  type Page,
+  type ReviewerRequestDetail,
+  type ReviewerRequestSummary,
+} from '@complaints/contracts';
+
+import { listMessages } from '../../db/repositories/messages';
+import { pageQueue, readCaseRow, type CaseRow } from '../../db/repositories/queue';
+import { findRequestDetail } from '../../db/repositories/requestDetails';
+import { lockRequest, type StoredRequest } from '../../db/repositories/requests';
+import { readAccount } from '../../db/repositories/users';
+import { ERASE_AFTER } from '../accounts/erasure';
+import { transact, type Context, type Transaction } from '../context';
+import { accept, refuseFields } from '../input';
+import { found } from '../refusal';
+import { tidyReference } from '../requests/references';
+import { shift } from '../time';
+import { recordAction } from './audit';
+import type { Reviewer } from './identify';
+
+/** Another department's request answers exactly as one that does not exist. */
+export function withinReach({ departmentId }: Reviewer, request?: StoredRequest): StoredRequest {
+  return found(!departmentId || request?.departmentId === departmentId ? request : undefined);
+}
+
+export async function lockCase(tx: Transaction, reviewer: Reviewer, id: string) {
+  return withinReach(reviewer, await lockRequest(tx, id));
+}
+
+function toCaseSummary({ deletionRequestedAt, ...row }: CaseRow): ReviewerRequestSummary {
+  return {
+    ...row,
+    held: row.held === 1,
+    citizenWroteLast: row.citizenWroteLast === 1,
+    eraseAt: deletionRequestedAt && shift(deletionRequestedAt, ERASE_AFTER),
+  };
+}
+
+/** An offset's `+` that was not escaped arrives as a space. */
+const toInstant = (typed: string): string | null => new Date(typed.replace(' ', '+')).toJSON();
+
+const toBoolean = (word: string | null) => (word ? word === 'true' : null);
+
+export async function listQueue(
+  context: Context,
+  reviewer: Reviewer,
+  query: unknown
+): Promise<Page<ReviewerRequestSummary>> {
+  const { refNo, updatedAfter, ...asked } = accept(context, QueueQuery, query);
+  const filter = {
+    ...asked,
+    departmentId: reviewer.departmentId ?? asked.departmentId,
+    refNo: refNo && (tidyReference(refNo) ?? refuseFields({ refNo: 'invalid' })),
+    updatedAfter:
+      updatedAfter && (toInstant(updatedAfter) ?? refuseFields({ updatedAfter: 'invalid' })),
+    held: toBoolean(asked.held),
+    citizenWroteLast: toBoolean(asked.citizenWroteLast),
+  };
+  if (asked.departmentId && asked.departmentId !== filter.departmentId) {
+    return { items: [], next: null };
+  }
+  const { items, next } = await pageQueue(context.store.db, filter);
+  return { items: items.map(toCaseSummary), next };
+}
+
+/** A transaction, so that nobody sees a case before the trail has their look on disk. */
+export function openCase(context: Context, reviewer: Reviewer, id: string) {
+  return transact(context, async (tx): Promise<ReviewerRequestDetail> => {
+    const { userId } = await lockCase(tx, reviewer, id);
+    await recordAction(tx, reviewer, 'openCase', id);
+    return {
+      ...found(await findRequestDetail(tx, id)),
+      ...toCaseSummary(await readCaseRow(tx, id)),
+      applicant: (await readAccount(tx, userId)).user,
+      messages: await listMessages(tx, id),
+    };
+  });
+}
