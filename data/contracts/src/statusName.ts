@@ -1,6 +1,6 @@
-import { hasNeutralAnswer } from '../answers';
-import type { Locale } from '../schemas/account';
-import type { Status } from '../status';
+import { hasNeutralAnswer } from './answers';
+import type { Locale } from './schemas/account';
+import type { Status } from './status';
 
 const names: Record<Locale, Record<Status | 'answered', string>> = {
   ar: {
