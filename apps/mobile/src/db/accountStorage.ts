@@ -1,7 +1,17 @@
 import { loadCipher, makeKey } from '../device/storage/cipher';
 import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets';
+import { ignoreFailure } from '../domain/failure';
+import { createSaveQueue } from '../domain/saveQueue';
+import { sleep } from '../domain/timing';
+import { connection } from './connection';
 import { draftStorage, eraseDrafts, hasDrafts } from './draftStorage';
-import { accountCopies, dropAccountCopies, hasAccountCopies } from './repositories/accountCopies';
+import { eraseKeptFiles, keptFiles } from './keptFiles';
+import { accountCopies, hasAccountCopies } from './repositories/accountCopies';
+import { changeLog } from './repositories/changeLog';
+import { dropUpgradedCopies, upgradeCopies } from './upgrades';
+
+/** A picker that never answers must not hold up the next log-in. */
+const LONGEST_CLOSING_MS = 20_000;
 
 const keyName = (accountId: string) => `key.${accountId}`;
 
@@ -17,14 +27,60 @@ async function keyFor(accountId: string): Promise<string> {
   return key;
 }
 
-/** All that one account keeps on this phone, under that account's key. */
+/** Reads all that one account keeps on this phone, before anything may write over it. */
 export async function openAccountStorage(accountId: string) {
   const cipher = await loadCipher(await keyFor(accountId));
-  return { copies: accountCopies(accountId, cipher), drafts: draftStorage(accountId, cipher) };
+  const [draftSaves, copySaves] = [createSaveQueue(), createSaveQueue()];
+  const drafts = draftStorage(accountId, cipher, draftSaves);
+  const copies = accountCopies(accountId, cipher, copySaves);
+  const changes = changeLog(accountId, cipher, copySaves);
+  const [unsent, values, copy] = await Promise.all([
+    drafts.readAll(),
+    copies.readAll(),
+    changes.read(),
+  ]);
+  const { user = null, syncedAt = null, keptFiles: kept = [] } = values;
+
+  const upgraded = copy.cursor === null ? upgradeCopies(values) : null;
+  if (upgraded) {
+    if (upgraded.syncedAt) void copies.keep('syncedAt', upgraded.syncedAt);
+    changes
+      .save({ ...copy, ...upgraded })
+      .then(dropUpgradedCopies)
+      .catch(ignoreFailure);
+  }
+
+  let unfinished: Promise<unknown> | undefined;
+  const storage = {
+    drafts,
+    copies,
+    changes,
+    files: keptFiles({ accountId, cipher, saves: copySaves, copies }, kept),
+    /** Lets `work` finish writing to the drafts, even if the session ends meanwhile. */
+    keepOpenFor<Value>(work: Promise<Value>): Promise<Value> {
+      unfinished = Promise.allSettled([unfinished, work]);
+      return work;
+    },
+    closeCopy: copySaves.close,
+    async closeDrafts() {
+      if (unfinished) await Promise.race([unfinished, sleep(LONGEST_CLOSING_MS)]);
+      await draftSaves.close();
+    },
+  };
+  return { storage, stored: { unsent, user, tracking: { ...copy, syncedAt, ...upgraded } } };
+}
+
+export type AccountStorage = Awaited<ReturnType<typeof openAccountStorage>>['storage'];
+
+/** Drops what the server can give again: the requests, the profile and the kept files. */
+export async function dropServerCopy(): Promise<void> {
+  const dropRows = async () =>
+    (await connection()).execAsync('DELETE FROM change_log; DELETE FROM account_copies;');
+  await Promise.all([eraseKeptFiles(), dropRows()]);
 }
 
 export async function eraseAccountStorage(accountId: string): Promise<void> {
-  await dropAccountCopies();
+  await dropServerCopy();
   await eraseDrafts(accountId);
   await deleteSecret(keyName(accountId));
 }

@@ -5,7 +5,7 @@ let opening: Promise<Database> | undefined;
 
 async function openMigrated(): Promise<Database> {
   const database = await openDatabase();
-  await migrate(database);
+  await Promise.all([database.execAsync('PRAGMA secure_delete = ON'), migrate(database)]);
   return database;
 }
 

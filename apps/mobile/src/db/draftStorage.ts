@@ -8,74 +8,80 @@ import {
   readVaultFile,
   writeVaultFile,
 } from '../device/storage/vault';
-import { keyOf, type Draft } from '../domain/drafts';
-import { createSaveQueue } from '../domain/saveQueue';
+import { fileIdsOf, keyOf, type Draft, type ReadMark } from '../domain/drafts';
+import { ignoreFailure } from '../domain/failure';
+import type { SaveQueue } from '../domain/saveQueue';
+import { oldestFirst } from '../domain/trackedRequests';
+import { upgradeDraft } from './upgrades';
 
-const FORMAT = 1;
+const FORMAT = 2;
 
-// Shared by all accounts and sessions, so that a save begun before logout lands before the next read.
-const saves = createSaveQueue();
-
+// Even a name would tell which service someone is using, so it holds only random ids.
 const prefixOf = (accountId: string) => `draft/${accountId}/`;
 
 async function storedNames(accountId: string): Promise<string[]> {
-  await saves.settled();
   const names = await AsyncStorage.getAllKeys();
   return names.filter((name) => name.startsWith(prefixOf(accountId)));
 }
 
-/** One account's drafts and their files, encrypted. */
-export function draftStorage(accountId: string, cipher: Cipher) {
-  // Even a name would tell which service someone is using, so it holds only a random id.
-  const nameOf = (draft: Draft) =>
-    prefixOf(accountId) + (draft.kind === 'filing' ? draft.requestId : draft.id);
+/** What one account has yet to send, encrypted: its drafts, their files and its read marks. */
+export function draftStorage(accountId: string, cipher: Cipher, saves: SaveQueue) {
+  const write = (id: string, record: object) =>
+    saves.add(id, async () => {
+      const sealed = await cipher.sealText(JSON.stringify({ format: FORMAT, ...record }));
+      await AsyncStorage.setItem(prefixOf(accountId) + id, sealed);
+    });
+
+  const remove = ({ id }: Draft) =>
+    saves.add(id, () => AsyncStorage.removeItem(prefixOf(accountId) + id));
+
+  const deleteFile = (id: string) => saves.add(id, () => deleteVaultFile(accountId, id));
+
+  /** A kill can leave a discarded draft, or a file that no draft names. */
+  async function removeLeftovers(discarded: readonly Draft[], drafts: readonly Draft[]) {
+    const wanted = new Set(drafts.flatMap(fileIdsOf));
+    const strays = (await listVaultFiles(accountId)).filter((id) => !wanted.has(id));
+    await Promise.all([...discarded.map(remove), ...strays.map(deleteFile)]);
+  }
 
   return {
-    async readAll(): Promise<Record<string, Draft>> {
-      const drafts: Record<string, Draft> = {};
+    async readAll() {
+      const stored: Draft[] = [];
+      let readMarks: readonly ReadMark[] = [];
       for (const name of await storedNames(accountId)) {
         const sealed = await AsyncStorage.getItem(name);
         if (sealed === null) continue;
-        const { draft } = JSON.parse(await cipher.openText(sealed)) as { draft: Draft };
-        const rival = drafts[keyOf(draft)];
-        // A discarded draft whose removal failed must not hide the one that replaced it.
-        if (!rival || (rival.updatedAt ?? '') < (draft.updatedAt ?? '')) {
-          drafts[keyOf(draft)] = draft;
-        }
+        const record = JSON.parse(await cipher.openText(sealed));
+        if (record.readMarks) readMarks = record.readMarks;
+        else stored.push(record.format === 1 ? upgradeDraft(record.draft) : record.draft);
       }
-      return drafts;
+
+      const drafts: Record<string, Draft> = {};
+      for (const draft of stored.sort(oldestFirst(({ updatedAt }) => updatedAt ?? ''))) {
+        // Whatever was being copied is now either here or lost.
+        const pendingFiles = draft.pendingFiles.map((file) => ({ ...file, copying: false }));
+        drafts[keyOf(draft)] = { ...draft, pendingFiles };
+      }
+      const discarded = stored.filter((draft) => drafts[keyOf(draft)]?.id !== draft.id);
+      await removeLeftovers(discarded, Object.values(drafts)).catch(ignoreFailure);
+      return { drafts, readMarks };
     },
 
-    save: (draft: Draft) =>
-      saves.add(nameOf(draft), async () => {
-        const sealed = await cipher.sealText(JSON.stringify({ format: FORMAT, draft }));
-        await AsyncStorage.setItem(nameOf(draft), sealed);
-      }),
+    save: (draft: Draft) => write(draft.id, { draft }),
+    remove,
+    saveReadMarks: (readMarks: readonly ReadMark[]) => write('readMarks', { readMarks }),
 
-    remove: (draft: Draft) =>
-      saves.add(nameOf(draft), () => AsyncStorage.removeItem(nameOf(draft))),
-
-    async writeFile(id: string, bytes: Uint8Array): Promise<void> {
-      await writeVaultFile(accountId, id, await cipher.sealBytes(bytes));
-    },
+    writeFile: (id: string, bytes: Uint8Array) =>
+      saves.add(id, async () => writeVaultFile(accountId, id, await cipher.sealBytes(bytes))),
 
     async readFile(id: string): Promise<Uint8Array | null> {
       const sealed = await readVaultFile(accountId, id);
       return sealed && cipher.openBytes(sealed);
     },
 
-    deleteFile: (id: string) => deleteVaultFile(accountId, id),
-
-    /** A kill between writing a file and saving its draft leaves the file behind. */
-    async deleteFilesOutside(drafts: readonly Draft[]): Promise<void> {
-      const wanted = new Set(drafts.flatMap((draft) => draft.files.map((file) => file.id)));
-      const strays = (await listVaultFiles(accountId)).filter((id) => !wanted.has(id));
-      await Promise.all(strays.map((id) => deleteVaultFile(accountId, id)));
-    },
+    deleteFile,
   };
 }
-
-export type DraftStorage = ReturnType<typeof draftStorage>;
 
 export async function hasDrafts(accountId: string): Promise<boolean> {
   return (await storedNames(accountId)).length > 0;

@@ -9,6 +9,13 @@ const migrations = [
      PRIMARY KEY (account_id, name)
    );
    CREATE TABLE public_copies (name TEXT PRIMARY KEY, json TEXT NOT NULL);`,
+  `CREATE TABLE change_log (
+     position INTEGER PRIMARY KEY,
+     account_id TEXT NOT NULL,
+     sealed BLOB NOT NULL
+   );
+   CREATE TRIGGER restart_change_log BEFORE INSERT ON change_log WHEN NEW.position = 0
+   BEGIN DELETE FROM change_log; END;`,
 ];
 
 export async function migrate(database: Database): Promise<void> {

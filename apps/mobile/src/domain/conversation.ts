@@ -1,7 +1,6 @@
 import type { Message, StatusEvent } from '@complaints/contracts';
 
-import type { Feed } from './feed';
-import { newestFirst } from './requestList';
+import { oldestFirst, type TrackedRequest } from './trackedRequests';
 
 export type Question = StatusEvent & { note: string };
 
@@ -12,13 +11,9 @@ export const timeOf = (said: Said) => ('sentAt' in said ? said.sentAt : said.at)
 export const isMine = (said: Said) => 'sentAt' in said && said.senderRole === 'citizen';
 
 /** The messages and the department's questions, which a reply answers, oldest first. */
-export function conversationOf(thread: Feed<Message> | undefined, events: readonly StatusEvent[]) {
-  const messages = thread?.items ?? [];
-  // A question from before the loaded pages would hide the gap.
-  const since = (thread?.next && messages.at(-1)?.sentAt) || '';
+export function conversationOf({ messages, events }: TrackedRequest): Said[] {
   const questions = events.filter(
-    (event): event is Question =>
-      event.toStatus === 'needsInfo' && !!event.note && event.at >= since
+    (event): event is Question => event.toStatus === 'needsInfo' && !!event.note
   );
-  return [...messages, ...questions].sort((a, b) => newestFirst(timeOf(b), timeOf(a)));
+  return [...messages, ...questions].sort(oldestFirst(timeOf));
 }

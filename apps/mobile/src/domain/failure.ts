@@ -2,7 +2,14 @@ import { errorStatuses, type ErrorBody, type ErrorCode } from '@complaints/contr
 
 /** What can go wrong on the phone's side of a call. */
 type LocalCode =
-  'offline' | 'timeout' | 'cancelled' | 'phoneStorage' | 'fileLost' | 'fileLeftOut' | 'unexpected';
+  | 'offline'
+  | 'timeout'
+  | 'cancelled'
+  | 'phoneStorage'
+  | 'noRoom'
+  | 'fileLost'
+  | 'fileLeftOut'
+  | 'unexpected';
 
 export type FailureCode = ErrorCode | LocalCode;
 
@@ -27,6 +34,7 @@ export class Failure extends Error {
 
   /** Whether the same action, unchanged, may work the next time. */
   get retryable(): boolean {
+    if (this.code === 'fileLost' || this.code === 'noRoom') return false;
     return this.status === undefined || this.status >= 500 || this.code === 'rateLimited';
   }
 }

@@ -1,4 +1,4 @@
-import { ignoreFailure } from './failure';
+import { Failure, ignoreFailure } from './failure';
 
 type Save = () => Promise<unknown>;
 type Waiting = { save: Save; done: Promise<unknown> };
@@ -7,8 +7,10 @@ type Waiting = { save: Save; done: Promise<unknown> };
 export function createSaveQueue() {
   const waiting = new Map<string, Waiting>();
   let last: Promise<unknown> = Promise.resolve();
+  let closed = false;
 
   function add(key: string, save: Save): Promise<unknown> {
+    if (closed) return Promise.reject(new Failure('cancelled'));
     const earlier = waiting.get(key);
     if (earlier) {
       earlier.save = save;
@@ -26,5 +28,13 @@ export function createSaveQueue() {
     return entry.done;
   }
 
-  return { add, settled: () => last };
+  /** Refuses any further save, and waits for those already asked for. */
+  function close(): Promise<unknown> {
+    closed = true;
+    return last;
+  }
+
+  return { add, close, settled: () => last };
 }
+
+export type SaveQueue = ReturnType<typeof createSaveQueue>;

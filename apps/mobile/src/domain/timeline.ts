@@ -25,7 +25,10 @@ export function nameOfStep({ fromStatus, toStatus }: StatusEvent): StepName {
 }
 
 /** The event whose note matters now: the answer, also once closed, or the open question. */
-export function leadingEvent({ status, events }: RequestDetail): StatusEvent | undefined {
+export function leadingEvent({
+  status,
+  events,
+}: Pick<RequestDetail, 'status' | 'events'>): StatusEvent | undefined {
   const wanted = status === 'needsInfo' ? [status] : decidedStatuses;
   // A reassignment repeats the status without the question.
   return events.filter((event) => wanted.includes(event.toStatus) && event.note).at(-1);

@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 
-import type { Push } from '../application/tracking/notifications';
+import type { Push } from '../application/tracking/pushes';
 import { useIsOpen } from '../application/session/session';
 import { useTranslation } from '../i18n/translation';
 import { PushBanner } from '../screens/shared/PushBanner';

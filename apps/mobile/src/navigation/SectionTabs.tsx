@@ -7,6 +7,7 @@ import { AppText } from '../components/AppText';
 import { AppIcon } from '../components/AppIcon';
 import { Touchable } from '../components/layout';
 import { UnreadBadge } from '../components/UnreadBadge';
+import { unreadOf } from '../domain/trackedRequests';
 import { useTranslation } from '../i18n/translation';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ServicesScreen } from '../screens/filing/ServicesScreen';
@@ -32,7 +33,7 @@ const icons = {
 function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const unread = useRequests(({ items }) => items.reduce((sum, item) => sum + item.unreadCount, 0));
+  const unread = useRequests().reduce((sum, request) => sum + unreadOf(request).length, 0);
   return (
     <View
       role="tablist"

@@ -1,8 +1,7 @@
 import { errorStatuses, type ErrorBody } from '@complaints/contracts';
 
 import { Failure } from '../domain/failure';
-
-export const PATIENCE_MS = 15_000;
+import { PATIENCE_MS } from '../domain/timing';
 
 /** Who is calling, and who hears what a call reveals about the link and the session. */
 export type Caller = Readonly<{
@@ -10,14 +9,14 @@ export type Caller = Readonly<{
   /** Aborted at logout, after which no reply gets through. */
   ended?: AbortSignal;
   onReach(reached: boolean): void;
-  onUnauthorized?(): void;
+  onUnauthorized?(details: Failure['details']): void;
 }>;
 
 type Attempt = Readonly<{
   headers: Record<string, string>;
   signal: AbortSignal;
-  /** Starts the 15 seconds again, after `unseenMs` in which progress would not show. */
-  onLife(unseenMs?: number): void;
+  /** Starts the 15 seconds again. */
+  onLife(): void;
 }>;
 
 /** `answer` is the parsed body: the wanted value on success, else an error. */
@@ -46,9 +45,9 @@ export async function exchange<Answer>(
   });
   let timer = setTimeout(abort, PATIENCE_MS);
   let settled = false;
-  const onLife = (unseenMs = 0) => {
+  const onLife = () => {
     clearTimeout(timer);
-    if (!settled) timer = setTimeout(abort, unseenMs + PATIENCE_MS);
+    if (!settled) timer = setTimeout(abort, PATIENCE_MS);
   };
   stops.forEach((signal) => signal?.addEventListener('abort', abort));
 
@@ -56,11 +55,7 @@ export async function exchange<Answer>(
     ? { Authorization: `Bearer ${caller.token}` }
     : {};
   const reply = await Promise.race([send({ headers, signal: attempt.signal, onLife }), aborted])
-    .catch((error) => {
-      // The phone's own trouble says nothing about the link.
-      if (error instanceof Failure) throw error;
-      return null;
-    })
+    .catch(() => null)
     .finally(() => {
       settled = true;
       clearTimeout(timer);
@@ -75,6 +70,6 @@ export async function exchange<Answer>(
   }
   const failure = refusalIn(reply?.answer);
   caller.onReach(failure.code !== 'offline');
-  if (failure.code === 'unauthorized') caller.onUnauthorized?.();
+  if (failure.code === 'unauthorized') caller.onUnauthorized?.(failure.details);
   throw failure;
 }

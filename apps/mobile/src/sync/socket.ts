@@ -1,6 +1,6 @@
 import type {
-  Acknowledged,
   Clean,
+  ErrorBody,
   EventsToPhone,
   EventsToServer,
   Message,
@@ -10,14 +10,18 @@ import { io, type Socket } from 'socket.io-client';
 
 import { serverAddress } from '../device/network/serverAddress';
 import { Failure } from '../domain/failure';
-import { PATIENCE_MS, type Caller } from './exchange';
+import { PATIENCE_MS } from '../domain/timing';
+import { exchange, type Caller } from './exchange';
 
 const LONGEST_BACKOFF_MS = 20_000;
 
-export type LiveListener = EventsToPhone & Readonly<{ onConnect(): void; onDrop(): void }>;
+const EVENTS = ['message:new', 'status:changed', 'notification:new', 'changed'] as const;
 
-/** The live connection. It reconnects with backoff until the caller's session ends. */
-export function connectLive(caller: Caller, listener: LiveListener) {
+/**
+ * The live connection. It reconnects with backoff until the caller's session ends. `onChange` is
+ * told of every event, and of every reconnection, before which some may have been missed.
+ */
+export function connectLive(caller: Caller, onChange: () => void) {
   const socket: Socket<EventsToPhone, EventsToServer> = io(serverAddress(), {
     auth: (answer) => answer({ token: caller.token }),
     transports: ['websocket', 'polling'],
@@ -25,6 +29,7 @@ export function connectLive(caller: Caller, listener: LiveListener) {
     forceNew: true,
     reconnectionDelayMax: LONGEST_BACKOFF_MS,
   });
+  const rooms = new Set<string>();
   let comeback: ReturnType<typeof setTimeout> | undefined;
 
   // After a refusal or a drop by the server, the library does not try again by itself.
@@ -34,19 +39,21 @@ export function connectLive(caller: Caller, listener: LiveListener) {
     comeback = setTimeout(() => socket.connect(), delayMs);
   }
 
-  socket.on('connect', listener.onConnect);
-  socket.on('connect_error', (error) => {
-    if (error.message === 'unauthorized') caller.onUnauthorized?.();
+  socket.on('connect', () => {
+    caller.onReach(true);
+    onChange();
+    rooms.forEach(join);
+  });
+  socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
+    if (error.message === 'unauthorized') caller.onUnauthorized?.(error.data ?? {});
     else comeBackIfRefused(LONGEST_BACKOFF_MS);
   });
   socket.on('disconnect', (reason) => {
     if (reason === 'io client disconnect') return;
     comeBackIfRefused(0);
-    listener.onDrop();
+    caller.onReach(false);
   });
-  socket.on('message:new', listener['message:new']);
-  socket.on('status:changed', listener['status:changed']);
-  socket.on('notification:new', listener['notification:new']);
+  for (const name of EVENTS) socket.on(name, onChange);
   caller.ended?.addEventListener('abort', () => {
     clearTimeout(comeback);
     socket.off().disconnect();
@@ -57,24 +64,50 @@ export function connectLive(caller: Caller, listener: LiveListener) {
     if (!socket.connected && !caller.ended?.aborted) socket.disconnect().connect();
   }
 
-  async function ask<Answer extends object>(
-    emit: (timed: ReturnType<typeof socket.timeout>) => Promise<Acknowledged<Answer>>
-  ): Promise<Answer> {
-    // An emit made while reconnecting waits in a buffer, which the timeout also empties.
-    const answer = await emit(socket.timeout(PATIENCE_MS)).catch(() => null);
-    if (caller.ended?.aborted) throw new Failure('cancelled');
-    if (!answer) throw new Failure(socket.connected ? 'timeout' : 'offline');
-    if (!('error' in answer)) return answer;
-    if (answer.error.code === 'unauthorized') caller.onUnauthorized?.();
-    throw new Failure(answer.error.code, answer.error);
+  function join(requestId: string) {
+    // The feed carries all that a room would, so a failure here loses nothing.
+    if (socket.connected) socket.emit('request:join', { requestId }, () => {});
   }
 
   return {
     hurry,
-    isConnected: () => socket.connected,
-    join: (requestId: string) => ask((timed) => timed.emitWithAck('request:join', { requestId })),
-    send: (body: Clean<typeof MessageBody>) =>
-      ask<{ message: Message }>((timed) => timed.emitWithAck('message:send', body)),
+
+    /** Joins a request's room, also after each reconnection, until the result is called. */
+    follow(requestId: string): () => void {
+      rooms.add(requestId);
+      join(requestId);
+      return () => void rooms.delete(requestId);
+    },
+
+    /** An emit made before this would wait in a buffer, neither sent nor free to be taken back. */
+    async whenConnected(): Promise<void> {
+      if (socket.connected) return;
+      hurry();
+      await exchange(
+        caller,
+        ({ signal }) =>
+          new Promise((resolve) => {
+            const onConnect = () => resolve({ status: 200, answer: undefined });
+            socket.once('connect', onConnect);
+            signal.addEventListener('abort', () => socket.off('connect', onConnect));
+          })
+      );
+    },
+
+    async send(body: Clean<typeof MessageBody>): Promise<{ message: Message }> {
+      const sending = socket.timeout(PATIENCE_MS).emitWithAck('message:send', body);
+      const answer = await sending.catch(() => null);
+      if (caller.ended?.aborted) throw new Failure('cancelled');
+      if (!answer) {
+        const failure = new Failure(socket.connected ? 'timeout' : 'offline');
+        // A socket that has gone quiet takes most of a minute to notice by itself.
+        socket.disconnect().connect();
+        throw failure;
+      }
+      if (!('error' in answer)) return answer;
+      if (answer.error.code === 'unauthorized') caller.onUnauthorized?.(answer.error);
+      throw new Failure(answer.error.code, answer.error);
+    },
   };
 }
 

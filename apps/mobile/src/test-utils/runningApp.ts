@@ -90,10 +90,43 @@ export function withRunningApp() {
       app.editFiling(service, { values, step });
       await app.saveAllDrafts();
     },
-    async attach(service, ...files) {
+    allDrafts: () => Object.values(app.useDrafts.getState().drafts),
+    requests: () => app.useTracking.getState().requests,
+    request: (id) => app.requests().find((request) => request.id === id),
+    job: (id) => app.openAccount().stores.jobs.getState()[id],
+    /** Resolves once the files are prepared, with the names and causes of those refused. */
+    async attach(key, ...files) {
       phone.willPick(...files);
-      await app.addFiles(service, 'documents');
-      return app.picksOf(service);
+      await app.addFiles(key, 'documents');
+      return app.prepared(key);
+    },
+    async prepared(key) {
+      const pending = () => app.draftAt(key).pendingFiles;
+      await eventually(() => expect(pending().filter(({ refusal }) => !refusal)).toEqual([]));
+      return pending().map(({ name, refusal }) => [name, refusal]);
+    },
+    uploaded: (key) =>
+      eventually(() => {
+        for (const file of app.draftAt(key).files) expect(file.uploadState).toBe('done');
+      }),
+    /** Presses Submit, and gives the request's id once it is filed. Rejects with a refusal. */
+    async file(service) {
+      const { id } = app.draftAt(service);
+      await app.submitFiling(service);
+      await eventually(() => expect(app.draftAt(service)?.queuedAt).toBeFalsy());
+      return app.draftAt(service) ? Promise.reject(app.draftAt(service).refusal) : id;
+    },
+    /** Types in a chat's box, and gives the message's id. */
+    write(requestId, text) {
+      app.beginMessage(requestId);
+      const { id } = app.allDrafts().find((each) => each.requestId === requestId && !each.queuedAt);
+      app.editMessage(id, text);
+      return id;
+    },
+    synced() {
+      app.refresh();
+      const idle = { stale: false, pulling: false };
+      return eventually(() => expect(app.useTracking.getState()).toMatchObject(idle));
     },
   };
 

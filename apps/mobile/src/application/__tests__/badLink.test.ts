@@ -1,6 +1,10 @@
+import { createHash, randomFillSync } from 'node:crypto';
+
 import { services } from '@complaints/contracts';
 
-import { samplePdf, withStandIn } from '../../test-utils';
+import { phone, samplePdf, withStandIn } from '../../test-utils';
+import { cutLink, intercept, seededRandom } from '../../test-utils/link';
+import { deliver } from '../../test-utils/native/fetch';
 import { filledForm, pause, withRunningApp } from '../../test-utils/runningApp';
 
 const standIn = withStandIn();
@@ -11,118 +15,152 @@ const FILINGS = 500;
 const FILINGS_PER_CITIZEN = 12;
 const SEED = Number(process.env.FAULT_SEED ?? 20270106);
 
-/** The chance of each, for every upload and submission. */
-const FAULTS = {
-  callDropped: 0.07,
-  replyDropped: 0.07,
-  delayed: 0.06,
+/** The chance of each, for every submission and every part of a file. */
+const LINK_FAULTS = {
+  callCut: 0.07,
+  replyCut: 0.07,
+  delayed: 0.05,
   arrivesLate: 0.04,
-  repeated: 0.06,
-  sessionExpired: 0.012,
-  killedBeforeCall: 0.008,
-  killedBeforeReply: 0.008,
-  killedAfterReply: 0.008,
+  repeated: 0.05,
+  diskFull: 0.01,
+  sessionExpired: 0.005,
+  killedBeforeCall: 0.003,
+  killedBeforeReply: 0.003,
+  killedAfterReply: 0.003,
 };
 
-function seededRandom(seed) {
-  let state = seed;
-  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+/** The chance of each, a random moment after the files are picked and after Submit. */
+const INTERRUPTIONS = { kill: 0.02, startOver: 0.05, cancel: 0.06, logOut: 0.02 };
+
+const met = new Set();
+
+function draw(random, chances) {
+  let roll = random();
+  const drawn = Object.keys(chances).find((name) => (roll -= chances[name]) < 0);
+  if (drawn) met.add(drawn);
+  return drawn;
 }
 
-/** Spoils the calls that file a request. `onKill` is told when the power should go. */
+const describeFile = (name, bytes) => `${name} ${createHash('sha1').update(bytes).digest('hex')}`;
+
 function spoilLink(random) {
-  const send = fetch;
-  const sendOffPhone = outsideJest.globals.fetch;
-  const link = { met: {}, stragglers: [], onKill() {} };
-  const lose = () => Promise.reject(new TypeError('Network request failed'));
-  const kill = () => new Promise(() => link.onKill());
-
-  globalThis.fetch = async (url, options) => {
-    if (options?.method !== 'POST' || !url.includes('/requests')) return send(url, options);
-    let roll = random();
-    const fault = Object.keys(FAULTS).find((name) => (roll -= FAULTS[name]) < 0);
+  const link = { stragglers: [], powerCut: false };
+  const kill = () => new Promise(() => (link.powerCut = true));
+  intercept(/^POST \/requests/, async (send, { url, options }) => {
+    const fault = draw(random, LINK_FAULTS);
     const wait = random() * 30;
-    if (fault) link.met[fault] = (link.met[fault] ?? 0) + 1;
-    const deliver = async () => (await sendOffPhone(url, { ...options, signal: null })).text();
+    const arrive = async () => (await deliver(url, { ...options, signal: null })).text();
 
-    if (fault === 'callDropped') return lose();
-    if (fault === 'replyDropped') return deliver().then(lose);
+    if (fault === 'callCut') return cutLink();
+    if (fault === 'replyCut') return arrive().then(cutLink);
+    if (fault === 'diskFull') return Response.json({ code: 'storageFull' }, { status: 507 });
     if (fault === 'killedBeforeCall') return kill();
-    if (fault === 'killedBeforeReply') return deliver().then(kill);
+    if (fault === 'killedBeforeReply') return arrive().then(kill);
     if (fault === 'delayed') await pause(wait);
-    if (fault === 'repeated') link.stragglers.push(deliver(), pause(wait).then(deliver));
+    if (fault === 'repeated') link.stragglers.push(arrive(), pause(wait).then(arrive));
     if (fault === 'arrivesLate') {
-      link.stragglers.push(pause(wait).then(deliver));
-      return lose();
+      link.stragglers.push(pause(wait).then(arrive));
+      return cutLink();
     }
     if (fault === 'sessionExpired') {
       const token = options.headers.Authorization.replace('Bearer ', '');
-      await standIn.call('/auth/logout', { token, body: {} });
+      await standIn.call('/auth/logout', { token, body: {} }).catch(() => {});
     }
-    const reply = await send(url, options);
-    if (fault === 'killedAfterReply') setImmediate(link.onKill);
+    const reply = await send();
+    link.powerCut ||= fault === 'killedAfterReply';
     return reply;
-  };
+  });
   return link;
 }
 
-/** A citizen who keeps trying, and rewrites the text whenever the app allows it. */
-async function fileStubbornly({ link, random, citizen, number }) {
+/** A restless citizen, who rewrites the text whenever the app allows it. Gives what was last submitted. */
+async function fileRestlessly({ link, random, citizen, number }) {
   const service = services[number % services.length];
-  const files = Array.from({ length: Math.floor(random() * 3) }, (_, index) =>
-    samplePdf({ name: `ورقة ${number}-${index}.pdf`, sizeBytes: 100 + number * 3 + index })
-  );
-  let text;
+  const files = Array.from({ length: Math.floor(random() * 3) }, (_, index) => {
+    const sizeBytes = 100 + Math.floor(random() ** 3 * 200_000);
+    const file = samplePdf({ name: `ورقة ${number}-${index}.pdf`, sizeBytes });
+    randomFillSync(file.bytes, 16);
+    return file;
+  });
+  const draft = () => app.draftAt(service);
+  let submitted = null;
 
-  async function attempt(tries) {
-    const draft = app.draftAt(service);
-    if (!draft?.frozenBody) {
-      // Only a kill just after the confirmation may leave no draft; the final count proves it.
-      if (tries > 0 && !draft) return;
-      text = `Filing ${number}, wording ${tries}: لم يرد أحد 😀`;
-      await app.type(service, filledForm(service, text), 'review');
-      const has = ({ name }) => draft?.files.some(({ fileName }) => fileName === name);
-      const missing = files.filter((file) => !has(file));
-      if (missing.length > 0) await app.attach(service, ...missing);
+  async function interrupt() {
+    const [what, wait] = [draw(random, INTERRUPTIONS), random() * 12];
+    if (!what) return false;
+    await pause(wait);
+    if (what === 'kill') link.powerCut = true;
+    else if (what === 'logOut') await app.logOut();
+    else if (draft()) {
+      // The app offers these two only until the body has left, and must ignore them after it.
+      if (!draft().dispatched) submitted = null;
+      await (what === 'cancel' ? app.cancelFiling(service) : app.discardDraft(service));
     }
-    const taps = tries % 2 === number % 2 ? [1] : [1, 2];
-    await Promise.all(taps.map(() => app.submitFiling(service)));
+    return true;
   }
 
-  for (let tries = 0; tries < 40; tries++) {
-    if (app.phase() === 'signedOut') {
+  async function writeAndSubmit(wording) {
+    const text = `Filing ${number}, wording ${wording}: لم يرد أحد 😀`;
+    await app.type(service, filledForm(service, text), 'review');
+    if (!draft()) return;
+    const held = [...draft().files, ...draft().pendingFiles.filter(({ refusal }) => !refusal)];
+    const missing = files.filter(({ name }) => held.every((f) => (f.fileName ?? f.name) !== name));
+    phone.willPick(...missing);
+    const picking = app.addFiles(service, 'documents');
+    if (await interrupt()) return link.powerCut || picking;
+    await picking;
+    await app.requireOnline();
+    if (!draft() || draft().pendingFiles.some(({ refusal }) => refusal)) return;
+    submitted = { id: draft().id, text };
+    await app.submitFiling(service);
+    await interrupt();
+  }
+
+  for (let turn = 0, giveUpAt = Date.now() + 60_000; Date.now() < giveUpAt; turn++) {
+    if (link.powerCut) {
+      await app.kill();
+      link.powerCut = false;
+      await app.open();
+    } else if (app.phase() === 'signedOut') {
       // Past the hourly limit on codes.
       await standIn.advanceClock(3600);
       await app.signIn(citizen);
+    } else if (draft()?.queuedAt) {
+      // Stands for the time that the app would wait by itself.
+      app.openAccount().worker.hurry();
+      await pause(2);
+    } else if (submitted && !draft()) {
+      const sent = files.map(({ name, bytes }) => describeFile(name, bytes));
+      return { ...submitted, type: service, files: sent };
+    } else {
+      await writeAndSubmit(turn).catch(
+        (error) => app.phase() === 'signedOut' || Promise.reject(error)
+      );
     }
-    const killed = new Promise((resolve) => (link.onKill = () => resolve('killed')));
-    const outcome = await Promise.race([attempt(tries).catch((error) => error), killed]);
-    if (outcome === 'killed') await app.restart();
-    else if (!outcome) {
-      const sent = files.map(({ name, bytes }) => `${name} ${bytes.length}`);
-      return { type: service, text, files: sent };
-    } else if (!['offline', 'unauthorized', 'cancelled'].includes(outcome.code)) throw outcome;
   }
-  throw new Error(`Filing ${number} never got through.`);
+  throw new Error(`Filing ${number} never got through: ${JSON.stringify(draft())}`);
 }
 
 async function filedBy({ token }) {
+  async function stored({ id, fileName }) {
+    const headers = { authorization: `Bearer ${token}` };
+    const answer = await deliver(`${standIn.address}/attachments/${id}`, { headers });
+    return describeFile(fileName, Buffer.from(await answer.arrayBuffer()));
+  }
   const { items } = await standIn.call('/requests', { token });
-  const requests = await Promise.all(items.map(({ id }) => standIn.reviewer.read(id)));
-  return requests
-    .sort((a, b) => a.refNo.localeCompare(b.refNo))
-    .map(({ type, fields, attachments }) => ({
-      type,
-      text: fields.description ?? fields.reason,
-      files: attachments.map(({ fileName, sizeBytes }) => `${fileName} ${sizeBytes}`).sort(),
-    }));
+  const reading = items.reverse().map(async ({ id }) => {
+    const { type, fields, attachments } = await standIn.reviewer.read(id);
+    const files = (await Promise.all(attachments.map(stored))).sort();
+    return { id, type, text: fields.description ?? fields.reason, files };
+  });
+  return Promise.all(reading);
 }
 
 // The filing code is the same on both platforms.
 const onAndroid = process.env.EXPO_OS === 'android' ? test : test.skip;
 
 onAndroid(
-  `${FILINGS} filings on a bad link each arrive once and whole (seed ${SEED})`,
+  `${FILINGS} filings on a bad link each arrive once and whole, and nothing else does (seed ${SEED})`,
   async () => {
     const random = seededRandom(SEED);
     const link = spoilLink(seededRandom(SEED + 1));
@@ -132,14 +170,14 @@ onAndroid(
       const citizen = await standIn.registerCitizen({ phone: `+963944${100_000 + number}` });
       const expected = [];
       while (expected.length < FILINGS_PER_CITIZEN && number < FILINGS) {
-        expected.push(await fileStubbornly({ link, random, citizen, number: number++ }));
+        expected.push(await fileRestlessly({ link, random, citizen, number: number++ }));
       }
       await Promise.all(link.stragglers.splice(0));
       expect(await filedBy(citizen)).toEqual(expected);
       expect(app.allDrafts()).toEqual([]);
       await app.logOut();
     }
-    expect(Object.keys(link.met).sort()).toEqual(Object.keys(FAULTS).sort());
+    expect([...met].sort()).toEqual(Object.keys({ ...LINK_FAULTS, ...INTERRUPTIONS }).sort());
   },
-  300_000
+  900_000
 );

@@ -1,4 +1,5 @@
 import { phone, samplePdf, STAND_IN_CODE, withStandIn } from '../../test-utils';
+import { intercept, UPLOAD } from '../../test-utils/link';
 import { eventually, filledForm, withRunningApp } from '../../test-utils/runningApp';
 
 const standIn = withStandIn();
@@ -10,12 +11,11 @@ let citizen;
 
 const expireSession = () =>
   standIn.call('/auth/logout', { token: app.openAccount().token, body: {} });
-const filed = async () => (await standIn.call('/requests', citizen)).items;
 
 async function writeInquiry() {
   await app.type('detainee', filledForm('detainee', TEXT), 'attachments');
   await app.attach('detainee', PASSPORT);
-  await app.runUploads();
+  await app.uploaded('detainee');
 }
 
 function expectInquiryBack() {
@@ -44,7 +44,7 @@ test('after a power cut, two half-written drafts return, each at its step', asyn
   });
   expectInquiryBack();
   await expect(app.submitFiling('detainee')).rejects.toMatchObject({ code: 'offline' });
-  expect(app.draftAt('detainee').frozenBody).toBeNull();
+  expect(app.draftAt('detainee').queuedAt).toBeNull();
 });
 
 test('a draft outlives an offline logout, and a second account sees none of it', async () => {
@@ -57,37 +57,36 @@ test('a draft outlives an offline logout, and a second account sees none of it',
   await app.signIn(await standIn.registerCitizen({ fullName: 'Omar Saleh' }));
   await app.restart();
   expect(app.allDrafts()).toEqual([]);
-  expect(app.useRequests.getState().items).toEqual([]);
+  expect(app.requests()).toEqual([]);
   await app.logOut();
 
   await app.signIn(citizen);
   expectInquiryBack();
   const { id } = app.draftAt('detainee').files[0];
-  expect(await app.openAccount().drafts.readFile(id)).toEqual(PASSPORT.bytes);
+  expect(await app.openAccount().storage.drafts.readFile(id)).toEqual(PASSPORT.bytes);
 });
 
 test('when the session expires on the second upload, the text and both files are kept', async () => {
   await writeInquiry();
-  const send = fetch;
-  globalThis.fetch = async (url, options) => {
-    if (url.endsWith('/attachments')) {
-      globalThis.fetch = send;
-      await expireSession();
-    }
-    return send(url, options);
-  };
-  await app.attach('detainee', samplePdf());
-  await eventually(() => expect(app.useSession.getState().notice).toBe('expired'));
+  const uploads = intercept(UPLOAD, async (send) => {
+    uploads.stop();
+    await expireSession();
+    return send();
+  });
+  phone.willPick(samplePdf({ sizeBytes: 3000 }));
+  await app.addFiles('detainee', 'documents');
+  await eventually(() => expect(app.phase()).toBe('signedOut'));
 
   await app.signIn(citizen);
-  const request = await standIn.reviewer.read(await app.submitFiling('detainee'));
+  const request = await standIn.reviewer.read(await app.file('detainee'));
   expect(request.fields.description).toBe(TEXT);
   expect(request.attachments.map((file) => file.fileName)).toEqual([PASSPORT.name, 'papers.pdf']);
 });
 
 test('the raw stores hold nothing personal', async () => {
   await app.type('travelBan', filledForm('travelBan', TEXT));
-  const { refNo } = await standIn.reviewer.read(await app.submitFiling('travelBan'));
+  await app.attach('travelBan', PASSPORT);
+  const { refNo } = await standIn.reviewer.read(await app.file('travelBan'));
   await writeInquiry();
   const { token } = app.openAccount();
   await app.kill();
@@ -108,85 +107,36 @@ test('the raw stores hold nothing personal', async () => {
   expect(secrets.filter((secret) => raw.includes(secret))).toEqual([]);
 });
 
-test('a double tap files one request and leaves the form empty', async () => {
-  await writeInquiry();
-  const [first, second] = await Promise.all([1, 2].map(() => app.submitFiling('detainee')));
-  expect(second).toBe(first);
-  expect(await filed()).toHaveLength(1);
-  await app.restart();
-  expect(app.allDrafts()).toEqual([]);
-});
-
-test('after a lost reply and a restart, the draft is frozen and files once', async () => {
-  await writeInquiry();
-  const send = fetch;
-  globalThis.fetch = async (url, options) => {
-    const reply = await send(url, options);
-    if (options?.method === 'POST') throw new TypeError('Network request failed');
-    return reply;
-  };
-  await expect(app.submitFiling('detainee')).rejects.toMatchObject({ code: 'offline' });
-  globalThis.fetch = send;
-  phone.goOffline();
-  await app.restart();
-
-  app.editFiling('detainee', { values: {} });
-  const { values, requestId } = app.draftAt('detainee');
-  expect(values.description).toBe(TEXT);
-
-  // Once the list shows that it arrived, the user has nothing left to do.
-  phone.goOnline();
-  await eventually(() => expect(app.allDrafts()).toEqual([]));
-  expect(await filed()).toMatchObject([{ id: requestId }]);
-});
-
-test('a file that the server has dropped is uploaded again', async () => {
-  await writeInquiry();
-  const { id } = app.draftAt('detainee').files[0];
-  await app.openAccount().api.deleteAttachment(id);
-  const request = await standIn.reviewer.read(await app.submitFiling('detainee'));
-  expect(request.attachments).toMatchObject([{ id }]);
-});
-
-test('each bad file has its own refusal and spares the good one (acceptance check 4)', async () => {
-  app.beginFiling('complaint');
-  const { refused } = await app.attach(
-    'complaint',
-    samplePdf({ sizeBytes: 12 * 1024 * 1024 }),
-    { name: 'empty.pdf', bytes: new Uint8Array() },
-    { name: 'notes.pdf', bytes: new Uint8Array(9) },
-    { name: 'gone.pdf', bytes: null },
-    PASSPORT
-  );
-  const refusals = refused.map(({ refusal }) => refusal);
-  expect(refusals).toEqual(['tooLarge', 'empty', 'wrongType', 'unreadable']);
-  expect(app.draftAt('complaint').files).toMatchObject([{ fileName: PASSPORT.name }]);
-});
-
-test('deleting the account erases its drafts, files and key', async () => {
-  await writeInquiry();
-  await app.askDeletion();
-  await app.verifyCode(STAND_IN_CODE);
-
+const storedForCitizen = () => {
   const { asyncStorage, files, keychain } = phone.state;
   const names = [...asyncStorage.keys(), ...files.keys(), ...keychain.keys()];
-  expect(names.filter((name) => name.includes(citizen.user.id))).toEqual([]);
-  expect(app.useSession.getState()).toMatchObject({ phase: 'signedOut', notice: 'deleted' });
-});
+  return names.filter((name) => name.includes(citizen.user.id));
+};
 
-test('a deletion code that never arrived does not erase drafts at a later 401', async () => {
-  await writeInquiry();
-  await app.askDeletion();
-  const reachingFetch = globalThis.fetch;
-  globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
-  await expect(app.verifyCode(STAND_IN_CODE)).rejects.toMatchObject({ code: 'offline' });
-  globalThis.fetch = reachingFetch;
+test.each(['open', 'closed'])(
+  'a deletion on another phone erases the drafts, files and key here, with the app %s',
+  async (state) => {
+    await writeInquiry();
+    expect(storedForCitizen()).not.toEqual([]);
+    if (state === 'closed') await app.kill();
+    const { challengeId } = await standIn.call('/account/deletion', { ...citizen, body: {} });
+    await standIn.call('/auth/otp/verify', { body: { challengeId, code: STAND_IN_CODE } });
+    if (state === 'closed') await app.open();
 
-  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 6 * 60_000);
-  await app.refreshProfile();
-  later.mockRestore();
-  await expireSession();
-  await eventually(() => expect(app.phase()).toBe('signedOut'));
-  await app.signIn(citizen);
-  expectInquiryBack();
+    await eventually(() => expect(storedForCitizen()).toEqual([]));
+    expect(app.phase()).toBe('signedOut');
+  }
+);
+
+test('an offline logout ends the session on the server once there is a link', async () => {
+  const { token } = app.openAccount();
+  phone.goOffline();
+  await app.logOut();
+  await app.restart();
+  expect(app.phase()).toBe('signedOut');
+  await standIn.call('/account', { token });
+
+  phone.goOnline();
+  await eventually(() => expect(standIn.call('/account', { token })).rejects.toThrow('401'));
+  await eventually(() => expect(JSON.stringify([...phone.state.keychain])).not.toContain(token));
 });

@@ -34,8 +34,8 @@ describe.each(['strong', 'weak'])('acceptance check 1, with a %s sensor', (senso
     expect(app.phase()).toBe('locked');
     await app.unlock(PROMPT);
     expect(app.phase()).toBe('signedIn');
-    await app.refreshRequests();
-    expect(app.useRequests.getState().items).toEqual([]);
+    await app.synced();
+    expect(app.requests()).toEqual([]);
   });
 
   test('three failures fall back to the password, and cancelling is not one', async () => {
@@ -46,7 +46,7 @@ describe.each(['strong', 'weak'])('acceptance check 1, with a %s sensor', (senso
     }
     phone.willTouch('fail');
     await app.unlock(PROMPT);
-    expect(app.useSession.getState()).toMatchObject({ phase: 'signedOut', notice: 'usePassword' });
+    expect([app.phase(), app.isNoticeWaiting('usePassword')]).toEqual(['signedOut', true]);
     expect(JSON.stringify([...phone.state.keychain])).not.toContain(token);
   });
 });
@@ -56,9 +56,8 @@ test('acceptance check 6: an assignment is pushed, and its tap names the request
   await app.signIn(await standIn.registerCitizen());
   await app.registerForPush('Updates');
   await app.type('complaint', filledForm('complaint', 'Nobody answered at the counter.'));
-  const requestId = await app.submitFiling('complaint');
-  const { useLiveLink } = require('../tracking/chat');
-  await eventually(() => expect(useLiveLink.getState().link.isConnected()).toBe(true));
+  const requestId = await app.file('complaint');
+  await app.synced();
   const [received, opened] = [jest.fn(), jest.fn()];
   app.onPushReceived(received);
   app.onPushOpened(opened);
@@ -67,7 +66,7 @@ test('acceptance check 6: an assignment is pushed, and its tap names the request
   await standIn.reviewer.assign(requestId, departmentId);
   await eventually(() => {
     expect(phone.state.tray).toHaveLength(1);
-    expect(app.useRequests.getState().details[requestId]).toMatchObject({
+    expect(app.request(requestId)).toMatchObject({
       status: 'underReview',
       departmentId,
       events: [{ toStatus: 'submitted' }, { toStatus: 'underReview' }],

@@ -1,99 +1,110 @@
-import { limits } from '@complaints/contracts';
-
 import { pickFiles, type PickedFile, type PickSource } from '../../device/media/pickers';
-import { isFrozen, keyOf } from '../../domain/drafts';
-import { Failure, ignoreFailure } from '../../domain/failure';
-import { allDrafts, changeFiles, draftAt, dropDraft, saveDraft } from './drafts';
-import { accountIfOpen, openAccount, type OpenAccount } from '../session/openAccount';
-import { forgetPicks, notePicks, picksOf } from './picks';
-import { prepareFile } from './prepareFile';
-import { uploadNewFile, useUploads } from '../outbox/uploads';
+import { newId } from '../../device/storage/cipher';
+import { withFileRefused, type DraftFile, type PendingFile } from '../../domain/drafts';
+import { ignoreFailure } from '../../domain/failure';
+import { openAccount, type Account } from '../session/openAccount';
+import { changeDraft, draftAt, draftsOf, dropDraft, editDraft, findDraft } from './drafts';
+import { readPick } from './prepareFile';
 
 export { openSystemSettings, type PickSource } from '../../device/media/pickers';
 
-// One photo at a time, for the memory of a cheap phone.
-let preparing: Promise<unknown> = Promise.resolve();
+const withoutRefused = (files: readonly PendingFile[]) => files.filter(({ refusal }) => !refusal);
 
-/** Fails if a file is refused meanwhile, since the user meant to send it. */
-export async function filesPrepared(key: string): Promise<void> {
-  const refusedBefore = picksOf(key).refused.length;
-  await preparing;
-  if (picksOf(key).refused.length > refusedBefore) throw new Failure('fileLeftOut');
+async function copyIntoStorage(account: Account, { id, source }: PendingFile, picked: PickedFile) {
+  if (!findDraft(account, id)) return;
+  const bytes = await readPick(picked, source);
+  const refusal =
+    typeof bytes === 'string'
+      ? bytes
+      : await account.storage.drafts.writeFile(id, bytes).then(
+          () => null,
+          () => 'notSaved' as const
+        );
+  const copied = (file: PendingFile) => (file.id === id ? { ...file, copying: false } : file);
+  await editDraft(account, id, (draft) =>
+    refusal
+      ? withFileRefused(draft, id, refusal)
+      : { ...draft, pendingFiles: draft.pendingFiles.map(copied) }
+  );
 }
 
-async function attach(account: OpenAccount, key: string, picked: PickedFile) {
-  const start = draftAt(key);
-  if (!start) return null;
-  const limit = start.kind === 'filing' ? limits.filesPerSubmission : limits.filesPerMessage;
-  if (start.files.length >= limit) return 'tooMany';
-  const result = await prepareFile(picked);
-  if (typeof result === 'string') return result;
-  await account.drafts.writeFile(result.file.id, result.bytes);
-  const draft = draftAt(key);
-  if (account !== accountIfOpen() || draft?.requestId !== start.requestId) return null;
-  if (isFrozen(draft)) return 'notSaved';
-  await changeFiles(key, (files) => [...files, result.file]).catch(ignoreFailure);
-  uploadNewFile(result.file.id);
-  return null;
-}
-
-async function attachAll(account: OpenAccount, key: string, files: PickedFile[]) {
-  const note: typeof notePicks = (...change) => account === accountIfOpen() && notePicks(...change);
-  note(key, (picks) => ({ preparing: picks.preparing + files.length }));
-  for (const picked of files) {
-    preparing = preparing.then(async () => {
-      const refusal = await attach(account, key, picked).catch(() => 'notSaved' as const);
-      note(key, (picks) => ({
-        preparing: picks.preparing - 1,
-        refused: refusal ? [...picks.refused, { fileName: picked.name, refusal }] : picks.refused,
-      }));
-      await Promise.resolve().then(picked.discard).catch(ignoreFailure);
-    });
+/** Records every name before any byte, so that a file that a kill loses can be named. */
+async function attach(account: Account, draftId: string, files: PickedFile[], source: PickSource) {
+  const added = files.map(({ name }) => ({
+    id: newId(),
+    name,
+    source,
+    copying: true,
+    refusal: null,
+  }));
+  await editDraft(account, draftId, (draft) => ({
+    ...draft,
+    awaitsCamera: false,
+    pendingFiles: [...withoutRefused(draft.pendingFiles), ...added],
+  }));
+  // One at a time, for the memory of a cheap phone.
+  for (const [index, picked] of files.entries()) {
+    await copyIntoStorage(account, added[index]!, picked);
+    await Promise.resolve().then(picked.discard).catch(ignoreFailure);
   }
-  await preparing;
 }
 
-async function setAwaitsCamera(key: string, awaitsCamera: boolean): Promise<void> {
-  const draft = draftAt(key);
-  if (draft) await saveDraft({ ...draft, awaitsCamera }).catch(ignoreFailure);
-}
+async function pickAndAttach(account: Account, draftId: string, source: PickSource) {
+  const { outbox } = account.stores;
+  const awaitCamera = async (awaitsCamera: boolean) =>
+    source === 'camera' && editDraft(account, draftId, (draft) => ({ ...draft, awaitsCamera }));
 
-export async function addFiles(key: string, source: PickSource): Promise<void> {
-  const account = openAccount();
-  forgetPicks(key);
-  if (source === 'camera') await setAwaitsCamera(key, true);
+  outbox.setState({ picker: { draftId, state: 'open' } });
+  if (source === 'camera') await awaitCamera(true);
   const result = await pickFiles(source).catch(() => ({ outcome: 'failed' as const }));
-  if (source === 'camera') await setAwaitsCamera(key, false);
+  const attaching =
+    result.outcome === 'picked'
+      ? attach(account, draftId, result.files, source)
+      : awaitCamera(false);
   const { outcome } = result;
-  if (outcome === 'picked') await attachAll(account, key, result.files);
-  else if (outcome !== 'cancelled') notePicks(key, () => ({ trouble: outcome }));
+  outbox.setState({
+    picker: outcome === 'denied' || outcome === 'failed' ? { draftId, state: outcome } : null,
+  });
+  await attaching;
+}
+
+/** Resolves once the picked files are stored. The outbox then prepares and uploads them. */
+export async function addFiles(key: string, source: PickSource): Promise<void> {
+  const [account, draft] = [openAccount(), draftAt(key)];
+  if (draft) await account.storage.keepOpenFor(pickAndAttach(account, draft.id, source));
 }
 
 /** Gives a photo taken while Android had killed the app to the draft that asked for it. */
-export async function adoptRecoveredFiles(files: PickedFile[]): Promise<void> {
-  const draft = allDrafts().find((each) => each.awaitsCamera);
-  if (!draft) return files.forEach((file) => file.discard());
-  await setAwaitsCamera(keyOf(draft), false);
-  await attachAll(openAccount(), keyOf(draft), files);
+export async function adoptRecoveredFiles(account: Account, files: PickedFile[]): Promise<void> {
+  const draft = draftsOf(account).find((each) => each.awaitsCamera);
+  if (draft) await account.storage.keepOpenFor(attach(account, draft.id, files, 'camera'));
+  else files.forEach((file) => file.discard());
 }
 
-function withdraw(fileId: string): void {
-  const { active } = useUploads.getState();
-  if (active?.fileId === fileId) active.cancel.abort();
+function withdraw({ api }: Account, { id, uploadState }: DraftFile): void {
   // If this is lost, the server erases the unbound file by itself.
-  openAccount().api.deleteAttachment(fileId).catch(ignoreFailure);
+  if (uploadState !== 'pending') api.deleteAttachment(id).catch(ignoreFailure);
 }
 
-export async function removeFile(key: string, fileId: string): Promise<void> {
-  const draft = draftAt(key);
-  if (!draft || isFrozen(draft)) return;
-  const storage = openAccount().drafts;
-  withdraw(fileId);
-  await changeFiles(key, (files) => files.filter((file) => file.id !== fileId));
-  await storage.deleteFile(fileId);
+/** Removes an attached file, or the notice of one that was refused. */
+export async function removeFile(fileId: string): Promise<void> {
+  const account = openAccount();
+  const before = findDraft(account, fileId);
+  if (!before || before.queuedAt) return;
+  const isOther = ({ id }: { id: string }) => id !== fileId;
+  await changeDraft(account, fileId, (draft) => ({
+    ...draft,
+    files: draft.files.filter(isOther),
+    pendingFiles: draft.pendingFiles.filter(isOther),
+  }));
+  for (const file of before.files) if (!isOther(file)) withdraw(account, file);
+  await account.storage.drafts.deleteFile(fileId);
 }
 
+/** Erases a draft, unless its body has left the phone. */
 export async function discardDraft(key: string): Promise<void> {
-  draftAt(key)?.files.forEach((file) => withdraw(file.id));
-  await dropDraft(key);
+  const [account, draft] = [openAccount(), draftAt(key)];
+  if (!draft || draft.dispatched) return;
+  await dropDraft(account, draft);
+  for (const file of draft.files) withdraw(account, file);
 }

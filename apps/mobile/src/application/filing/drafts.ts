@@ -1,68 +1,69 @@
-import { keyOf, type Draft, type DraftFile } from '../../domain/drafts';
+import { fileIdsOf, keyOf, type Draft } from '../../domain/drafts';
 import { Failure, ignoreFailure } from '../../domain/failure';
-import { accountIfOpen, accountStore, openAccount } from '../session/openAccount';
-import { forgetPicks } from './picks';
+import { accountStoreHook, openAccount, type Account } from '../session/openAccount';
 
-export const useDrafts = accountStore({
-  drafts: {} as Record<string, Draft | undefined>,
-  /** The keys of drafts whose latest change is not on disk. */
-  unsaved: [] as readonly string[],
-});
-
-function noteSaved(key: string, saved: boolean): void {
-  const { unsaved } = useDrafts.getState();
-  if (saved !== unsaved.includes(key)) return;
-  useDrafts.setState({
-    unsaved: saved ? unsaved.filter((each) => each !== key) : [...unsaved, key],
-  });
-}
+export const useDrafts = accountStoreHook('outbox');
 
 export const draftAt = (key: string) => useDrafts.getState().drafts[key];
 
-export const allDrafts = () => Object.values(useDrafts.getState().drafts) as Draft[];
+export const draftsOf = ({ stores }: Account) => Object.values(stores.outbox.getState().drafts);
 
-/** Shows a draft without storing it: one that nobody has touched is not worth keeping. */
-export function showDraft(draft: Draft): void {
-  useDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [keyOf(draft)]: draft } }));
+/** The draft that has this id, or a file with it. */
+export const findDraft = (account: Account, id: string) =>
+  draftsOf(account).find((draft) => draft.id === id || fileIdsOf(draft).includes(id));
+
+function noteSaved({ stores: { outbox } }: Account, id: string, saved: boolean): void {
+  const { unsaved } = outbox.getState();
+  if (saved !== unsaved.includes(id)) return;
+  outbox.setState({ unsaved: saved ? unsaved.filter((each) => each !== id) : [...unsaved, id] });
 }
 
-/** Takes effect at once, and resolves when it is on disk. */
-export async function saveDraft(changed: Draft): Promise<void> {
-  const account = openAccount();
-  const draft = { ...changed, updatedAt: new Date().toISOString() };
-  showDraft(draft);
-  const saved = await account.drafts.save(draft).then(
+/** Shows a draft without storing it: one that nobody has touched is not worth keeping. */
+export function showDraft({ stores }: Account, draft: Draft): void {
+  stores.outbox.setState(({ drafts }) => ({ drafts: { ...drafts, [keyOf(draft)]: draft } }));
+}
+
+/**
+ * Changes the draft that `findDraft` gives, if there still is one. It takes effect at once, and
+ * resolves when it is on disk.
+ */
+export async function changeDraft(
+  account: Account,
+  id: string,
+  change: (draft: Draft) => Draft
+): Promise<void> {
+  const before = findDraft(account, id);
+  if (!before) return;
+  const draft = { ...change(before), updatedAt: new Date().toISOString() };
+  // Asked for first, since showing it can set the worker off on a later change.
+  const saving = account.storage.drafts.save(draft);
+  showDraft(account, draft);
+  const saved = await saving.then(
     () => true,
     () => false
   );
-  if (account !== accountIfOpen()) throw new Failure('cancelled');
-  if (draftAt(keyOf(draft))) noteSaved(keyOf(draft), saved);
+  if (findDraft(account, draft.id)) noteSaved(account, draft.id, saved);
   if (!saved) throw new Failure('phoneStorage');
 }
 
+/** For a change that holds even if it cannot be saved, which a banner then reports. */
+export const editDraft: typeof changeDraft = (...edit) => changeDraft(...edit).catch(ignoreFailure);
+
 export async function saveAllDrafts(): Promise<void> {
-  for (const draft of allDrafts())
-    if (draft.updatedAt) await saveDraft(draftAt(keyOf(draft)) ?? draft);
+  const account = openAccount();
+  const touched = draftsOf(account).filter(({ updatedAt }) => updatedAt);
+  await Promise.all(touched.map(({ id }) => changeDraft(account, id, (draft) => draft)));
 }
 
-export async function changeFiles(
-  key: string,
-  change: (files: readonly DraftFile[]) => readonly DraftFile[]
-): Promise<void> {
-  const draft = draftAt(key);
-  if (draft) await saveDraft({ ...draft, files: change(draft.files) });
-}
-
-export async function dropDraft(key: string): Promise<void> {
-  const storage = openAccount().drafts;
-  const { [key]: draft, ...drafts } = useDrafts.getState().drafts;
-  if (!draft) return;
-  useDrafts.setState({ drafts });
-  noteSaved(key, true);
-  forgetPicks(key);
+export async function dropDraft(account: Account, draft: Draft): Promise<void> {
+  const { outbox } = account.stores;
+  const { [keyOf(draft)]: current, ...drafts } = outbox.getState().drafts;
+  if (current?.id !== draft.id) return;
+  outbox.setState({ drafts });
+  noteSaved(account, draft.id, true);
+  const { remove, deleteFile } = account.storage.drafts;
   // Files go last: a draft that comes back after a kill must still have them.
-  await storage
-    .remove(draft)
-    .then(() => Promise.all(draft.files.map((file) => storage.deleteFile(file.id))))
+  await remove(draft)
+    .then(() => Promise.all(fileIdsOf(draft).map(deleteFile)))
     .catch(ignoreFailure);
 }

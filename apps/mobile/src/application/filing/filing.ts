@@ -1,20 +1,13 @@
-import type { FieldReasons, Service } from '@complaints/contracts';
+import { prefillFor, type FieldReasons, type Service } from '@complaints/contracts';
 
 import { newId } from '../../device/storage/cipher';
-import type { FilingDraft } from '../../domain/drafts';
-import { asFailure, Failure, ignoreFailure } from '../../domain/failure';
+import { blankDraft, type FilingDraft } from '../../domain/drafts';
+import { Failure } from '../../domain/failure';
 import { readServiceForm } from '../../validation/serviceForm';
-import { requireOnline } from '../session/connection';
 import { useContent } from '../content';
-import { filesPrepared } from './draftFiles';
-import { draftAt, dropDraft, saveDraft, showDraft, useDrafts } from './drafts';
-import { accountIfOpen, accountStore, openAccount } from '../session/openAccount';
-import { useProfile } from '../session/profile';
-import { noteDetail } from '../tracking/requests';
-import { sendWithFiles } from '../outbox/uploads';
-
-/** The submission under way for each service. A second tap joins it. */
-export const useSubmissions = accountStore<Partial<Record<Service, Promise<string>>>>({});
+import { enqueue } from '../outbox/queue';
+import { openAccount } from '../session/openAccount';
+import { draftAt, editDraft, showDraft, useDrafts } from './drafts';
 
 export const filingDraft = (service: Service) => draftAt(service) as FilingDraft | undefined;
 
@@ -23,90 +16,54 @@ export function useFilingDraft<Part>(service: Service, pick: (draft?: FilingDraf
 }
 
 /** Submit was pressed, so the draft cannot change. */
-export function useIsSubmitted(service: Service): boolean {
-  const frozen = useFilingDraft(service, (draft) => !!draft?.frozenBody);
-  return useSubmissions((submissions) => !!submissions[service]) || frozen;
-}
+export const useIsSubmitted = (service: Service) =>
+  useFilingDraft(service, (draft) => !!draft?.queuedAt);
 
-export function useCanStartOver(service: Service): boolean {
-  return useFilingDraft(service, (draft) => !!draft?.updatedAt && !draft.frozenBody);
-}
+export const useCanStartOver = (service: Service) =>
+  useFilingDraft(service, (draft) => !!draft?.updatedAt && !draft.dispatched);
 
 export function beginFiling(service: Service): void {
   if (filingDraft(service)?.updatedAt) return;
-  const { user } = useProfile.getState();
-  const prefilled = { fullName: user?.fullName ?? '', nationalId: user?.nationalId ?? '' };
-  showDraft({
+  const account = openAccount();
+  const { user } = account.stores.profile.getState();
+  const id = newId();
+  showDraft(account, {
+    ...blankDraft,
     kind: 'filing',
+    id,
+    requestId: id,
     service,
-    requestId: newId(),
     step: 'details',
-    values: service === 'travelBan' ? prefilled : {},
-    files: [],
-    frozenBody: null,
-    updatedAt: null,
+    values: prefillFor(service, user),
+    fields: {},
   });
 }
 
 export function editFiling(
   service: Service,
   change: Partial<Pick<FilingDraft, 'values' | 'step'>>
-) {
+): void {
   const draft = filingDraft(service);
-  if (draft && !draft.frozenBody) saveDraft({ ...draft, ...change }).catch(ignoreFailure);
+  if (!draft || draft.queuedAt) return;
+  const refusal = change.values ? null : draft.refusal;
+  void editDraft(openAccount(), draft.id, () => ({ ...draft, ...change, refusal }));
 }
 
-export function readFiling({ service, values }: FilingDraft) {
-  return readServiceForm(service, values, useContent.getState().departments);
+/** Resolves once the request is in the outbox, which files it exactly once. */
+export async function submitFiling(service: Service): Promise<void> {
+  const draft = filingDraft(service);
+  if (!draft) return;
+  const reading = readServiceForm(service, draft.values, useContent.getState().departments);
+  if (reading.ok)
+    return enqueue(openAccount(), { ...draft, step: 'review', fields: reading.value });
+  const names = Object.keys(reading.problems);
+  const fields: FieldReasons = Object.fromEntries(names.map((name) => [name, 'invalid']));
+  throw new Failure('validation', { fields });
 }
 
-function bodyOf(draft: FilingDraft) {
-  const reading = readFiling(draft);
-  if (!reading.ok) {
-    const names = Object.keys(reading.problems);
-    const fields: FieldReasons = Object.fromEntries(names.map((name) => [name, 'invalid']));
-    throw new Failure('validation', { fields });
-  }
-  const attachmentIds = draft.files.map((file) => file.id);
-  return { id: draft.requestId, type: draft.service, fields: reading.value, attachmentIds };
-}
-
-async function send(service: Service): Promise<string> {
-  const account = openAccount();
-  const latest = () => {
-    const draft = filingDraft(service);
-    if (!draft || account !== accountIfOpen()) throw new Failure('cancelled');
-    return draft;
-  };
-
-  async function freezeAndSubmit() {
-    const before = latest().frozenBody;
-    const frozenBody = before ?? bodyOf(latest());
-    await saveDraft({ ...latest(), step: 'review', frozenBody }).catch((error) => {
-      // Nothing has left the phone, and the user may need to remove a file to make room.
-      showDraft({ ...latest(), frozenBody: before });
-      throw error;
-    });
-    return account.api.submit(frozenBody).catch(async (error) => {
-      // Only these two prove that the server does not hold the request.
-      const { status } = asFailure(error);
-      if (status === 409 || status === 422) await saveDraft({ ...latest(), frozenBody: null });
-      throw error;
-    });
-  }
-
-  await Promise.all([requireOnline(), filesPrepared(service)]);
-  const request = await sendWithFiles(service, freezeAndSubmit);
-  noteDetail(request);
-  await dropDraft(service);
-  return request.id;
-}
-
-/** Files the draft exactly once, and gives the request's id. */
-export function submitFiling(service: Service): Promise<string> {
-  const underWay = useSubmissions.getState()[service];
-  if (underWay) return underWay;
-  const submission = send(service).finally(() => useSubmissions.setState({ [service]: undefined }));
-  useSubmissions.setState({ [service]: submission });
-  return submission;
+/** Returns to the draft, unless its body has left the phone. */
+export async function cancelFiling(service: Service): Promise<void> {
+  const draft = filingDraft(service);
+  if (!draft?.queuedAt || draft.dispatched) return;
+  await editDraft(openAccount(), draft.id, () => ({ ...draft, queuedAt: null }));
 }

@@ -1,22 +1,29 @@
-import { eraseAccountStorage } from '../../db/accountStorage';
-import { dropAccountCopies } from '../../db/repositories/accountCopies';
+import { dropServerCopy, eraseAccountStorage } from '../../db/accountStorage';
+import { loadServerClock } from '../../db/storedClock';
 import { readStoredSession } from '../../db/storedSession';
 import { watchForeground, watchNetwork } from '../../device/network/network';
 import { recoverPickedFiles } from '../../device/media/pickers';
 import { sweepPlainFiles } from '../../device/storage/plainFiles';
 import { ignoreFailure } from '../../domain/failure';
-import { resumeChallenge } from '../signIn/challenge';
-import { noteReach, useConnection } from './connection';
 import { loadContent } from '../content';
-import { wakeOnForeground, wakeOnReconnect } from '../tracking/liveUpdates';
+import { resumeLogouts } from '../outbox/logouts';
 import { loadPreferences } from '../preferences';
+import { probe, requireOnline, setOnline, useConnection } from './connection';
+import { useOpenAccount } from './openAccount';
 import { enterAccount, troubleFrom, useSession } from './session';
+import { wakeAccount } from './startAccount';
+
+function wake(): void {
+  const { account } = useOpenAccount.getState();
+  requireOnline().catch(ignoreFailure);
+  if (account) wakeAccount(account);
+}
 
 export function watchDevice(): () => void {
   const stops = [
-    watchNetwork(noteReach),
-    watchForeground(wakeOnForeground),
-    useConnection.subscribe(({ online }) => online && wakeOnReconnect()),
+    watchNetwork((connected) => (connected ? void probe() : setOnline(false))),
+    watchForeground(wake),
+    useConnection.subscribe(({ online }) => online && wake()),
   ];
   return () => stops.forEach((stop) => stop());
 }
@@ -28,6 +35,8 @@ export async function launch(): Promise<void> {
   try {
     // Opens the database while the session is read. The bundled content serves if this fails.
     loadContent().catch(ignoreFailure);
+    loadServerClock().catch(ignoreFailure);
+    void resumeLogouts();
     await loadPreferences();
     const stored = await readStoredSession();
     if (stored?.token) useSession.setState({ phase: 'opening' });
@@ -36,8 +45,7 @@ export async function launch(): Promise<void> {
     useSession.setState({ recoveredFiles });
     if (stored?.token) return await enterAccount(stored.accountId, stored.token);
     // A kill during logout may have left these behind.
-    if (!stored) await dropAccountCopies();
-    if (!stored) await resumeChallenge().catch(ignoreFailure);
+    if (!stored) await dropServerCopy();
     useSession.setState({ phase: stored ? 'locked' : 'signedOut', biometricsOn: !!stored });
   } catch (error) {
     useSession.setState({ phase: troubleFrom(error) });
@@ -47,7 +55,7 @@ export async function launch(): Promise<void> {
 /** The way on when a key is lost for good. Filed requests come back from the server. */
 export async function eraseUnreadableData(): Promise<void> {
   // If only the stored copy is damaged, the drafts need not go.
-  await dropAccountCopies().catch(ignoreFailure);
+  await dropServerCopy().catch(ignoreFailure);
   await launch();
   const { unopened } = useSession.getState();
   if (!unopened) return;

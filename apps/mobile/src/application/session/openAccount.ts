@@ -1,44 +1,52 @@
-import { create } from 'zustand';
+import { useSyncExternalStore } from 'react';
+import { create, type ExtractState, type StoreApi } from 'zustand';
 
-import type { DraftStorage } from '../../db/draftStorage';
-import type { AccountCopies } from '../../db/repositories/accountCopies';
+import type { AccountStorage } from '../../db/accountStorage';
 import { Failure } from '../../domain/failure';
 import type { Api } from '../../sync/api';
 import type { Caller } from '../../sync/exchange';
+import type { LiveLink } from '../../sync/socket';
+import type { Worker } from '../worker';
+import { createAccountStores, type AccountStores } from './accountStores';
 
-/** All that a use case needs of the signed-in account. Its calls fail once it has ended. */
-export type OpenAccount = Readonly<{
+/**
+ * All that belongs to the signed-in account. Logout aborts its signal, which fails its calls and
+ * stops its worker. Whatever finishes later changes only this object, which no screen shows.
+ */
+export type Account = Readonly<{
   id: string;
   token: string;
+  signal: AbortSignal;
+  end(): void;
   caller: Caller;
   api: Api;
-  copies: AccountCopies;
-  drafts: DraftStorage;
-  ending: AbortController;
+  socket: LiveLink;
+  storage: AccountStorage;
+  stores: AccountStores;
+  worker: Worker;
 }>;
 
-let current: OpenAccount | null = null;
-const resets: (() => void)[] = [];
+export const useOpenAccount = create(() => ({ account: null as Account | null }));
 
-export function openAccount(): OpenAccount {
-  if (!current) throw new Failure('cancelled');
-  return current;
+export function openAccount(): Account {
+  const { account } = useOpenAccount.getState();
+  if (!account) throw new Failure('cancelled');
+  return account;
 }
 
-export function accountIfOpen(): OpenAccount | null {
-  return current;
-}
+const emptyStores = createAccountStores();
 
-/** Stops the last account's calls and empties its stores. */
-export function replaceOpenAccount(next: OpenAccount | null): void {
-  current?.ending.abort();
-  current = next;
-  resets.forEach((reset) => reset());
-}
+/** The hook for one of the open account's stores, which is empty while none is open. */
+export function accountStoreHook<Name extends keyof AccountStores>(name: Name) {
+  type State = ExtractState<AccountStores[Name]>;
+  const storeOf = ({ account }: { account: Account | null }) =>
+    (account?.stores ?? emptyStores)[name] as unknown as StoreApi<State>;
 
-/** A store that never outlives the account that filled it. */
-export function accountStore<State>(empty: State) {
-  const store = create<State>(() => empty);
-  resets.push(() => store.setState(empty, true));
-  return store;
+  function useAccountStore<Part = State>(select = (state: State) => state as Part): Part {
+    const store = useOpenAccount(storeOf);
+    return useSyncExternalStore(store.subscribe, () => select(store.getState()));
+  }
+  return Object.assign(useAccountStore, {
+    getState: () => storeOf(useOpenAccount.getState()).getState(),
+  });
 }

@@ -1,30 +1,29 @@
-import { limits, type User } from '@complaints/contracts';
+import type { User } from '@complaints/contracts';
 
-import { noteConfirmingDeletion, readStoredSession } from '../../db/storedSession';
-import { accountStore, openAccount } from './openAccount';
 import { languageOf } from '../preferences';
+import type { Job } from '../worker';
+import { accountStoreHook, openAccount, type Account } from './openAccount';
 
-export const useProfile = accountStore({ user: null as User | null });
+export const useProfile = accountStoreHook('profile');
 
-export function noteUser(user: User): void {
-  useProfile.setState({ user });
-  void openAccount().copies.keep('user', user);
-}
-
-/** An account that outlives the code was not deleted, so a later 401 must spare its drafts. */
-async function forgetFailedDeletion(aliveAt: number): Promise<void> {
-  const since = (await readStoredSession())?.confirmingDeletionSince;
-  if (since && aliveAt - since > limits.codeLifetimeSeconds * 1000)
-    await noteConfirmingDeletion(undefined);
-}
-
-/** Also tells the server the app's language, in which it then sends codes. */
-export async function refreshProfile(): Promise<User> {
-  const { api } = openAccount();
-  const askedAt = Date.now();
-  const found = await api.account();
-  const user = found.locale === languageOf() ? found : await api.setLocale(languageOf());
-  noteUser(user);
-  await forgetFailedDeletion(askedAt);
+export function noteUser(user: User, account = openAccount()): User {
+  account.stores.profile.setState({ user });
+  void account.storage.copies.keep('user', user);
   return user;
+}
+
+export async function refreshProfile(): Promise<User> {
+  const account = openAccount();
+  const { getState } = account.stores.profile;
+  const before = getState();
+  const user = await account.api.account();
+  // A change made meanwhile is the later word.
+  return getState() === before ? noteUser(user, account) : user;
+}
+
+/** The server writes its codes, texts and copies in the app's language. */
+export function languageJobs(account: Account): Job[] {
+  if (account.stores.profile.getState().user?.locale === languageOf()) return [];
+  const run = async () => noteUser(await account.api.setLocale(languageOf()), account);
+  return [{ id: 'language', lane: 'language', run }];
 }

@@ -1,28 +1,19 @@
 import type { User } from '@complaints/contracts';
 import { create } from 'zustand';
 
-import { eraseAccountStorage, openAccountStorage } from '../../db/accountStorage';
-import type { DraftStorage } from '../../db/draftStorage';
-import { dropAccountCopies } from '../../db/repositories/accountCopies';
-import { readStoredSession, storeSession } from '../../db/storedSession';
+import { dropServerCopy, eraseAccountStorage } from '../../db/accountStorage';
+import { storeSession } from '../../db/storedSession';
+import type { PickedFile } from '../../device/media/pickers';
+import { localPush } from '../../device/push/pushGateway';
 import { dropGuardedToken } from '../../device/security/biometrics';
 import { DatabaseInUse } from '../../device/storage/database';
-import type { PickedFile } from '../../device/media/pickers';
 import { sweepPlainFiles } from '../../device/storage/plainFiles';
-import { localPush } from '../../device/push/pushGateway';
 import { ignoreFailure } from '../../domain/failure';
-import { apiFor } from '../../sync/api';
-import { catchUp } from '../tracking/catchUp';
-import { noteReach } from './connection';
 import { adoptRecoveredFiles } from '../filing/draftFiles';
-import { useDrafts } from '../filing/drafts';
-import { startLiveUpdates } from '../tracking/liveUpdates';
-import { useNotifications } from '../tracking/notifications';
-import { accountIfOpen, replaceOpenAccount } from './openAccount';
-import { noteUser, useProfile } from './profile';
-import { useRequests } from '../tracking/requests';
-
-export type SignInNotice = 'expired' | 'deleted' | 'codeUsed' | 'passwordReset' | 'usePassword';
+import { queueLogout } from '../outbox/logouts';
+import { leaveNotice, type AccountNotice } from '../signIn/notice';
+import { useOpenAccount, type Account } from './openAccount';
+import { startAccount } from './startAccount';
 
 /** While `opening`, the tabs are drawn empty, as the account's data is read. */
 type Phase =
@@ -30,7 +21,6 @@ type Phase =
 
 export const useSession = create(() => ({
   phase: 'launching' as Phase,
-  notice: null as SignInNotice | null,
   /** The session whose stored data could not be read, for Retry. */
   unopened: null as { id: string; token: string } | null,
   recoveredFiles: [] as PickedFile[],
@@ -46,40 +36,24 @@ export function troubleFrom(error: unknown): Phase {
 
 let cleaningUp: Promise<unknown> = Promise.resolve();
 
-async function readDrafts(storage: DraftStorage) {
-  const drafts = await storage.readAll();
-  await storage.deleteFilesOutside(Object.values(drafts)).catch(ignoreFailure);
-  return drafts;
-}
-
-/** Reads all that the account stored before anything may write over it. */
 export async function enterAccount(id: string, token: string, user?: User): Promise<void> {
   await cleaningUp;
   try {
-    const storage = await openAccountStorage(id);
-    const [drafts, storedUser, requests, notifications] = await Promise.all([
-      readDrafts(storage.drafts),
-      storage.copies.read('user'),
-      storage.copies.read('requests'),
-      storage.copies.read('notifications'),
-    ]);
-
-    const ending = new AbortController();
-    const onUnauthorized = () => void endSession('expired');
-    const caller = { token, ended: ending.signal, onReach: noteReach, onUnauthorized };
-    replaceOpenAccount({ id, token, caller, api: apiFor(caller), ending, ...storage });
-    useDrafts.setState({ drafts });
-    useProfile.setState({ user: storedUser });
-    if (requests) useRequests.setState(requests);
-    if (notifications) useNotifications.setState(notifications);
+    const account = await startAccount({
+      id,
+      token,
+      user,
+      // Only the server's word may erase the drafts.
+      onUnauthorized: ({ accountDeleted }) =>
+        void endSession(accountDeleted ? 'deleted' : 'expired'),
+    });
+    useOpenAccount.getState().account?.end();
+    useOpenAccount.setState({ account });
+    adoptRecoveredFiles(account, useSession.getState().recoveredFiles).catch(ignoreFailure);
+    useSession.setState({ phase: 'signedIn', unopened: null, recoveredFiles: [] });
   } catch (error) {
-    return useSession.setState({ phase: troubleFrom(error), unopened: { id, token } });
+    useSession.setState({ phase: troubleFrom(error), unopened: { id, token } });
   }
-  if (user) noteUser(user);
-  adoptRecoveredFiles(useSession.getState().recoveredFiles).catch(ignoreFailure);
-  useSession.setState({ phase: 'signedIn', notice: null, unopened: null, recoveredFiles: [] });
-  startLiveUpdates();
-  void catchUp();
 }
 
 export async function beginSession(token: string, user: User): Promise<void> {
@@ -88,31 +62,35 @@ export async function beginSession(token: string, user: User): Promise<void> {
   await enterAccount(user.id, token, user);
 }
 
-async function cleanUp(notice: SignInNotice | null): Promise<void> {
-  const stored = await readStoredSession().catch(() => null);
-  if (stored?.confirmingDeletionSince && (notice === 'deleted' || notice === 'expired')) {
-    useSession.setState({ notice: 'deleted' });
-    await eraseAccountStorage(stored.accountId).catch(ignoreFailure);
+async function cleanUp(account: Account | null, deleted: boolean): Promise<void> {
+  await account?.storage.closeCopy();
+  if (account && deleted) {
+    // Before the token goes, so that after a kill the server can say it again.
+    await account.storage.closeDrafts();
+    await eraseAccountStorage(account.id).catch(ignoreFailure);
   }
   await Promise.allSettled([
     storeSession(null),
     dropGuardedToken(),
-    dropAccountCopies(),
-    sweepPlainFiles(),
+    dropServerCopy(),
     localPush.clear(),
   ]);
+  await account?.storage.closeDrafts();
+  await sweepPlainFiles().catch(ignoreFailure);
 }
 
-/** Drops everything of the session but its drafts. */
-export async function endSession(notice: SignInNotice | null): Promise<void> {
-  useSession.setState({ ...useSession.getInitialState(), phase: 'signedOut', notice });
-  replaceOpenAccount(null);
-  await (cleaningUp = cleaningUp.then(() => cleanUp(notice)));
+/** Drops everything of the session but its drafts and its outbox, which only a deletion takes. */
+export async function endSession(notice: AccountNotice | null): Promise<void> {
+  const { account } = useOpenAccount.getState();
+  if (notice) leaveNotice(notice);
+  useSession.setState({ ...useSession.getInitialState(), phase: 'signedOut' });
+  useOpenAccount.setState({ account: null });
+  account?.end();
+  await (cleaningUp = cleaningUp.then(() => cleanUp(account, notice === 'deleted')));
 }
 
 export async function logOut(): Promise<void> {
-  const token = accountIfOpen()?.token ?? useSession.getState().unopened?.token;
-  // Not the account's own caller, which is about to be stopped.
-  if (token) apiFor({ token, onReach: noteReach }).logOut().catch(ignoreFailure);
+  const session = useOpenAccount.getState().account ?? useSession.getState().unopened;
+  if (session) cleaningUp = Promise.all([cleaningUp, queueLogout(session.token)]);
   await endSession(null);
 }

@@ -1,95 +1,41 @@
-import {
-  isOpen,
-  limits,
-  type NotificationKind,
-  type RequestDetail,
-  type RequestSummary,
-  type Service,
-  type StatusChange,
-} from '@complaints/contracts';
+import { isOpen, limits, type Service } from '@complaints/contracts';
 
-import { mergeRequests } from '../../domain/requestList';
-import { noteNotificationsRead } from './notifications';
-import { accountIfOpen, accountStore, openAccount } from '../session/openAccount';
+import { ignoreFailure } from '../../domain/failure';
+import { mergeRows, type Rows } from '../../domain/trackedRequests';
+import { accountStoreHook, openAccount, type Account } from '../session/openAccount';
 
-export const useRequests = accountStore({
-  items: [] as readonly RequestSummary[],
-  syncedAt: null as string | null,
-  details: {} as Record<string, RequestDetail | undefined>,
-});
+export const useTracking = accountStoreHook('tracking');
 
-export const useRequest = (id: string) => useRequests(({ details }) => details[id]);
+export const useRequests = () => useTracking(({ requests }) => requests);
+
+export const useRequest = (id: string) =>
+  useTracking(({ requests }) => requests.find((request) => request.id === id));
+
+export const findRequest = ({ stores }: Account, id: string) =>
+  stores.tracking.getState().requests.find((request) => request.id === id);
+
+export const followRequest = (id: string) => openAccount().socket.follow(id);
 
 export function useOpenLimitReached(service: Service): boolean {
-  return useRequests(({ items }) => {
-    const open = items.filter(({ type, status }) => type === service && isOpen(status));
+  return useTracking(({ requests }) => {
+    const open = requests.filter(({ type, status }) => type === service && isOpen(status));
     return open.length >= limits.openRequestsPerService;
   });
 }
 
-function keepList(items: readonly RequestSummary[], syncedAt = useRequests.getState().syncedAt) {
-  useRequests.setState({ items, syncedAt });
-  void openAccount().copies.keep('requests', { items, syncedAt });
-}
-
-function noteSummary(request: RequestSummary): void {
-  const { items } = useRequests.getState();
-  const merged = mergeRequests(items, [request]);
-  if (merged !== items) keepList(merged);
-}
-
-function showDetail(detail: RequestDetail): boolean {
-  const { details } = useRequests.getState();
-  if ((details[detail.id]?.updatedAt ?? '') > detail.updatedAt) return false;
-  useRequests.setState({ details: { ...details, [detail.id]: detail } });
-  return true;
-}
-
-export function noteDetail(detail: RequestDetail): void {
-  noteSummary(detail);
-  if (showDetail(detail)) void openAccount().copies.keep(`request/${detail.id}`, detail);
-}
-
-export function noteStatusChange({ request, event }: StatusChange): void {
-  const detail = useRequests.getState().details[request.id];
-  if (!detail || detail.events.some(({ id }) => id === event.id)) noteSummary(request);
-  else noteDetail({ ...detail, ...request, events: [...detail.events, event] });
-}
-
-export async function refreshRequests(): Promise<void> {
-  const knownBefore = new Set(useRequests.getState().items.map(({ id }) => id));
-  const { items } = await openAccount().api.requests();
-  const listed = new Set(items.map(({ id }) => id));
-  // One filed while the list was on its way is not in it yet.
-  const kept = useRequests
-    .getState()
-    .items.filter(({ id }) => listed.has(id) || !knownBefore.has(id));
-  keepList(mergeRequests(kept, items), new Date().toISOString());
-}
-
-export async function refreshRequest(id: string): Promise<void> {
-  noteDetail(await openAccount().api.request(id));
-}
-
-async function showStoredDetail(id: string): Promise<void> {
-  const account = openAccount();
-  if (useRequests.getState().details[id]) return;
-  const stored = await account.copies.read(`request/${id}`).catch(() => null);
-  if (stored && account === accountIfOpen()) showDetail(stored);
-}
-
-export async function hasLatestDetail({ id, updatedAt }: RequestSummary): Promise<boolean> {
-  await showStoredDetail(id);
-  return (useRequests.getState().details[id]?.updatedAt ?? '') >= updatedAt;
-}
-
-/** Paints the stored copy while the latest is on its way. */
-export async function openRequest(id: string): Promise<void> {
-  const stored = showStoredDetail(id);
-  await refreshRequest(id).finally(() => stored);
-}
-
-export async function markRead(id: string, kind: NotificationKind, upTo: string): Promise<void> {
-  noteSummary(await openAccount().api.markRead(id, { kind, upTo }));
-  noteNotificationsRead(id, kind, upTo);
+/** Shows and stores whatever the server has said. Only the feed gives a cursor, or replaces the copy. */
+export async function saveRows(
+  { stores, storage }: Account,
+  rows: Rows,
+  feed?: Readonly<{ cursor: string; replace: boolean }>
+): Promise<void> {
+  const before = stores.tracking.getState();
+  const { cursor = before.cursor, replace = false } = feed ?? {};
+  const empty = Object.values(rows).every(({ length }) => length === 0);
+  if (empty && cursor === before.cursor && !replace) return;
+  const copy = { requests: mergeRows(replace ? [] : before.requests, rows), cursor };
+  // After a failed write, the stored cursor still matches the stored rows.
+  const saving = storage.changes.save(copy, replace ? undefined : rows).catch(ignoreFailure);
+  stores.tracking.setState(copy);
+  await saving;
 }

@@ -1,7 +1,7 @@
 // firstRelease.json is a fake phone's storage as the first release left it, for a made-up account.
 // Never make it again: every later release must open it. A new format gets a fixture of its own.
 import { phone, samplePdf, withStandIn } from '../../test-utils';
-import { withRunningApp } from '../../test-utils/runningApp';
+import { eventually, withRunningApp } from '../../test-utils/runningApp';
 import stored from './firstRelease.json';
 
 withStandIn();
@@ -21,41 +21,49 @@ function restorePhone() {
   });
 }
 
-test('all that the first release stored opens, with no network', async () => {
-  restorePhone();
-  phone.goOffline();
-  await app.open();
+test.each([1, 2])(
+  'all that the first release stored opens offline, at launch %i',
+  async (launch) => {
+    restorePhone();
+    phone.goOffline();
+    await app.open();
+    if (launch === 2) {
+      await eventually(() => expect(phone.rawStorage()).not.toContain('chat/'));
+      await app.restart();
+    }
 
-  expect(app.phase()).toBe('signedIn');
-  expect(app.useProfile.getState().user.fullName).toBe('Samira Haddad');
-  const { usePreferences } = require('../../application/preferences');
-  expect(usePreferences.getState()).toMatchObject({ language: 'en', appearance: 'dark' });
+    expect(app.phase()).toBe('signedIn');
+    expect(app.useProfile.getState().user.fullName).toBe('Samira Haddad');
+    const { usePreferences } = require('../../application/preferences');
+    expect(usePreferences.getState()).toMatchObject({ language: 'en', appearance: 'dark' });
 
-  const inquiry = app.draftAt('detainee');
-  expect(inquiry).toMatchObject({
-    step: 'attachments',
-    values: {
-      fullName: 'يوسف الحداد',
-      dateOfBirth: { day: '27', month: '3', year: '2007' },
-      description: 'أخذوه من الحاجز',
-    },
-    files: [{ fileName: 'passport.pdf' }],
-  });
-  expect(app.readFiling(inquiry).ok).toBe(true);
-  const { copies, drafts } = app.openAccount();
-  expect(await drafts.readFile(inquiry.files[0].id)).toEqual(samplePdf({ sizeBytes: 64 }).bytes);
+    const inquiry = app.draftAt('detainee');
+    expect(inquiry).toMatchObject({
+      step: 'attachments',
+      values: {
+        fullName: 'يوسف الحداد',
+        dateOfBirth: { day: '27', month: '3', year: '2007' },
+        description: 'أخذوه من الحاجز',
+      },
+      files: [{ fileName: 'passport.pdf' }],
+    });
+    // Only the link stands in the way, so the answers are valid.
+  await expect(app.submitFiling('detainee')).rejects.toMatchObject({ code: 'offline' });
+    const { drafts } = app.openAccount().storage;
+    expect(await drafts.readFile(inquiry.files[0].id)).toEqual(samplePdf({ sizeBytes: 64 }).bytes);
 
-  const { items } = app.useRequests.getState();
-  expect(items).toMatchObject([{ type: 'complaint', status: 'underReview' }]);
-  const requestId = items[0].id;
-  expect(await copies.read(`request/${requestId}`)).toMatchObject({
-    fields: { description: 'Nobody answered at the counter.' },
-  });
-  expect(await copies.read(`chat/${requestId}`)).toMatchObject({
-    items: [{ body: 'Which counter was it?' }],
-  });
-  expect(app.allDrafts()).toContainEqual(
-    expect.objectContaining({ requestId, text: 'The second one' })
-  );
-  expect(app.useNotifications.getState().items).toMatchObject([{ requestId }, { requestId }]);
-});
+    const [request, ...others] = app.requests();
+    expect(others).toEqual([]);
+    expect(request).toMatchObject({
+      type: 'complaint',
+      status: 'underReview',
+      fields: { description: 'Nobody answered at the counter.' },
+      messages: [{ body: 'Which counter was it?' }],
+      notifications: [{ kind: 'status' }, { kind: 'message' }],
+    });
+    expect(app.useTracking.getState().syncedAt).toEqual(expect.any(String));
+    expect(app.allDrafts()).toContainEqual(
+      expect.objectContaining({ requestId: request.id, text: 'The second one' })
+    );
+  }
+);

@@ -1,38 +1,28 @@
-import type {
-  Message,
-  Notification,
-  RequestDetail,
-  RequestSummary,
-  User,
-} from '@complaints/contracts';
+import type { User } from '@complaints/contracts';
 
 import type { Cipher } from '../../device/storage/cipher';
 import { ignoreFailure } from '../../domain/failure';
-import type { Feed } from '../../domain/feed';
-import { createSaveQueue } from '../../domain/saveQueue';
+import type { SaveQueue } from '../../domain/saveQueue';
 import { connection } from '../connection';
 
-/** Each is one encrypted row, so that a list of any length costs one decryption. */
-type Copies = {
-  user: User;
-  requests: { items: readonly RequestSummary[]; syncedAt: string | null };
-  notifications: Feed<Notification>;
-  [name: `request/${string}`]: RequestDetail;
-  [name: `chat/${string}`]: Feed<Message>;
-};
+export type KeptFile = Readonly<{ name: string; sizeBytes: number }>;
 
-const saves = createSaveQueue();
+type Copies = { user: User; syncedAt: string; keptFiles: readonly KeptFile[] };
 
-/** What the server last sent to one account. */
-export function accountCopies(accountId: string, cipher: Cipher) {
+/** An account's single values, each one encrypted row. */
+export function accountCopies(accountId: string, cipher: Cipher, saves: SaveQueue) {
   return {
-    async read<Name extends keyof Copies>(name: Name): Promise<Copies[Name] | null> {
+    async readAll(): Promise<Partial<Copies>> {
       const database = await connection();
-      const row = await database.getFirstAsync<{ sealed: string }>(
-        'SELECT sealed FROM account_copies WHERE account_id = ? AND name = ?',
-        [accountId, name]
+      const rows = await database.getAllAsync<{ name: string; sealed: string }>(
+        'SELECT name, sealed FROM account_copies WHERE account_id = ?',
+        [accountId]
       );
-      return row && JSON.parse(await cipher.openText(row.sealed));
+      const opening = rows.map(async ({ name, sealed }) => [
+        name,
+        JSON.parse(await cipher.openText(sealed)),
+      ]);
+      return Object.fromEntries(await Promise.all(opening));
     },
 
     /** The server still has whatever fails to be written here. */
@@ -46,7 +36,7 @@ export function accountCopies(accountId: string, cipher: Cipher) {
           sealed,
         ]);
       };
-      return saves.add(`${accountId}/${name}`, save).catch(ignoreFailure);
+      return saves.add(name, save).catch(ignoreFailure);
     },
   };
 }
@@ -57,10 +47,4 @@ export async function hasAccountCopies(accountId: string): Promise<boolean> {
   const database = await connection();
   const query = 'SELECT 1 FROM account_copies WHERE account_id = ?';
   return (await database.getFirstAsync(query, [accountId])) !== null;
-}
-
-export async function dropAccountCopies(): Promise<void> {
-  await saves.settled();
-  const database = await connection();
-  await database.execAsync('PRAGMA secure_delete = ON; DELETE FROM account_copies;');
 }

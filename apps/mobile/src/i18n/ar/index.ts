@@ -4,6 +4,15 @@ import { app } from './app';
 import { files } from './files';
 import { forms } from './forms';
 import { help } from './help';
+import { outbox } from './outbox';
 import { tracking } from './tracking';
 
-export const ar: Strings = { ...account, ...app, ...files, ...forms, ...help, ...tracking };
+export const ar: Strings = {
+  ...account,
+  ...app,
+  ...files,
+  ...forms,
+  ...help,
+  ...outbox,
+  ...tracking,
+};

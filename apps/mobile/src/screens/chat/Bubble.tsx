@@ -1,20 +1,15 @@
 import type { Message } from '@complaints/contracts';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sendMessage, useSending } from '../../application/tracking/chat';
-import { discardDraft } from '../../application/filing/draftFiles';
-import { ActionButton } from '../../components/ActionButton';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { AppText } from '../../components/AppText';
 import { Panel, Row } from '../../components/layout';
 import type { Question } from '../../domain/conversation';
 import type { MessageDraft } from '../../domain/drafts';
-import { failureText } from '../../i18n/failureText';
 import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
-import { FileLine } from '../files/FileLine';
 import { SentFile } from '../files/SentFile';
+import { UnsentMessage } from '../outbox/UnsentMessage';
 
 type Props = Readonly<{ mine?: boolean; from?: string; text: string; children: ReactNode }>;
 
@@ -70,44 +65,9 @@ export function QuestionBubble({ question }: Readonly<{ question: Question }>) {
 }
 
 export function UnsentBubble({ draft }: Readonly<{ draft: MessageDraft }>) {
-  const translation = useTranslation();
-  const { t } = translation;
-  const state = useSending((states) => states[draft.id]);
-  const [asking, setAsking] = useState(false);
   return (
     <Bubble mine text={draft.text}>
-      {draft.files.map((file) => (
-        <FileLine key={file.id} file={file} />
-      ))}
-      {state === 'sending' ? (
-        <AppText size="detail" tone="mutedInk">
-          {t('chat.sending')}
-        </AppText>
-      ) : (
-        <>
-          <AppText size="tag" tone="alarm" role="alert">
-            {t('chat.failed')}
-          </AppText>
-          {state && <AppText size="detail">{failureText(translation, state)}</AppText>}
-          <Row wrap>
-            <ActionButton
-              look="outlined"
-              label={t('app.retry')}
-              onPress={() => sendMessage(draft.id)}
-            />
-            <ActionButton look="plain" label={t('files.remove')} onPress={() => setAsking(true)} />
-          </Row>
-        </>
-      )}
-      {asking && (
-        <ConfirmDialog
-          danger
-          action={t('files.remove')}
-          body={t('chat.discardBody')}
-          onConfirm={() => discardDraft(draft.id)}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      <UnsentMessage draft={draft} />
     </Bubble>
   );
 }

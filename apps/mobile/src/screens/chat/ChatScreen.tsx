@@ -1,29 +1,20 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import {
-  loadOlderMessages,
-  openThread,
-  useMessageDrafts,
-  useThreads,
-} from '../../application/tracking/chat';
-import { useConnection } from '../../application/session/connection';
-import { useUnreadMessageCount } from '../../application/tracking/notifications';
-import { openRequest, useRequests } from '../../application/tracking/requests';
+import { useUnsentMessages } from '../../application/outbox/messages';
+import { followRequest, useRequest } from '../../application/tracking/requests';
 import { AppText } from '../../components/AppText';
-import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
 import { conversationOf, isMine, type Said } from '../../domain/conversation';
 import type { MessageDraft } from '../../domain/drafts';
+import { unreadOf } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
-import { LoadState } from '../shared/LoadState';
-import { useAction } from '../shared/useAction';
 import { useDepartmentName } from '../shared/useDepartmentName';
-import { useLoading } from '../shared/useLoading';
 import { useMarkRead } from '../shared/useMarkRead';
+import { SyncState } from '../tracking/SyncState';
 import { QuestionBubble, SentBubble, UnsentBubble } from './Bubble';
 import { ChatPrompt } from './ChatPrompt';
 import { Composer } from './Composer';
@@ -44,24 +35,15 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
   const { t } = useTranslation();
   const { requestId } = route.params;
   const department = useDepartmentName();
-  const request = useRequests(({ items }) => items.find(({ id }) => id === requestId));
-  const events = useRequests(({ details }) => details[requestId]?.events);
-  const thread = useThreads((threads) => threads[requestId]);
-  const unread = useUnreadMessageCount(requestId);
-  const online = useConnection((connection) => connection.online);
-  const queued = useMessageDrafts(requestId, 'queued');
-  const loading = useLoading(() => Promise.all([openThread(requestId), openRequest(requestId)]));
-  const older = useAction(() => loadOlderMessages(requestId));
+  const request = useRequest(requestId);
+  const unread = unreadOf(request, 'message').length;
+  const queued = useUnsentMessages(requestId);
   const { seenUpTo, noteSeen, viewabilityConfigCallbackPairs } = useSeenUpTo();
-  useMarkRead(requestId, 'message', thread?.items.find(({ sentAt }) => sentAt <= seenUpTo)?.sentAt);
+  useMarkRead(requestId, 'message', seenUpTo);
+  useEffect(() => followRequest(requestId), [requestId]);
 
-  // Questions wait for the messages, so that the list starts at its true end.
-  const ready = !!(thread || loading.failure);
-  const said = useMemo(
-    () => (ready ? conversationOf(thread, events ?? []) : []),
-    [ready, thread, events]
-  );
-  useSpokenArrivals(thread && events && said);
+  const said = useMemo(() => (request ? conversationOf(request) : []), [request]);
+  useSpokenArrivals(said);
   const unsent = queued.filter((draft) => !said.some(({ id }) => id === draft.id));
   const entries = [...said, ...unsent];
   const { goTo, ...followingEnd } = useFollowedEnd<Entry>({
@@ -70,8 +52,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
     onFollowed: noteSeen,
   });
 
-  const behind = online && loading.failure && (thread || entries.length > 0);
-  const theirLatest = thread?.items.find((message) => !isMine(message));
+  const theirLatest = request?.messages.filter((message) => !isMine(message)).at(-1);
   const unseen = unread > 0 && theirLatest && theirLatest.sentAt > seenUpTo;
   async function show(item: Said) {
     await goTo(item);
@@ -87,7 +68,6 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
           data={entries}
           renderItem={renderEntry}
           maintainVisibleContentPosition={keepAtBottom}
-          onStartReached={older.run}
           ListHeaderComponent={
             <>
               {request?.departmentId && (
@@ -95,20 +75,15 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
                   {t('chat.writingTo', { department: department(request.departmentId) })}
                 </AppText>
               )}
-              <FailureNotice {...older} />
             </>
           }
           ListEmptyComponent={
-            thread ? (
-              <AppText tone="mutedInk" centred>
-                {t('chat.empty')}
-              </AppText>
-            ) : (
-              <LoadState {...loading} />
-            )
+            <AppText tone="mutedInk" centred>
+              {t('chat.empty')}
+            </AppText>
           }
         />
-        {behind && <ChatPrompt label={t('chat.behind')} onPress={loading.retry} />}
+        <SyncState />
         {unseen && (
           <ChatPrompt label={t('notifications.message')} onPress={() => show(theirLatest)} />
         )}

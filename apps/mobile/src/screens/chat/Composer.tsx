@@ -1,10 +1,4 @@
-import {
-  chatBlock,
-  countCharacters,
-  limits,
-  tidyText,
-  type RequestSummary,
-} from '@complaints/contracts';
+import { chatBlock, countCharacters, limits, tidyText } from '@complaints/contracts';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
@@ -12,30 +6,37 @@ import {
   beginMessage,
   editMessage,
   sendMessage,
-  useMessageDrafts,
-} from '../../application/tracking/chat';
+  useComposedMessage,
+} from '../../application/outbox/messages';
 import { IconButton } from '../../components/ActionButton';
 import { InputBox } from '../../components/InputBox';
 import { Row } from '../../components/layout';
 import { LengthCounter } from '../../components/LengthCounter';
 import { Notice } from '../../components/Notice';
 import { moveFocusTo } from '../../device/ui/screenReader';
+import { isPreparing } from '../../domain/drafts';
+import { asFailure, type Failure } from '../../domain/failure';
+import type { TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import { DraftFileRow } from '../outbox/DraftFileRow';
 import { FileAdder } from '../files/FileAdder';
+import { NotQueuedNotice } from '../outbox/NotQueuedNotice';
 import { PickNotices } from '../outbox/PickNotices';
 
-export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
+export function Composer({ request }: Readonly<{ request: TrackedRequest }>) {
   const { t } = useTranslation();
   const [attaching, setAttaching] = useState(false);
   const box = useRef<TextInput>(null);
-  const [draft] = useMessageDrafts(request.id, 'composing');
+  const draft = useComposedMessage(request.id);
+  const [failure, setFailure] = useState<Failure | null>(null);
   useEffect(() => beginMessage(request.id), [request.id]);
   if (!draft) return null;
 
   const block = chatBlock(request);
   const length = countCharacters(tidyText(draft.text));
-  const sendable = !block && length <= limits.messageLength && length + draft.files.length > 0;
+  const tooMany = draft.files.length > limits.filesPerMessage;
+  const hasContent = length + draft.files.length > 0 || isPreparing(draft);
+  const sendable = !block && hasContent && !tooMany && length <= limits.messageLength;
   // The button just pressed is about to go, and would take the screen reader's place with it.
   const closeTray = () => {
     setAttaching(false);
@@ -43,16 +44,25 @@ export function Composer({ request }: Readonly<{ request: RequestSummary }>) {
   };
   const send = () => {
     closeTray();
-    void sendMessage(draft.id);
+    setFailure(null);
+    sendMessage(draft.id).catch((error) => setFailure(asFailure(error)));
   };
   return (
     <View style={styles.composer}>
-      <ScrollView style={styles.tray} contentContainerStyle={styles.files}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.tray}
+        contentContainerStyle={styles.files}
+      >
         {block && <Notice text={t(`failure.${block}`)} />}
-        {draft.files.map((file) => (
-          <DraftFileRow key={file.id} draftKey={draft.id} file={file} />
-        ))}
+        <NotQueuedNotice failure={failure} />
+        {tooMany && (
+          <Notice tone="alarm" text={t('outbox.tooManyFiles', { limit: limits.filesPerMessage })} />
+        )}
         <PickNotices draftKey={draft.id} />
+        {draft.files.map((file) => (
+          <DraftFileRow key={file.id} file={file} />
+        ))}
         {attaching && !block && <FileAdder draftKey={draft.id} onChoose={closeTray} />}
       </ScrollView>
       <Row style={styles.row}>

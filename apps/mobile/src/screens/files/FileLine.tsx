@@ -10,28 +10,32 @@ import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 import { useImage } from './useImage';
 
-type Props = Readonly<{ file: Viewable; thumbnail?: boolean; children?: ReactNode }>;
+type Props = Readonly<{ file: Viewable; children?: ReactNode }>;
 
 function Thumbnail({ file }: Props) {
-  const { uri } = useImage(file);
-  return uri ? <Image source={{ uri }} resizeMethod="resize" style={styles.picture} /> : null;
+  const { uri } = useImage(file, true);
+  return uri ? (
+    <Image source={{ uri }} resizeMethod="resize" style={styles.picture} />
+  ) : (
+    <AppIcon name="image-outline" tone="action" />
+  );
 }
 
-export function FileLine({ file, thumbnail, children }: Props) {
+export function FileLine({ file, children }: Props) {
   const { t } = useTranslation();
   const kilobytes = Math.ceil(file.sizeBytes / 1024);
-  const documentGlyph = file.mime.endsWith('pdf') ? 'file-pdf-box' : 'file-word-outline';
+  const documentIcon = file.mime.endsWith('pdf') ? 'file-pdf-box' : 'file-word-outline';
   return (
     <Row>
       <View aria-hidden style={[styles.picture, { backgroundColor: usePalette().actionTint }]}>
-        {thumbnail && isImage(file) ? (
-          <Thumbnail file={file} />
+        {isImage(file) ? (
+          <Thumbnail key={file.id} file={file} />
         ) : (
-          <AppIcon name={isImage(file) ? 'image-outline' : documentGlyph} tone="action" />
+          <AppIcon name={documentIcon} tone="action" />
         )}
       </View>
       <Grow>
-        <AppText typed>{file.fileName}</AppText>
+        <AppText typed pageAligned>{file.fileName}</AppText>
         <AppText size="detail" tone="mutedInk">
           {kilobytes < 1024
             ? t('files.kilobytes', { size: kilobytes })

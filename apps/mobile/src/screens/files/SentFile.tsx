@@ -3,18 +3,20 @@ import { useState } from 'react';
 
 import { openInOtherApp, type Viewable } from '../../application/tracking/viewFiles';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Delayed } from '../../components/Delayed';
 import { Touchable } from '../../components/layout';
+import { FailureNotice } from '../../components/Notice';
 import { isImage } from '../../domain/fileKinds';
 import { useTranslation } from '../../i18n/translation';
-import { LoadState } from '../shared/LoadState';
-import { useAction } from '../shared/useAction';
+import { TransferProgress } from '../outbox/TransferProgress';
+import { useScreenAction } from '../shared/useScreenAction';
 import { FileLine } from './FileLine';
 
 export function SentFile({ file }: Readonly<{ file: Viewable }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [warning, setWarning] = useState(false);
-  const opening = useAction(() => openInOtherApp(file));
+  const opening = useScreenAction((signal) => openInOtherApp(file, signal));
   const open = () =>
     isImage(file) ? navigation.navigate('ImageViewer', { file }) : setWarning(true);
   return (
@@ -22,7 +24,12 @@ export function SentFile({ file }: Readonly<{ file: Viewable }>) {
       <Touchable aria-label={`${t('files.open')}: ${file.fileName}`} onPress={open}>
         <FileLine file={file} />
       </Touchable>
-      {(opening.busy || opening.failure) && <LoadState {...opening} />}
+      {opening.busy && (
+        <Delayed>
+          <TransferProgress file={file} label="outbox.downloading" />
+        </Delayed>
+      )}
+      <FailureNotice {...opening} />
       {warning && (
         <ConfirmDialog
           action={t('files.open')}

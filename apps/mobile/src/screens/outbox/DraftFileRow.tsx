@@ -1,46 +1,38 @@
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { removeFile } from '../../application/filing/draftFiles';
-import { retryUpload, useUploads } from '../../application/outbox/uploads';
-import { ActionButton, IconButton } from '../../components/ActionButton';
+import { IconButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Panel } from '../../components/layout';
 import { announce } from '../../device/ui/screenReader';
 import type { DraftFile } from '../../domain/drafts';
 import { ignoreFailure } from '../../domain/failure';
-import { failureText } from '../../i18n/failureText';
 import { useTranslation } from '../../i18n/translation';
-import { usePalette } from '../../theme/palette';
 import { FileLine } from '../files/FileLine';
+import { useSpoken } from '../shared/useSpoken';
+import { TransferProgress } from './TransferProgress';
 
-type Props = Readonly<{ draftKey: string; file: DraftFile; locked?: boolean }>;
+type Props = Readonly<{
+  draftKey?: string;
+  file: DraftFile;
+  /** Its draft is in the outbox, which shows the progress of all its files together. */
+  locked?: boolean;
+}>;
 
-export function DraftFileRow({ draftKey, file, locked }: Props) {
-  const translation = useTranslation();
-  const { t } = translation;
-  const backgroundColor = usePalette().action;
-  const failure = useUploads(({ failures }) => failures[file.id]);
-  const percent = useUploads(({ active }) =>
-    active?.fileId === file.id ? Math.round(active.progress * 100) : null
-  );
-  const outcome = file.uploaded
-    ? t('files.uploaded')
-    : failure && failureText(translation, failure);
-
-  const spoken = useRef(outcome);
-  useEffect(() => {
-    if (outcome && outcome !== spoken.current) announce(`${file.fileName}: ${outcome}`);
-    spoken.current = outcome;
-  }, [outcome, file.fileName]);
+export function DraftFileRow({ file, locked }: Props) {
+  const { t } = useTranslation();
+  const uploaded = file.uploadState === 'done';
+  const [wasUploaded] = useState(uploaded);
+  useSpoken(uploaded && !wasUploaded ? `${file.fileName}: ${t('files.uploaded')}` : null);
 
   const remove = () => {
-    removeFile(draftKey, file.id).catch(ignoreFailure);
+    removeFile(file.id).catch(ignoreFailure);
     announce(`${file.fileName}: ${t('files.removed')}`);
   };
   return (
     <Panel style={styles.row}>
-      <FileLine file={file} thumbnail>
+      <FileLine file={file}>
         {!locked && (
           <IconButton
             icon="close"
@@ -49,23 +41,19 @@ export function DraftFileRow({ draftKey, file, locked }: Props) {
           />
         )}
       </FileLine>
-      <AppText size="tag" tone={failure ? 'alarm' : 'action'}>
-        {outcome ?? (percent === null ? t('files.waiting') : t('files.uploading', { percent }))}
-      </AppText>
-      {percent !== null && <View style={[styles.bar, { backgroundColor, width: `${percent}%` }]} />}
-      {failure && (
-        <ActionButton
-          look="outlined"
-          label={t('app.retry')}
-          about={file.fileName}
-          onPress={() => retryUpload(file.id)}
-        />
+      {file.passwordProtected && (
+        <AppText size="detail" tone="attention">
+          {t('outbox.passwordProtected')}
+        </AppText>
       )}
+      {uploaded && (
+        <AppText size="tag" tone="action">
+          {t('files.uploaded')}
+        </AppText>
+      )}
+      {!uploaded && !locked && <TransferProgress file={file} label="files.uploading" />}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { padding: 12, gap: 4 },
-  bar: { height: 4, borderRadius: 2 },
-});
+const styles = StyleSheet.create({ row: { padding: 12, gap: 6 } });

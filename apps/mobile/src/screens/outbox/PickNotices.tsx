@@ -1,25 +1,40 @@
-import { openSystemSettings } from '../../application/filing/draftFiles';
-import { usePicks } from '../../application/filing/picks';
+import { openSystemSettings, removeFile } from '../../application/filing/draftFiles';
+import { useDrafts } from '../../application/filing/drafts';
 import { ActionButton } from '../../components/ActionButton';
 import { Notice } from '../../components/Notice';
+import { ignoreFailure } from '../../domain/failure';
 import { useTranslation } from '../../i18n/translation';
 
-/** What became of the files last picked for a draft. */
+/** What became of the files picked for a draft that are not, or not yet, attached. */
 export function PickNotices({ draftKey }: Readonly<{ draftKey: string }>) {
   const { t } = useTranslation();
-  const { preparing, trouble, refused } = usePicks(draftKey);
+  const pending = useDrafts(({ drafts }) => drafts[draftKey]?.pendingFiles) ?? [];
+  const editable = useDrafts(({ drafts }) => !drafts[draftKey]?.queuedAt);
+  const picker = useDrafts(
+    (outbox) => outbox.picker?.draftId === outbox.drafts[draftKey]?.id && outbox.picker?.state
+  );
   return (
     <>
-      {preparing > 0 && <Notice text={t('files.preparing')} />}
-      {trouble === 'failed' && <Notice tone="alarm" text={t('refusal.unreadable')} />}
-      {refused.map(({ fileName, refusal }, index) => (
-        <Notice
-          key={index}
-          tone="alarm"
-          text={`\u2068${fileName}\u2069: ${t(`refusal.${refusal}`)}`}
-        />
-      ))}
-      {trouble === 'denied' && (
+      {pending.map(
+        ({ id, name, refusal }) =>
+          refusal && (
+            <Notice key={id} tone="alarm" text={`\u2068${name}\u2069: ${t(`refusal.${refusal}`)}`}>
+              {editable && (
+                <ActionButton
+                  look="plain"
+                  label={t('outbox.dismiss')}
+                  about={name}
+                  onPress={() => removeFile(id).catch(ignoreFailure)}
+                />
+              )}
+            </Notice>
+          )
+      )}
+      {pending.some(({ refusal }) => !refusal) && editable && (
+        <Notice text={t('files.preparing')} />
+      )}
+      {picker === 'failed' && <Notice tone="alarm" text={t('refusal.unreadable')} />}
+      {picker === 'denied' && (
         <Notice tone="alarm" text={t('files.denied')}>
           <ActionButton
             look="outlined"

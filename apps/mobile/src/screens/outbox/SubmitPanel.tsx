@@ -1,48 +1,43 @@
 import type { FieldReasons, Service } from '@complaints/contracts';
 
-import { submitFiling, useFilingDraft, useSubmissions } from '../../application/filing/filing';
+import { submitFiling, useFilingDraft, useIsSubmitted } from '../../application/filing/filing';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
 import { asFailure } from '../../domain/failure';
-import { failureText } from '../../i18n/failureText';
 import { useTranslation } from '../../i18n/translation';
 import { useAction } from '../shared/useAction';
+import { NotQueuedNotice } from './NotQueuedNotice';
+import { SubmissionStatus } from './SubmissionStatus';
 
 type Props = Readonly<{
   service: Service;
   onFieldsRefused(fields: FieldReasons): void;
-  /** It has something new to say, which should be brought into view. */
-  onChange(): void;
+  onChange?(): void;
 }>;
 
 /** The Submit button, and what became of pressing it. */
-export function SubmitPanel({ service, onFieldsRefused, onChange }: Props) {
-  const translation = useTranslation();
-  const { t } = translation;
-  const frozen = useFilingDraft(service, (draft) => !!draft?.frozenBody);
-  const busy = useSubmissions((submissions) => !!submissions[service]);
+export function SubmitPanel({ service, onFieldsRefused }: Props) {
+  const { t } = useTranslation();
+  const submitted = useIsSubmitted(service);
+  const refusal = useFilingDraft(service, (draft) => draft?.refusal);
   const { failure, run } = useAction(() =>
     submitFiling(service).catch((error) => {
-      const refused = asFailure(error).details.fields;
-      if (refused && !refused.attachmentIds) return onFieldsRefused(refused);
-      onChange();
-      throw error;
+      const { fields } = asFailure(error).details;
+      return fields ? onFieldsRefused(fields) : Promise.reject(error);
     })
   );
-  const trouble = [
-    failure && failure.code !== 'cancelled' && failureText(translation, failure),
-    frozen && !busy && t('filing.unconfirmed'),
-  ].filter(Boolean);
+  const refusedFields = refusal?.fields;
   return (
     <>
-      {trouble.length > 0 && (
-        <Notice tone={frozen ? 'attention' : 'alarm'} text={trouble.join(' ')} />
+      <SubmissionStatus service={service} />
+      <NotQueuedNotice failure={failure} />
+      {refusedFields && (
+        <ActionButton
+          look="outlined"
+          label={t('form.summary')}
+          onPress={() => onFieldsRefused(refusedFields)}
+        />
       )}
-      <ActionButton
-        label={t(failure?.code === 'timeout' ? 'app.retry' : 'filing.submit')}
-        busy={busy}
-        onPress={run}
-      />
+      {!submitted && <ActionButton label={t('filing.submit')} onPress={run} />}
     </>
   );
 }

@@ -25,7 +25,7 @@ export function Banner({ icon, text, onOpen, children }: Props) {
     </AppText>
   );
   return (
-    <Row style={[styles.banner, { backgroundColor: usePalette().field }]}>
+    <Row style={[styles.banner, { backgroundColor: usePalette().panel }]}>
       <AppIcon name={icon} tone="attention" />
       <Grow>
         {onOpen ? (

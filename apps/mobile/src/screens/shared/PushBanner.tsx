@@ -6,7 +6,7 @@ import {
   onPushReceived,
   registerForPush,
   type Push,
-} from '../../application/tracking/notifications';
+} from '../../application/tracking/pushes';
 import { IconButton } from '../../components/ActionButton';
 import { ignoreFailure } from '../../domain/failure';
 import { referenceOnOwnLine } from '../../domain/textDirection';

@@ -1,26 +1,24 @@
-import type { Notification } from '@complaints/contracts';
+import { notificationTitle } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
-import { loadOlderNotifications, useNotifications } from '../../application/tracking/notifications';
-import { useRequests } from '../../application/tracking/requests';
+import { refresh } from '../../application/tracking/pull';
+import { useRequest, useRequests } from '../../application/tracking/requests';
 import { AppText } from '../../components/AppText';
 import { AppIcon } from '../../components/AppIcon';
 import { Grow, Panel, Row, Touchable } from '../../components/layout';
-import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { referenceOnOwnLine } from '../../domain/textDirection';
+import { oldestFirst, type Update } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
-import { useAction } from '../shared/useAction';
 import { SyncState } from './SyncState';
-import { useListSync } from './useListSync';
 
-function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notification) {
-  const { t, either, moment } = useTranslation();
+function NotificationRow({ requestId, kind, read, at }: Update) {
+  const { t, language, moment } = useTranslation();
   const navigation = useNavigation();
-  const service = useRequests(({ items }) => items.find(({ id }) => id === requestId)?.type);
-  const title = referenceOnOwnLine(either(titleAr, titleEn));
+  const { type: service, refNo = '' } = useRequest(requestId) ?? {};
+  const title = referenceOnOwnLine(notificationTitle(refNo, language));
   const about = [service && t(`service.${service}.name`), t(`notifications.${kind}`)];
   return (
     <Touchable
@@ -51,22 +49,22 @@ function NotificationRow({ requestId, kind, titleAr, titleEn, read, at }: Notifi
   );
 }
 
-const renderRow = ({ item }: { item: Notification }) => <NotificationRow {...item} />;
+const renderRow = ({ item }: { item: Update }) => <NotificationRow {...item} />;
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const items = useNotifications((feed) => feed.items);
-  const { sync, pullToRefresh } = useListSync();
-  const older = useAction(loadOlderNotifications);
+  const items = useRequests()
+    .flatMap(({ notifications }) => notifications)
+    .sort(oldestFirst(({ at }) => at))
+    .reverse();
   return (
     <Page title={t('tabs.Notifications')} fixed>
       <PagedList
         data={items}
         renderItem={renderRow}
-        {...pullToRefresh}
-        onEndReached={older.run}
-        ListHeaderComponent={<SyncState {...sync} />}
-        ListFooterComponent={<FailureNotice {...older} />}
+        refreshing={false}
+        onRefresh={refresh}
+        ListHeaderComponent={<SyncState />}
         ListEmptyComponent={
           <IllustratedMessage
             picture="tracking"

@@ -1,16 +1,14 @@
-import { useHasUnsentMessage } from '../../application/tracking/chat';
-import { useUnreadMessageCount } from '../../application/tracking/notifications';
-import { openRequest, useRequests } from '../../application/tracking/requests';
+import { useUnsentMessages } from '../../application/outbox/messages';
+import { useRequest } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { LabelledValue } from '../../components/LabelledValue';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { leadingEvent } from '../../domain/timeline';
+import { unreadOf } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
-import { LoadState } from '../shared/LoadState';
 import { useDepartmentName } from '../shared/useDepartmentName';
-import { useLoading } from '../shared/useLoading';
 import { useMarkRead } from '../shared/useMarkRead';
 import { RequestRecord } from './RequestRecord';
 import { SyncState } from './SyncState';
@@ -18,7 +16,7 @@ import { WhatMattersNow } from './WhatMattersNow';
 
 function ChatButton({ requestId, onPress }: Readonly<{ requestId: string; onPress(): void }>) {
   const { t } = useTranslation();
-  const unread = useUnreadMessageCount(requestId);
+  const unread = unreadOf(useRequest(requestId), 'message').length;
   return (
     <ActionButton
       look="outlined"
@@ -33,15 +31,9 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
   const { t } = useTranslation();
   const { requestId } = route.params;
   const departmentName = useDepartmentName();
-  const detail = useRequests(({ details }) => details[requestId]);
-  const listed = useRequests(({ items }) => items.find(({ id }) => id === requestId));
-  const loading = useLoading(() => openRequest(requestId));
-  const unsent = useHasUnsentMessage(requestId);
-  useMarkRead(requestId, 'status', detail?.updatedAt);
-
-  // The list's row is at hand before the detail, and may know of a later status.
-  const latest = detail && detail.updatedAt >= (listed?.updatedAt ?? '') ? detail : listed;
-  const current = detail?.status === latest?.status ? detail : undefined;
+  const latest = useRequest(requestId);
+  const unsent = useUnsentMessages(requestId).some(({ refusal }) => refusal);
+  useMarkRead(requestId, 'status', latest?.events.at(-1)?.at);
   const openChat = () => navigation.navigate('Chat', { requestId });
   return (
     <Page
@@ -49,10 +41,7 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
       onBack={navigation.goBack}
       readOnly
     >
-      {current && <SyncState {...loading} />}
-      {detail && detail !== latest && loading.failure && (
-        <Notice tone="attention" text={t('tracking.newerUpdate')} />
-      )}
+      <SyncState />
       {unsent && (
         <Notice tone="attention" text={t('tracking.unsent')}>
           <ActionButton
@@ -67,7 +56,7 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
         <>
           <WhatMattersNow
             status={latest.status}
-            leading={current && leadingEvent(current)}
+            leading={leadingEvent(latest)}
             onReply={openChat}
           />
           <LabelledValue label={t('tracking.reference')} value={latest.refNo} />
@@ -78,8 +67,7 @@ export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestD
           <ChatButton requestId={requestId} onPress={openChat} />
         </>
       )}
-      {!current && <LoadState {...loading} />}
-      {detail && <RequestRecord request={detail} />}
+      {latest && latest.events.length > 0 && <RequestRecord request={latest} />}
     </Page>
   );
 }

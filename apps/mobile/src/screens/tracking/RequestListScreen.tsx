@@ -1,27 +1,26 @@
-import { services, type RequestSummary } from '@complaints/contracts';
+import { services } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
+import { refresh, useSyncState } from '../../application/tracking/pull';
 import { useRequests } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { Page } from '../../components/Page';
 import { PagedList } from '../../components/PagedList';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
+import type { TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
-import { LoadState } from '../shared/LoadState';
 import { OnceOpen } from '../shared/OnceOpen';
 import { DraftRow } from '../filing/DraftRow';
 import { RequestRow } from './RequestRow';
 import { SyncState } from './SyncState';
-import { useListSync } from './useListSync';
 
-const renderRow = ({ item }: { item: RequestSummary }) => <RequestRow request={item} />;
+const renderRow = ({ item }: { item: TrackedRequest }) => <RequestRow request={item} />;
 
 export function RequestListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const items = useRequests((requests) => requests.items);
-  const synced = useRequests(({ syncedAt }) => !!syncedAt);
-  const { sync, pullToRefresh } = useListSync();
+  const items = useRequests();
+  const synced = useSyncState().state !== 'neverSynced';
   const empty = (
     <IllustratedMessage
       picture="services"
@@ -39,24 +38,19 @@ export function RequestListScreen() {
       <PagedList
         data={items}
         renderItem={renderRow}
-        {...pullToRefresh}
+        refreshing={false}
+        onRefresh={refresh}
         ListHeaderComponent={
           <>
-            {(synced || items.length > 0) && <SyncState {...sync} />}
+            <OnceOpen>
+              <SyncState />
+            </OnceOpen>
             {services.map((service) => (
               <DraftRow key={service} service={service} />
             ))}
           </>
         }
-        ListEmptyComponent={
-          synced ? (
-            empty
-          ) : (
-            <OnceOpen>
-              <LoadState {...sync} />
-            </OnceOpen>
-          )
-        }
+        ListEmptyComponent={synced ? empty : null}
       />
     </Page>
   );

@@ -1,9 +1,9 @@
-import type { RequestDetail } from '@complaints/contracts';
 import { memo } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { LabelledValue } from '../../components/LabelledValue';
 import { Panel } from '../../components/layout';
+import type { TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import { SentFile } from '../files/SentFile';
 import { useAnswers } from '../shared/useAnswers';
@@ -12,7 +12,7 @@ import { Timeline } from './Timeline';
 /** What has happened to a request, and what was submitted. */
 export const RequestRecord = memo(function RequestRecord({
   request,
-}: Readonly<{ request: RequestDetail }>) {
+}: Readonly<{ request: TrackedRequest }>) {
   const { t } = useTranslation();
   const answers = useAnswers(request.type, request.fields);
   return (

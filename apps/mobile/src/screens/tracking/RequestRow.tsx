@@ -1,26 +1,27 @@
-import type { RequestSummary } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useHasUnsentMessage } from '../../application/tracking/chat';
+import { useUnsentMessages } from '../../application/outbox/messages';
 import { AppText } from '../../components/AppText';
 import { AppIcon } from '../../components/AppIcon';
 import { Grow, Panel, Row, Touchable } from '../../components/layout';
 import { StatusChip } from '../../components/StatusChip';
 import { UnreadBadge } from '../../components/UnreadBadge';
+import { unreadOf, type TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import { serviceIcons } from '../shared/serviceIcons';
 import { useDepartmentName } from '../shared/useDepartmentName';
 
-export function RequestRow({ request }: Readonly<{ request: RequestSummary }>) {
+export function RequestRow({ request }: Readonly<{ request: TrackedRequest }>) {
   const { t, moment } = useTranslation();
   const navigation = useNavigation();
-  const { id, refNo, type, status, unreadCount } = request;
+  const { id, refNo, type, status } = request;
+  const unreadCount = unreadOf(request).length;
   const service = t(`service.${type}.name`);
   const department = useDepartmentName()(request.departmentId);
   const updated = moment(request.updatedAt);
   const unread = unreadCount > 0 && t('tracking.unread', { count: unreadCount });
-  const unsent = useHasUnsentMessage(id) && t('tracking.unsent');
+  const unsent = useUnsentMessages(id).some(({ refusal }) => refusal) && t('tracking.unsent');
   const spoken = [service, refNo, t(`status.${status}`), department, updated, unread, unsent];
   return (
     <Touchable

@@ -1,4 +1,3 @@
-import type { RequestDetail } from '@complaints/contracts';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -6,11 +5,12 @@ import { AppIcon } from '../../components/AppIcon';
 import { Grow, Row } from '../../components/layout';
 import { statusLooks } from '../../components/StatusChip';
 import { leadingEvent, nameOfStep, stepsToCome } from '../../domain/timeline';
+import type { TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 import { useDepartmentName } from '../shared/useDepartmentName';
 
-export function Timeline({ request }: Readonly<{ request: RequestDetail }>) {
+export function Timeline({ request }: Readonly<{ request: TrackedRequest }>) {
   const { t, moment } = useTranslation();
   const backgroundColor = usePalette().outline;
   const departmentName = useDepartmentName();

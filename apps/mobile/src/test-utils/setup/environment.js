@@ -7,7 +7,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     Object.assign(this.global, { ArrayBuffer, Uint8Array });
     this.global.outsideJest = {
       // The presets replace these with React Native's, which reach no server.
-      globals: { fetch, Headers, Request, Response, FormData, Blob, AbortController, AbortSignal },
+      globals: { fetch, Headers, Request, Response, Blob, AbortController, AbortSignal },
       // A native addon loads once in a process, so it cannot live in Jest's module registry.
       require,
     };

@@ -1,0 +1,3 @@
+import { toBlob } from '../storage/blobs.web';
+
+export const filePart = (bytes: Uint8Array): Blob => toBlob(bytes, '');

@@ -1,0 +1,21 @@
+export const outbox = {
+  outbox: {
+    notFiled: 'Not filed yet',
+    refused: 'Not filed',
+    notSent: 'Not sent',
+    filed: 'Filed',
+    sending: 'Sending…',
+    sendingFiles: 'Sending files: %{percent}%',
+    downloading: 'Downloading %{percent}%',
+    waiting: 'Waiting for a connection.',
+    stalled: 'No progress for %{seconds} seconds. Waiting for a better connection.',
+    carriesOn: 'It carries on by itself whenever the app is open.',
+    offline: 'Nothing was sent, because there was no connection. What you wrote is saved.',
+    cancel: 'Cancel sending',
+    edit: 'Edit',
+    discardBody: 'This message will be erased from this phone.',
+    tooManyFiles: 'A message can carry %{limit} files. Remove some.',
+    dismiss: 'Dismiss',
+    passwordProtected: 'This PDF is encrypted. If it asks for a password, staff cannot open it.',
+  },
+};
