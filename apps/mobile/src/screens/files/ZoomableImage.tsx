@@ -1,96 +1,106 @@
-import { useEffect, useRef, useState } from 'react';
-import { Image, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { IconButton } from '../../components/ActionButton';
-import { Grow, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
 import { directionProps } from '../../device/ui/direction';
 import { ignoreFailure } from '../../domain/failure';
 import { useTranslation } from '../../i18n/translation';
+import { fitScale, FITTED, keepInFrame, panBy, zoomBy, type Size, type Zoom } from './zoom';
 
-const MOST_ZOOM = 8;
+const CENTRE = { x: 0, y: 0 };
 
-/** Scrolls one way, and keeps the same spot in the middle when its content changes size. */
-function Pan({ horizontal, span, children }: ScrollViewProps & Readonly<{ span: number }>) {
-  const scroller = useRef<ScrollView>(null);
-  const middle = useRef(0.5);
-  const length = useRef(0);
-  const [axis, side] = horizontal ? (['x', 'width'] as const) : (['y', 'height'] as const);
-  return (
-    <ScrollView
-      ref={scroller}
-      horizontal={horizontal}
-      tabIndex={0}
-      contentContainerStyle={styles.centred}
-      scrollEventThrottle={50}
-      onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
-        // A change of size also scrolls, which is not the user's doing.
-        if (Math.abs(contentSize[side] - length.current) > 1) return;
-        middle.current = (contentOffset[axis] + span / 2) / contentSize[side];
-      }}
-      onContentSizeChange={(width, height) => {
-        length.current = { width, height }[side];
-        const offset = middle.current * length.current - span / 2;
-        scroller.current?.scrollTo({ [axis]: offset, animated: false });
-      }}
-    >
-      {children}
-    </ScrollView>
+/** All that the gestures do, for one finger, a keyboard or a screen reader. Steps are in frames. */
+const buttons = [
+  { name: 'zoomOut', icon: 'magnify-minus-outline', factor: 0.5, x: 0, y: 0 },
+  { name: 'zoomIn', icon: 'magnify-plus-outline', factor: 2, x: 0, y: 0 },
+  { name: 'moveLeft', icon: 'pan-left', factor: 1, x: 0.5, y: 0 },
+  { name: 'moveUp', icon: 'pan-up', factor: 1, x: 0, y: 0.5 },
+  { name: 'moveDown', icon: 'pan-down', factor: 1, x: 0, y: -0.5 },
+  { name: 'moveRight', icon: 'pan-right', factor: 1, x: -0.5, y: 0 },
+] as const;
+
+function useZoom(image: Size, frame: Size) {
+  const zoom = useSharedValue(FITTED);
+  const show = (next: Zoom) => {
+    'worklet';
+    zoom.set(keepInFrame(next, image, frame));
+  };
+  const zoomAt = (factor: number, x: number, y: number) => {
+    'worklet';
+    show(zoomBy(zoom.get(), factor, { x: x - frame.width / 2, y: y - frame.height / 2 }));
+  };
+
+  const gesture = Gesture.Simultaneous(
+    Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) =>
+      zoomAt(scaleChange, focalX, focalY)
+    ),
+    Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => show(panBy(zoom.get(), changeX, changeY))),
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .maxDistance(24)
+      .onStart(({ x, y }) => (zoom.get().scale > 1 ? show(FITTED) : zoomAt(3, x, y)))
   );
+  const style = useAnimatedStyle(() => {
+    const { scale, x, y } = keepInFrame(zoom.get(), image, frame);
+    return {
+      transform: [{ translateX: x }, { translateY: y }, { scale: scale * fitScale(image, frame) }],
+    };
+  });
+  const step = ({ factor, x, y }: (typeof buttons)[number]) =>
+    show(panBy(zoomBy(zoom.get(), factor, CENTRE), x * frame.width, y * frame.height));
+  return { gesture, style, step };
 }
 
-/** Buttons rather than a pinch, so that it works with one finger and with a screen reader. */
 export function ZoomableImage({ uri, label }: Readonly<{ uri: string; label: string }>) {
   const { t } = useTranslation();
-  const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const [shape, setShape] = useState(1);
-  const [zoom, setZoom] = useState(1);
+  const [frame, setFrame] = useState({ width: 1, height: 1 });
+  const [image, setImage] = useState<Size | null>(null);
+  const { gesture, style, step } = useZoom(image ?? frame, frame);
   useEffect(() => {
-    void Image.getSize(uri, (width, height) => setShape(width / height), ignoreFailure);
+    void Image.getSize(uri, (width, height) => setImage({ width, height }), ignoreFailure);
   }, [uri]);
 
-  const width = zoom * Math.min(frame.width, frame.height * shape);
   return (
-    <>
-      <Grow
-        {...directionProps(false)}
-        style={styles.picture}
-        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-      >
-        <Pan span={frame.height}>
-          <View>
-            <Pan horizontal span={frame.width}>
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+          {/* Laid out at its own size and scaled down: a phone decodes it only as large as its view. */}
+          <Animated.View style={[styles.paper, image, style]}>
+            {image && (
               <Image
                 accessible
                 aria-label={label}
                 source={{ uri }}
-                resizeMode="contain"
-                // Android would otherwise decode it only as sharp as it is first drawn.
                 resizeMethod="scale"
-                style={{ width, height: width / shape }}
+                style={image}
               />
-            </Pan>
-          </View>
-        </Pan>
-      </Grow>
-      <Row style={styles.controls}>
-        <IconButton
-          icon="magnify-minus-outline"
-          label={t('files.zoomOut')}
-          onPress={() => setZoom(Math.max(1, zoom / 2))}
-        />
-        <IconButton
-          icon="magnify-plus-outline"
-          label={t('files.zoomIn')}
-          onPress={() => setZoom(Math.min(MOST_ZOOM, zoom * 2))}
-        />
+            )}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <Row {...directionProps(false)} style={styles.controls}>
+        {buttons.map((button) => (
+          <IconButton
+            key={button.name}
+            repeatable
+            icon={button.icon}
+            label={t(`files.${button.name}`)}
+            onPress={() => step(button)}
+          />
+        ))}
       </Row>
-    </>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  // Offsets would otherwise count from a different edge on each platform.
-  picture: { direction: 'ltr' },
-  centred: { flexGrow: 1, justifyContent: 'center' },
-  controls: { justifyContent: 'center', padding: 8 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  // White in both themes, or black writing on a transparent image would vanish in the dark.
+  paper: { position: 'absolute', backgroundColor: 'white' },
+  controls: { direction: 'ltr', justifyContent: 'center', columnGap: 4, paddingVertical: 8 },
 });
