@@ -99,7 +99,7 @@ const noIteratorHelpers = {
 const mobileExtras = { device: [], domain: [pure], validation: [pure] };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/coverage', '**/.expo', 'apps/mobile/{android,ios}']),
+  globalIgnores(['**/dist', '**/coverage', '**/.expo', 'apps/mobile/{android,generated,ios}']),
   expo,
   {
     settings: {

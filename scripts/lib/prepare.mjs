@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { expo } from './expo.mjs';
+import { precompress } from './precompress.mjs';
 import { fromRoot, run } from './run.mjs';
 import { whenStale } from './stale.mjs';
 
@@ -33,9 +34,10 @@ export function buildServer() {
 
 export function buildWeb(folder = webFolder) {
   const sources = [...sharedSources, fromRoot('apps/mobile/')];
-  whenStale({ sources, stamp: join(folder, '.sources') }, () =>
+  whenStale({ sources, stamp: join(folder, '.sources') }, () => {
     expo(['export', '--platform', 'web', '--output-dir', folder], {
       env: { EXPO_PUBLIC_SERVER_URL: undefined },
-    })
-  );
+    });
+    precompress(folder);
+  });
 }

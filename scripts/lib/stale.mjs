@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-const NOT_SOURCE = /^(\..*|node_modules|dist|coverage|android|ios|__tests__|test-utils|bench)$/;
+const NOT_SOURCE =
+  /^(\..*|node_modules|dist|generated|coverage|android|ios|__tests__|test-utils|bench)$/;
 
 /** Runs `make` unless `stamp` shows that it last succeeded on these very sources. */
 export function whenStale({ sources, stamp }, make) {

@@ -1,9 +1,9 @@
 import type { Static, TObject, TSchema } from '@sinclair/typebox';
-import Ajv, { type ErrorObject } from 'ajv';
 
 import { endsBefore, isCalendarDate } from './dates';
 import type { FieldReasons, Reason } from './errors';
 import { normalisers, type NormaliserName } from './normalise';
+import { validatorFor } from './validator';
 
 /** What the rules need to know of the world: the two sides have different clocks and lists. */
 export type CheckContext = Readonly<{
@@ -23,10 +23,7 @@ export type PartlyChecked<Value> =
 
 type Values = Record<string, unknown>;
 
-const ajv = new Ajv({ allErrors: true, strict: false, meta: false, validateSchema: false });
-
 const reasonOfKeyword: Record<string, Reason> = {
-  required: 'required',
   minLength: 'tooShort',
   maxLength: 'tooLong',
   maxItems: 'tooLong',
@@ -52,8 +49,11 @@ function pickNormalised(schema: TObject, input: unknown): Values {
   return values;
 }
 
-function fieldOf(error: ErrorObject): string {
-  return error.instancePath.split('/')[1] ?? error.params.missingProperty;
+function schemaBroken(field: TSchema, value: unknown, required: boolean): Reason | null {
+  if (value === undefined) return required ? 'required' : null;
+  const validate = validatorFor(field);
+  if (validate(value)) return null;
+  return reasonOfKeyword[validate.errors?.[0]?.keyword ?? ''] ?? 'invalid';
 }
 
 function ruleBroken(field: TSchema, value: string, context: CheckContext): Reason | null {
@@ -83,12 +83,9 @@ export function checkPartly<Schema extends TObject>(
   const values = pickNormalised(schema, input);
   const fields: FieldReasons = {};
 
-  // Ajv keeps what it has compiled, by schema.
-  const validate = ajv.compile(schema);
-  if (!validate(values as unknown)) {
-    for (const error of validate.errors ?? []) {
-      fields[fieldOf(error)] ??= reasonOfKeyword[error.keyword] ?? 'invalid';
-    }
+  for (const [name, field] of Object.entries(schema.properties)) {
+    const reason = schemaBroken(field, values[name], schema.required?.includes(name) ?? false);
+    if (reason) fields[name] = reason;
   }
 
   const soundText = (name: string) => {
