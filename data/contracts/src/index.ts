@@ -19,4 +19,5 @@ export * from './schemas/reviewer';
 export * from './services';
 export * from './serviceStrings';
 export * from './status';
+export * from './statusName';
 export * from './textDirection';
