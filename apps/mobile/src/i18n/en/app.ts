@@ -37,8 +37,9 @@ export const app = {
     timeout: 'The service took too long to answer.',
     phoneStorage: 'This phone could not save or read the data. Free some space and retry.',
     fileLost: 'This phone’s copy of a file cannot be read. Remove the file and add it again.',
-    fileLeftOut:
-      'Nothing was sent, because a file could not be added. Submit again to send the request without it.',
+    fileLeftOut: 'A file could not be added. Check the files, then send again.',
+    noRoom: 'This phone has no room for the file. Free some space and retry.',
+    fileDamaged: 'A file was damaged on its way. Send it again.',
     unexpected: 'Something went wrong. Nothing that you typed is lost.',
     wrongCredentials: 'The phone number or password is wrong.',
     notFound: 'This could not be found.',
