@@ -1,4 +1,5 @@
 import { PASSWORD } from './support/citizen';
+import { CODE } from './support/standIn';
 import { expect, test } from './support/test';
 
 const NEW_PASSWORD = 'كلمةسرية١٢';
@@ -16,8 +17,10 @@ for (const language of ['ar', 'en'] as const) {
       await citizen.press(account.logOut);
       await citizen.press(signIn.logIn);
       await citizen.type(signIn.password, 'a wrong guess 1');
-      await citizen.press(signIn.forgot);
       await citizen.type(signIn.phone, citizen.phone);
+      await citizen.press(signIn.forgot);
+      await citizen.sees(signIn.forgotBody);
+      await expect(citizen.box(signIn.phone)).toHaveValue(citizen.phone);
       await citizen.check('forgot-password');
       await citizen.press(signIn.sendCode);
       await citizen.enterCode();
@@ -29,7 +32,7 @@ for (const language of ['ar', 'en'] as const) {
       await citizen.sees(notice.passwordReset);
       await expect(citizen.box(signIn.phone)).toHaveValue(citizen.phone);
       await expect(citizen.box(signIn.password)).toHaveValue('');
-      await citizen.type(signIn.password, NEW_PASSWORD);
+      await citizen.type(signIn.password, 'كلمةسرية12');
       await citizen.press(signIn.logIn);
       await citizen.enterCode();
       await citizen.sees(tracking.empty);
@@ -38,7 +41,7 @@ for (const language of ['ar', 'en'] as const) {
     test('changing the password needs the old one, and a wrong one loses nothing', async ({
       citizen,
     }) => {
-      const { account, signIn } = citizen.words;
+      const { account, signIn, notice } = citizen.words;
       await citizen.press(account.changePassword);
       await citizen.type(account.currentPassword, 'not it 1');
       await citizen.type(signIn.newPassword, NEW_PASSWORD);
@@ -53,7 +56,12 @@ for (const language of ['ar', 'en'] as const) {
       await citizen.type(account.currentPassword, PASSWORD);
       await expect(citizen.text(account.wrongPassword)).toHaveCount(0);
       await citizen.press(signIn.savePassword);
-      await citizen.sees(account.passwordChanged);
+      await citizen.sees(notice.passwordChanged);
+
+      await citizen.openTab('Help');
+      await citizen.openTab('Account');
+      await citizen.sees(account.profile);
+      await expect(citizen.text(notice.passwordChanged)).toHaveCount(0);
     });
 
     test('a confirmed deletion logs out, says what is kept, and ends the account', async ({
@@ -62,13 +70,60 @@ for (const language of ['ar', 'en'] as const) {
       const { account, signIn, notice, failure } = citizen.words;
       await citizen.press(account.deletion);
       await citizen.press(signIn.sendCode);
-      await citizen.enterCode();
+      await citizen.sees(account.confirmDeletion);
+      await citizen.enterCode(CODE, account.deleteNow);
       await citizen.sees(notice.deleted);
       await citizen.check('deleted');
 
       await citizen.press(signIn.logIn);
       await citizen.askToLogIn(citizen.phone);
       await citizen.sees(failure.wrongCredentials);
+      await citizen.goBack();
+      await citizen.sees(signIn.welcome);
+      await expect(citizen.text(notice.deleted)).toHaveCount(0);
     });
   });
 }
+
+test('the same phone or password is refused, on its field', async ({ citizen }) => {
+  const { account, signIn } = citizen.words;
+  await citizen.register();
+  await citizen.openTab('Account');
+  await citizen.press(account.changePhone);
+  await citizen.type(account.newPhone, citizen.phone.replace('+', '00'));
+  await citizen.type(account.currentPassword, PASSWORD);
+  await citizen.press(signIn.sendCode);
+  await expect(citizen.box(account.newPhone)).toHaveAccessibleDescription(account.samePhone);
+
+  await citizen.goBack();
+  await citizen.press(account.changePassword);
+  for (const label of [account.currentPassword, signIn.newPassword, signIn.confirmation]) {
+    await citizen.type(label, PASSWORD);
+  }
+  await citizen.press(signIn.savePassword);
+  await citizen.sees(account.samePassword);
+});
+
+test('texts are off until switched on, and the switch shows only what the server took', async ({
+  citizen,
+  context,
+  page,
+}) => {
+  const { account, app, failure } = citizen.words;
+  const texts = page.getByRole('switch', { name: account.textAlerts });
+  await citizen.register();
+  await citizen.openTab('Account');
+  await context.setOffline(true);
+  await citizen.sees(app.offline);
+  await texts.click();
+  await citizen.sees(failure.offline);
+  await expect(texts).not.toBeChecked();
+
+  await context.setOffline(false);
+  const saved = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await citizen.press(app.retry);
+  expect(await (await saved).json()).toMatchObject({ textAlerts: true });
+  await page.reload();
+  await citizen.openTab('Account');
+  await expect(texts).toBeChecked();
+});

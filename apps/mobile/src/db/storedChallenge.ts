@@ -1,10 +1,7 @@
 import type { CodePurpose } from '@complaints/contracts';
 
-import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets';
 import { ignoreFailure } from '../domain/failure';
-import { createSaveQueue } from '../domain/saveQueue';
-
-const NAME = 'challenge';
+import { storedSecret } from './storedSecret';
 
 /** Its moments are by the server's clock. */
 export type StoredChallenge = Readonly<{
@@ -20,16 +17,11 @@ export type StoredChallenge = Readonly<{
   replyLost: boolean;
 }>;
 
-const saves = createSaveQueue();
+const stored = storedSecret<StoredChallenge>('challenge');
+
+export const readStoredChallenge = stored.read;
 
 /** A cheap phone may end the app while its user reads the text message. */
 export function storeChallenge(challenge: StoredChallenge | null): Promise<unknown> {
-  const save = () =>
-    challenge ? writeSecret(NAME, JSON.stringify(challenge)) : deleteSecret(NAME);
-  return saves.add(NAME, save).catch(ignoreFailure);
-}
-
-export async function readStoredChallenge(): Promise<StoredChallenge | null> {
-  await saves.settled();
-  return JSON.parse((await readSecret(NAME)) ?? 'null');
+  return stored.write(challenge).catch(ignoreFailure);
 }

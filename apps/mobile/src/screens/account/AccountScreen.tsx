@@ -3,8 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { changePreferences, usePreferences } from '../../application/preferences';
-import { logOut } from '../../application/session/session';
-import { chooseLanguage } from '../../application/signIn/language';
 import { setTextAlerts } from '../../application/signIn/textAlerts';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { AppText } from '../../components/AppText';
@@ -15,6 +13,7 @@ import { appearances, type Appearance } from '../../domain/preferences';
 import { languageNames, useTranslation } from '../../i18n/translation';
 import { WaitingNotice } from '../signIn/WaitingNotice';
 import { BiometricToggle } from './BiometricToggle';
+import { LogOutRow } from './LogOutRow';
 import { SettingSwitch } from './SettingSwitch';
 import { useFreshProfile } from './useFreshProfile';
 
@@ -56,7 +55,7 @@ export function AccountScreen() {
           label={t('account.language')}
           options={locales.map((value) => ({ value, label: languageNames[value] }))}
           value={language}
-          onChange={(value) => chooseLanguage(value as Locale)}
+          onChange={(value) => changePreferences({ language: value as Locale })}
         />
         <AppText size="strong">{t('account.appearance')}</AppText>
         <ChoiceChips
@@ -67,7 +66,7 @@ export function AccountScreen() {
         />
       </Panel>
       <Panel style={styles.menu}>
-        <MenuRow icon="logout" label={t('account.logOut')} onPress={logOut} />
+        <LogOutRow />
         <MenuRow
           icon="delete-outline"
           danger

@@ -1,4 +1,4 @@
-import { chooseLanguage } from '../../application/signIn/language';
+import { changePreferences } from '../../application/preferences';
 import { ActionButton } from '../../components/ActionButton';
 import { languageNames, useTranslation } from '../../i18n/translation';
 
@@ -6,6 +6,10 @@ import { languageNames, useTranslation } from '../../i18n/translation';
 export function LanguageSwitch() {
   const other = useTranslation().language === 'ar' ? 'en' : 'ar';
   return (
-    <ActionButton look="plain" label={languageNames[other]} onPress={() => chooseLanguage(other)} />
+    <ActionButton
+      look="plain"
+      label={languageNames[other]}
+      onPress={() => changePreferences({ language: other })}
+    />
   );
 }

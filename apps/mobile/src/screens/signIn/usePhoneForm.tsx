@@ -1,12 +1,35 @@
 import { formatPhone, looksLikeMobile } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import type { SentCode } from '../../application/signIn/challenge';
 import { ActionButton } from '../../components/ActionButton';
 import { Notice } from '../../components/Notice';
+import { useScrollIntoView } from '../../components/PageScroller';
 import { useTranslation } from '../../i18n/translation';
 import { useShortForm, type ShortFormSetup } from '../shared/useShortForm';
+
+type QuestionProps = Readonly<{ phone: string; onYes(): void; onNo(): void }>;
+
+/** On the page, since a dialog could escape the capture block. */
+function NumberQuestion({ phone, onYes, onNo }: QuestionProps) {
+  const { t } = useTranslation();
+  const question = useRef<View>(null);
+  const scrollIntoView = useScrollIntoView();
+  useEffect(() => {
+    Keyboard.dismiss();
+    scrollIntoView(question.current);
+  }, [scrollIntoView]);
+  return (
+    <View ref={question} collapsable={false}>
+      <Notice tone="attention" text={t('signIn.isNumberRight', { phone: formatPhone(phone) })}>
+        <ActionButton label={t('signIn.correctNumber')} onPress={onNo} />
+        <ActionButton look="outlined" label={t('signIn.numberIsRight')} onPress={onYes} />
+      </Notice>
+    </View>
+  );
+}
 
 type Setup<Value> = Pick<ShortFormSetup<Value>, 'initial' | 'read' | 'blame'> &
   Readonly<{ askForCode(value: Value, signal: AbortSignal): Promise<SentCode> }>;
@@ -43,11 +66,5 @@ export function usePhoneForm<Value extends { phone: string }>({
   }
 
   if (!doubted) return { form, footer };
-  const question = (
-    <Notice tone="attention" text={t('signIn.isNumberRight', { phone: formatPhone(doubted) })}>
-      <ActionButton label={t('signIn.correctNumber')} onPress={correct} />
-      <ActionButton look="outlined" label={t('signIn.numberIsRight')} onPress={insist} />
-    </Notice>
-  );
-  return { form, footer: question };
+  return { form, footer: <NumberQuestion phone={doubted} onNo={correct} onYes={insist} /> };
 }
