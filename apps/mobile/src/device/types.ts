@@ -26,17 +26,6 @@ export type PickResult =
 
 export type PhotoFormat = 'jpeg' | 'png';
 
-export type Transfer = {
-  url: string;
-  headers: Record<string, string>;
-  signal: AbortSignal;
-  onProgress(fraction: number): void;
-};
-
-export type Upload = Transfer & { fields: Record<string, string>; bytes: Uint8Array; mime: string };
-
-export type UploadReply = { status: number; body: string };
-
 export type Push = { requestId: string; kind: 'status' | 'message'; text: string };
 
 export interface PushGateway {
@@ -44,14 +33,6 @@ export interface PushGateway {
   onReceive(handler: (push: Push) => void): () => void;
   onOpen(handler: (push: Push) => void): () => void;
 }
-
-export type CalendarProps = Readonly<{
-  /** YYYY-MM-DD, as is the picked date. */
-  value: string | null;
-  language: Language;
-  onPick(date: string): void;
-  onDismiss(): void;
-}>;
 
 export type Database = Pick<
   SQLiteDatabase,

@@ -4,7 +4,7 @@ import { killApp } from './lifecycle';
 import { leaveInCache } from './native/disk';
 import { emit, state } from './state';
 
-type Picked = { name: string; bytes: Uint8Array | null };
+type Picked = { name: string; bytes: Uint8Array | null; uri?: string; fails?: boolean };
 
 /** What a test can do to the fake phone. Every test starts with an empty one. */
 export const phone = {

@@ -1,6 +1,5 @@
 import { fileMimes, limits, type FileMime, type FileType } from '@complaints/contracts';
 
-import { newId } from '../../device/storage/cipher';
 import { reencodePhoto } from '../../device/media/photos';
 import type { PickedFile, PickSource } from '../../device/media/pickers';
 import {
@@ -51,12 +50,7 @@ async function convert(bytes: Uint8Array, kind: FileKind): Promise<[FileType, Ui
 }
 
 /** A picked file as it will be sent, or why it cannot be. */
-export async function prepareFile(raw: RawFile): Promise<PreparedFile | FileRefusal>;
-export async function prepareFile(picked: PickedFile): Promise<Attached | FileRefusal>;
-export async function prepareFile(
-  raw: RawFile | PickedFile
-): Promise<PreparedFile | Attached | FileRefusal> {
-  if ('read' in raw) return preparePick(raw);
+export async function prepareFile(raw: RawFile): Promise<PreparedFile | FileRefusal> {
   const refusal = sizeRefusal(raw.bytes.length, raw.source);
   if (refusal) return refusal;
   const kind = kindOfFile(raw.bytes);
@@ -73,18 +67,4 @@ export async function prepareFile(
   } catch {
     return kind === 'heic' ? 'heic' : 'unreadable';
   }
-}
-
-type Attached = {
-  file: { id: string; fileName: string; mime: FileMime; sizeBytes: number; uploaded: boolean };
-  bytes: Uint8Array;
-};
-
-async function preparePick(picked: PickedFile): Promise<Attached | FileRefusal> {
-  const raw = await readPick(picked, 'documents');
-  if (typeof raw === 'string') return raw;
-  const prepared = await prepareFile({ name: picked.name, bytes: raw, source: 'documents' });
-  if (typeof prepared === 'string') return prepared;
-  const { fileName, mime, bytes } = prepared;
-  return { file: { id: newId(), fileName, mime, sizeBytes: bytes.length, uploaded: false }, bytes };
 }

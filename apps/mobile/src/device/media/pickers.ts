@@ -1,10 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 import { ignoreFailure } from '../../domain/failure';
-import { listIfPresent, removeIfPresent, spareFromNextSweep, sweepInbox } from '../storage/disk';
+import {
+  listCache,
+  PICKER_FOLDERS,
+  removeIfPresent,
+  spareFromNextSweep,
+  sweepInbox,
+} from '../storage/disk';
 import { pickableTypes } from './pickableTypes';
 import type { PickedFile, PickResult, PickSource } from '../types';
 
@@ -32,16 +38,20 @@ export async function pickFiles(source: PickSource): Promise<PickResult> {
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     return { outcome: 'denied' };
   }
+  const earlier = listCache(PICKER_FOLDERS).map(({ uri }) => uri);
   try {
     const { assets } = await launchers[source]();
-    await Promise.resolve().then(sweepInbox).catch(ignoreFailure);
     if (!assets) return { outcome: 'cancelled' };
     return { outcome: 'picked', files: assets.map(toPickedFile) };
   } catch (error) {
+    // One unreadable file fails the whole choice, and leaves plain copies of those before it.
+    for (const copy of listCache(PICKER_FOLDERS)) if (!earlier.includes(copy.uri)) copy.delete();
     // Below Android 10 the camera also asks for storage, and rejects when that is refused.
     const { code } = error as { code?: string };
     if (code === 'ERR_USER_REJECTED_PERMISSIONS') return { outcome: 'denied' };
     throw error;
+  } finally {
+    await Promise.resolve().then(sweepInbox).catch(ignoreFailure);
   }
 }
 
@@ -50,7 +60,7 @@ export async function pickFiles(source: PickSource): Promise<PickResult> {
  * pending result dies with the process, but the camera has written straight into its folder.
  */
 export async function recoverPickedFiles(): Promise<PickedFile[]> {
-  const [newest] = listIfPresent(new Directory(Paths.cache, 'ImagePicker'))
+  const [newest] = listCache(['ImagePicker'])
     .filter((entry): entry is File => entry instanceof File && entry.size > 0)
     .sort((a, b) => (b.lastModified ?? 0) - (a.lastModified ?? 0));
   if (!newest) return [];

@@ -2,15 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-/** Ours, then the folders in which the pickers, the manipulator and iOS uploads leave their copies. */
 const PLAIN_FOLDER = 'plain';
-const CACHE_FOLDERS = [
-  PLAIN_FOLDER,
-  'ImagePicker',
-  'DocumentPicker',
-  'ImageManipulator',
-  'uploads',
-];
+/** Where the libraries leave their copies. */
+export const PICKER_FOLDERS = ['ImagePicker', 'DocumentPicker'];
+const CACHE_FOLDERS = [PLAIN_FOLDER, ...PICKER_FOLDERS, 'ImageManipulator'];
 
 const spared = new Set<string>();
 
@@ -48,12 +43,12 @@ export function sweepInbox(): void {
   }
 }
 
+export function listCache(folders: string[]): (File | Directory)[] {
+  return folders.flatMap((name) => listIfPresent(new Directory(Paths.cache, name)));
+}
+
 export function sweepCache(): void {
-  for (const name of CACHE_FOLDERS) {
-    for (const entry of listIfPresent(new Directory(Paths.cache, name))) {
-      if (!spared.has(entry.name)) entry.delete();
-    }
-  }
+  for (const entry of listCache(CACHE_FOLDERS)) if (!spared.has(entry.name)) entry.delete();
   spared.clear();
   sweepInbox();
 }

@@ -79,8 +79,6 @@ export async function shareFile(bytes: Uint8Array, fileName: string, mime: strin
   await lend(await exposeFile(bytes, fileName, mime), (uri) => shareAsync(uri, { mimeType: mime }));
 }
 
-export const handToOtherApp = openInViewer;
-
 export async function sweepPlainFiles(): Promise<void> {
   sweepCache();
 }

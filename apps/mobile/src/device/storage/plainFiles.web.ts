@@ -16,7 +16,7 @@ async function download(bytes: Uint8Array, fileName: string, mime: string): Prom
   link.click();
 }
 
-export { download as openInViewer, download as shareFile, download as handToOtherApp };
+export { download as openInViewer, download as shareFile };
 
 export async function sweepPlainFiles(): Promise<void> {
   sweepBlobs();

@@ -10,7 +10,6 @@ export const files: typeof english = {
     gallery: 'اختيار من المعرض',
     documents: 'اختيار مستند',
     preparing: 'جارٍ تجهيز الملفات…',
-    waiting: 'في الانتظار',
     uploading: 'جارٍ الرفع %{percent}%',
     uploaded: 'تم الرفع',
     remove: 'إزالة',

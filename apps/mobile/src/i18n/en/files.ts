@@ -8,7 +8,6 @@ export const files = {
     gallery: 'Choose from gallery',
     documents: 'Choose a document',
     preparing: 'Preparing files…',
-    waiting: 'Waiting',
     uploading: 'Uploading %{percent}%',
     uploaded: 'Uploaded',
     remove: 'Remove',

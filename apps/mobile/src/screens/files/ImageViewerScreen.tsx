@@ -1,19 +1,18 @@
 import { Page } from '../../components/Page';
 import type { ScreenProps } from '../../navigation/routes';
+import { TransferProgress } from '../outbox/TransferProgress';
 import { LoadState } from '../shared/LoadState';
 import { useImage } from './useImage';
 import { ZoomableImage } from './ZoomableImage';
 
 export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewer'>) {
   const { file } = route.params;
-  const { uri, failure = null, retry } = useImage(file);
+  const { uri, failure, retry } = useImage(file);
   return (
     <Page title={file.fileName} onBack={navigation.goBack} fixed={!!uri} readOnly>
-      {uri ? (
-        <ZoomableImage uri={uri} label={file.fileName} />
-      ) : (
-        <LoadState failure={failure} retry={retry} />
-      )}
+      {uri && <ZoomableImage uri={uri} label={file.fileName} />}
+      {failure && <LoadState failure={failure} retry={retry} />}
+      {!uri && !failure && <TransferProgress file={file} label="outbox.downloading" />}
     </Page>
   );
 }

@@ -3,8 +3,6 @@ import { posix } from 'node:path';
 import { failIfDue, nativeCall, state } from '../state';
 import { CACHE, DOCUMENTS, hasFolder, makeFolders } from './disk';
 
-export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
-
 class Entry {
   constructor(...parts) {
     // As in the library, ".." climbs out of a folder.
@@ -93,23 +91,6 @@ export class File extends Entry {
     this.delete();
     this.uri = target.uri;
   });
-
-  /** A real multipart upload. Like the library's, it resolves on any status. */
-  createUploadTask(url, { parameters, fieldName, mimeType, headers, signal, onProgress }) {
-    const uploadAsync = async () => {
-      const totalBytes = this.size;
-      const body = new FormData();
-      for (const [name, value] of Object.entries(parameters)) body.append(name, value);
-      // The part is named after the file on disk.
-      body.append(fieldName, new Blob([await this.bytes()], { type: mimeType }), this.name);
-
-      onProgress({ bytesSent: totalBytes / 2, totalBytes });
-      const response = await fetch(url, { method: 'POST', headers, body, signal });
-      onProgress({ bytesSent: totalBytes, totalBytes });
-      return { status: response.status, body: await response.text() };
-    };
-    return { uploadAsync: nativeCall(uploadAsync) };
-  }
 }
 
 export const Paths = { cache: new Directory(CACHE), document: new Directory(DOCUMENTS) };

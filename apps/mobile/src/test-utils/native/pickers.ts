@@ -7,10 +7,11 @@ export const UIImagePickerPreferredAssetRepresentationMode = { Current: 'current
 function pick(folder, nameField) {
   if (process.env.EXPO_OS === 'ios' && state().sheetOpen)
     throw new Error('iOS presents nothing over a sheet that is leaving.');
-  const assets = (state().picks.shift() ?? []).map(({ name, bytes }) => ({
-    [nameField]: name,
-    uri: leaveInCache(folder, name, bytes),
-  }));
+  const assets = (state().picks.shift() ?? []).map(({ name, bytes, uri, fails }) => {
+    if (fails) throw new Error('java.io.FileNotFoundException');
+    // Android's gallery gives the original's own address when it cannot tell its type.
+    return { [nameField]: name, uri: uri ?? leaveInCache(folder, name, bytes) };
+  });
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
@@ -38,6 +39,3 @@ export const getDocumentAsync = nativeCall(() => {
   }
   return pick('DocumentPicker', 'name');
 });
-
-/** The library keeps a pending result in memory, which a killed app has lost. */
-export const getPendingResultAsync = nativeCall(() => null);

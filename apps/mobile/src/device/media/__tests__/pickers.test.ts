@@ -42,6 +42,27 @@ test('a purged file is unreadable, not empty, and spoils no other', async () => 
   expect(await fine.measure()).toBe(50);
 });
 
+test('a choice that fails leaves no plain copy, and spares an earlier one', async () => {
+  phone.willPick(samplePdf({ sizeBytes: 50 }));
+  const [earlier] = (await pickFiles('documents')).files;
+  phone.willPick(samplePdf(), { ...samplePdf(), fails: true });
+  await expect(pickFiles('documents')).rejects.toThrow();
+
+  expect(await earlier.measure()).toBe(50);
+  expect(phone.cacheFiles()).toHaveLength(1);
+});
+
+test("discarding never deletes the user's own file", async () => {
+  const uri = 'file:///photos/original.jpg';
+  phone.state.files.set(uri, Uint8Array.of(1));
+  phone.willPick({ uri });
+  const [file] = (await pickFiles('gallery')).files;
+
+  file.discard();
+  expect(file.name).toBe('original.jpg');
+  expect(phone.state.files.has(uri)).toBe(true);
+});
+
 test('a photo taken behind a killed app outlives only the first sweep', async () => {
   const photo = await samplePhoto();
   phone.leavePendingPhoto(await samplePhoto({ name: 'older.png' }));

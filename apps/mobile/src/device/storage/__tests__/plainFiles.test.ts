@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 
 import { phone, samplePdf } from '../../../test-utils';
-import { leaveInCache } from '../../../test-utils/native/disk';
 import { pickFiles } from '../../media/pickers';
 import { exposeFile, openInViewer, shareFile, sweepPlainFiles } from '../plainFiles';
 
@@ -64,14 +63,13 @@ describe('a document for another app', () => {
   );
 });
 
-test("a sweep empties our folder, the pickers' and an interrupted upload's", async () => {
+test("a sweep empties our folder and the pickers'", async () => {
   await exposeFile(bytes, 'a.pdf', 'application/pdf');
   for (const source of ['gallery', 'documents']) {
     phone.willPick(samplePdf());
     await pickFiles(source);
   }
-  leaveInCache('uploads', 'body', bytes);
-  expect(phone.cacheFiles()).toHaveLength(4);
+  expect(phone.cacheFiles()).toHaveLength(3);
 
   await sweepPlainFiles();
   expect(phone.cacheFiles()).toEqual([]);
