@@ -38,6 +38,7 @@ function newState() {
     asyncStorage: new Map(),
     databases: new Map(),
     captureKeys: new Set(),
+    scheduledTasks: new Map(),
     channels: new Map(),
     direction: { allowed: true, forced: false },
     touches: [],
