@@ -41,7 +41,7 @@ const trueOrFalse = optional(oneOf(['true', 'false']));
 export const QueueQuery = Type.Object({
   status: optional(oneOf(statuses)),
   type: optional(oneOf(services)),
-  departmentId: optional(knownDepartment),
+  departmentId: optional(text),
   refNo: optional(text),
   updatedAfter: optional(
     Type.String({ pattern: '^\\d{4}-\\d\\d-\\d\\d(T[\\d:.]+(Z|[-+ ]\\d\\d:\\d\\d))?$' })

@@ -1,4 +1,5 @@
 import {
+  isCalendarDate,
   QueueQuery,
   type Page,
   type ReviewerRequestDetail,
@@ -12,7 +13,7 @@ import { lockRequest, type StoredRequest } from '../../db/repositories/requests'
 import { readAccount } from '../../db/repositories/users';
 import { ERASE_AFTER } from '../accounts/erasure';
 import { transact, type Context, type Transaction } from '../context';
-import { accept, refuseFields } from '../input';
+import { accept, refuseFields, rulesOf } from '../input';
 import { found } from '../refusal';
 import { tidyReference } from '../requests/references';
 import { shift } from '../time';
@@ -37,8 +38,13 @@ function toCaseSummary({ deletionRequestedAt, ...row }: CaseRow): ReviewerReques
   };
 }
 
-/** An offset's `+` that was not escaped arrives as a space. */
-const toInstant = (typed: string): string | null => new Date(typed.replace(' ', '+')).toJSON();
+function toInstant(typed: string): string | null {
+  if (!isCalendarDate(typed.slice(0, 10))) return null;
+  // An offset's `+` that was not escaped arrives as a space.
+  return new Date(typed.replace(' ', '+')).toJSON();
+}
+
+const NO_ROWS: Page<CaseRow> = { items: [], next: null };
 
 const toBoolean = (word: string | null) => (word ? word === 'true' : null);
 
@@ -47,20 +53,22 @@ export async function listQueue(
   reviewer: Reviewer,
   query: unknown
 ): Promise<Page<ReviewerRequestSummary>> {
-  const { refNo, updatedAfter, ...asked } = accept(context, QueueQuery, query);
+  const { departmentId, refNo, updatedAfter, ...asked } = accept(context, QueueQuery, query);
   const filter = {
     ...asked,
-    departmentId: reviewer.departmentId ?? asked.departmentId,
+    departmentId: reviewer.departmentId ?? departmentId,
     refNo: refNo && (tidyReference(refNo) ?? refuseFields({ refNo: 'invalid' })),
     updatedAfter:
       updatedAfter && (toInstant(updatedAfter) ?? refuseFields({ updatedAfter: 'invalid' })),
     held: toBoolean(asked.held),
     citizenWroteLast: toBoolean(asked.citizenWroteLast),
   };
-  if (asked.departmentId && asked.departmentId !== filter.departmentId) {
-    return { items: [], next: null };
+  const isOutOfReach = departmentId && departmentId !== filter.departmentId;
+  const { items, next } = isOutOfReach ? NO_ROWS : await pageQueue(context.store.db, filter);
+  // A department that has since been removed can be asked for while it still has requests.
+  if (departmentId && items.length === 0 && !rulesOf(context).isDepartment(departmentId)) {
+    refuseFields({ departmentId: 'invalid' });
   }
-  const { items, next } = await pageQueue(context.store.db, filter);
   return { items: items.map(toCaseSummary), next };
 }
 

@@ -5,12 +5,12 @@ import { finished } from 'node:stream/promises';
 
 import { expect, test, vi } from 'vitest';
 
-import { ok, refusal } from '../test-utils/client';
-import { storedFiles } from '../test-utils/folders';
-import { serverProcess } from '../test-utils/processes';
-import { MEBIBYTE } from '../test-utils/samples';
-import { realSettings, smsGateway } from '../test-utils/servers';
-import { beginUpload } from '../test-utils/slowUpload';
+import { ok, refusal } from '../../../test-utils/client';
+import { storedFiles } from '../../../test-utils/folders';
+import { serverProcess } from '../../../test-utils/processes';
+import { MEBIBYTE } from '../../../test-utils/samples';
+import { realSettings, smsGateway } from '../../../test-utils/servers';
+import { beginUpload } from '../../../test-utils/slowUpload';
 
 const canMeasure = existsSync('/proc/self/status');
 const filler = Buffer.alloc(MEBIBYTE - 1, 'x');

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { allPages, connect, invalid, ok, refusal } from '../test-utils/client';
-import { standIn } from '../test-utils/servers';
+import { allPages, connect, invalid, ok, refusal } from '../../../test-utils/client';
+import { standIn } from '../../../test-utils/servers';
 
 const failed = (code, fields?) => ({ error: { code, ...(fields && { fields }) } });
 

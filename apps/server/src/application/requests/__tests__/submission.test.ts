@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { invalid, ok, refusal } from '../test-utils/client';
-import { forms } from '../test-utils/samples';
-import { standIn } from '../test-utils/servers';
+import { invalid, ok, refusal } from '../../../test-utils/client';
+import { forms } from '../../../test-utils/samples';
+import { standIn } from '../../../test-utils/servers';
 
 const numberOf = ({ refNo }) => Number(refNo.slice(-6));
 

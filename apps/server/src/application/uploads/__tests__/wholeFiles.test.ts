@@ -4,10 +4,10 @@ import { fileMimes } from '@complaints/contracts';
 import contentDisposition from 'content-disposition';
 import { expect, test } from 'vitest';
 
-import { invalid, ok, refusal } from '../test-utils/client';
-import { storedFiles, tempFolder } from '../test-utils/folders';
-import * as samples from '../test-utils/samples';
-import { standIn } from '../test-utils/servers';
+import { invalid, ok, refusal } from '../../../test-utils/client';
+import { storedFiles, tempFolder } from '../../../test-utils/folders';
+import * as samples from '../../../test-utils/samples';
+import { standIn } from '../../../test-utils/servers';
 
 const { DAYS, MEBIBYTE, pdf } = samples;
 

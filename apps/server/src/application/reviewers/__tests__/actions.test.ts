@@ -1,9 +1,9 @@
 import { statuses } from '@complaints/contracts';
 import { expect, test } from 'vitest';
 
-import { allPages, invalid, ok, refusal } from '../test-utils/client';
-import { DAYS, forms } from '../test-utils/samples';
-import { standIn } from '../test-utils/servers';
+import { allPages, invalid, ok, refusal } from '../../../test-utils/client';
+import { DAYS, forms } from '../../../test-utils/samples';
+import { standIn } from '../../../test-utils/servers';
 
 test('assigning starts the review, and the phone hears it live', async () => {
   const { signUp, staff } = await standIn();
