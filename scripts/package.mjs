@@ -1,6 +1,6 @@
 // The `prepare` script: fills dist/ for `npm pack`, and for an install from a git URL.
-import { cpSync, rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, renameSync, rmSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 
 import { buildServer, buildWeb, install, serverCli, webFolder } from './lib/prepare.mjs';
 import { fromRoot, root } from './lib/run.mjs';
@@ -18,8 +18,7 @@ install();
 buildServer();
 buildWeb();
 rmSync(fromRoot('dist'), { recursive: true, force: true });
-cpSync(serverCli, fromRoot('dist/cli.mjs'));
-cpSync(webFolder, fromRoot('dist/web'), {
-  recursive: true,
-  filter: (path) => !/\.(map|sources)$/.test(path),
-});
+const built = { recursive: true, filter: (path) => !/\.(map|sources)$/.test(path) };
+cpSync(dirname(serverCli), fromRoot('dist'), built);
+renameSync(fromRoot('dist/cli.js'), fromRoot('dist/cli.mjs'));
+cpSync(webFolder, fromRoot('dist/web'), built);

@@ -1,5 +1,5 @@
 // Usage: npm test [-- stage ...]
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 
 import { checkPhoneBundles, checkWebBuild } from './checks/sizes.mjs';
 import { findChromium } from './lib/chromium.mjs';
@@ -8,6 +8,13 @@ import { fail, fromRoot, run } from './lib/run.mjs';
 
 const npm = (script, cwd, env) => run('npm', ['run', '--silent', script], { cwd, env });
 const nodeTest = (...files) => run(process.execPath, ['--test', '--test-reporter=spec', ...files]);
+
+const POSTGRES = '/usr/lib/postgresql';
+const hasPostgres =
+  existsSync(POSTGRES) &&
+  readdirSync(POSTGRES).some(
+    (version) => version >= 15 && existsSync(`${POSTGRES}/${version}/bin/initdb`)
+  );
 
 const stages = {
   prettier: () => run('npx', ['prettier', '--check', '--cache', '.']),
@@ -24,6 +31,7 @@ const stages = {
     buildServer();
     npm('test', 'apps/server');
   },
+  postgres: () => run('npx', ['vitest', 'run', '--mode', 'postgres'], { cwd: 'apps/server' }),
   mobile: () => npm('test', 'apps/mobile'),
   web: checkWebBuild,
   async e2e() {
@@ -43,6 +51,10 @@ install();
 for (const name of asked.length > 0 ? asked : names) {
   console.log(`\n== ${name}`);
   const started = Date.now();
+  if (name === 'postgres' && !hasPostgres) {
+    console.log("== postgres was skipped: Debian's postgresql is not installed");
+    continue;
+  }
   await stages[name]();
   console.log(`== ${name} passed in ${Math.round((Date.now() - started) / 1000)} s`);
 }

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { cpSync, readFileSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
@@ -21,3 +21,6 @@ await build({
   },
   logLevel: 'warning',
 });
+
+const here = (path) => new URL(path, import.meta.url);
+cpSync(here('src/db/engines/sqliteWorker.mjs'), here('dist/sqliteWorker.mjs'));

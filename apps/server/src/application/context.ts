@@ -1,29 +1,18 @@
 import type { EventEmitter } from 'node:events';
 
-import type {
-  Department,
-  FaqItem,
-  Message,
-  Notification,
-  Slide,
-  StatusChange,
-} from '@complaints/contracts';
+import type { PublicContent } from '@complaints/contracts';
 
 import type { Store, WritingDb } from '../db/store';
+import type { DiskSpace } from '../files/diskSpace';
 import type { FileStore } from '../files/fileStore';
 import type { Ledger, LedgerKind } from '../files/ledger';
-import type { SendCode, SendText } from '../sms/gateway';
+import type { Strays } from '../files/strays';
+import type { SendText } from '../sms/gateway';
+import type { Announcement, Announcements } from './announcements';
 import type { Background } from './background';
+import { toPeerMessages } from './peerMessages';
 
-export type Announcements = {
-  message: [message: Message];
-  statusChange: [userId: string, change: StatusChange];
-  notification: [userId: string, notification: Notification];
-  changed: [userId: string];
-  sessionsEnded: [tokenHashes: string[]];
-};
-
-export type Content = { departments: Department[]; faq: FaqItem[]; tutorials: Slide[] };
+export type Content = PublicContent;
 
 export type Policy = {
   adminToken: string;
@@ -36,12 +25,13 @@ export type Policy = {
 export type Context = Readonly<{
   store: Store;
   files: FileStore;
+  strays: Strays;
   ledger: Ledger;
-  content: Content;
+  measureDisk: () => Promise<DiskSpace>;
+  content: PublicContent;
   policy: Policy;
   now: () => string;
   drawCode: () => string;
-  sendCode: SendCode;
   sendText: SendText;
   announcements: EventEmitter<Announcements>;
   background: Background;
@@ -52,10 +42,14 @@ export type Context = Readonly<{
 export type Transaction = WritingDb &
   Readonly<{
     now: string;
-    announce: <Name extends keyof Announcements>(name: Name, ...what: Announcements[Name]) => void;
+    announce: (...announcement: Announcement) => void;
     /** Goes to the ledger just before the commit, so that no restore undoes it. */
     noteInLedger: (kind: LedgerKind, id: string) => void;
   }>;
+
+export function emitAnnouncement({ announcements }: Context, [name, ...what]: Announcement) {
+  (announcements as EventEmitter).emit(name, ...what);
+}
 
 /** Runs one transaction, and makes its announcements only once it is on disk. */
 export async function transact<Value>(
@@ -64,17 +58,18 @@ export async function transact<Value>(
 ): Promise<Value> {
   const { value, held } = await context.store.write(async (db) => {
     const now = context.now();
-    const held: [string, ...unknown[]][] = [];
+    const held: Announcement[] = [];
     const notes: [LedgerKind, string][] = [];
     const value = await work({
       ...db,
       now,
-      announce: (name, ...what) => void held.push([name, ...what]),
+      announce: (...announcement) => void held.push(announcement),
       noteInLedger: (kind, id) => void notes.push([kind, id]),
     });
+    if (context.store.isShared) await context.store.tellPeers(db, held.flatMap(toPeerMessages));
     for (const [kind, id] of notes) await context.ledger.note(kind, id, now);
     return { value, held };
   });
-  for (const announcement of held) (context.announcements as EventEmitter).emit(...announcement);
+  for (const announcement of held) emitAnnouncement(context, announcement);
   return value;
 }

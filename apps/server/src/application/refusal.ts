@@ -1,5 +1,8 @@
 import type { ErrorBody, ErrorCode } from '@complaints/contracts';
 
+import { DatabaseDown } from '../db/engines/engine';
+import { isDiskFull } from '../files/diskSpace';
+
 /** An answer of no, which the caller is told. Any other error is a fault, which is logged. */
 export class Refusal extends Error {
   readonly body: ErrorBody;
@@ -20,12 +23,9 @@ export function owned<Thing extends { userId: string }>(userId: string, thing?: 
   return found(thing?.userId === userId ? thing : undefined);
 }
 
-// SQLite reports a full disk as such only for some writes, and a quota or size limit for none.
-const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE))$/;
-
 export function errorBodyOf(error: unknown, logFault: (error: unknown) => void): ErrorBody {
   if (error instanceof Refusal) return error.body;
   logFault(error);
-  const { code = '' } = error as NodeJS.ErrnoException;
-  return { code: DISK_FULL.test(code) ? 'storageFull' : 'internal' };
+  if (error instanceof DatabaseDown) return { code: 'unavailable' };
+  return { code: isDiskFull(error) ? 'storageFull' : 'internal' };
 }

@@ -1,45 +1,82 @@
 import { existsSync } from 'node:fs';
-import { copyFile, readFile, rm } from 'node:fs/promises';
+import { chmod, copyFile } from 'node:fs/promises';
 
+import { replayLedger } from '../application/operations/replay';
 import { skipToReference } from '../application/requests/references';
+import type { Progress } from '../db/copyRows';
+import { loadDump } from '../db/engines/postgresTools';
 import { deleteAllAccess } from '../db/repositories/sessions';
-import { withKeylessStore } from '../db/store';
-import { pathsIn } from '../startup/dataFolder';
 import {
-  readLastingFolder,
-  readTimeZone,
-  settingsReader,
-  type Environment,
-} from '../startup/settings';
-import { copyData, fillEmptyFolder } from './backup';
+  deleteFileRows,
+  deleteUnrestorable,
+  listStoredFiles,
+} from '../db/repositories/wholeTables';
+import { withStore } from '../db/store';
+import { syncToDisk } from '../files/syncToDisk';
+import { pathsIn } from '../startup/folderRecord';
+import { readPlaces, readTimeZone, settingsReader, type Environment } from '../startup/settings';
+import { findLedger, readBackupNote } from './backupNote';
+import { copyFiles } from './copyFiles';
+import { conclude, fillEmptyFolder, fillEmptyStore, settleIn } from './copying';
 
-export async function restore(environment: Environment, folder: string, nextReference: string) {
+type Options = { nextReference: string; withoutLedger?: boolean };
+
+function checkEngine(folder: string, databaseUrl: string | undefined) {
+  const isDump = existsSync(pathsIn(folder).dump);
+  if (isDump && !databaseUrl) {
+    throw new Error('This is a backup of PostgreSQL. Name an empty database in DATABASE_URL.');
+  }
+  if (!isDump && databaseUrl) {
+    throw new Error(
+      'This is a backup of SQLite. Restore it without DATABASE_URL, then run move-to-postgres.'
+    );
+  }
+}
+
+export async function restore(
+  environment: Environment,
+  folder: string,
+  { nextReference, withoutLedger }: Options,
+  progress: Progress = () => {}
+) {
   const read = settingsReader(environment);
-  const { dataDir, timeZone } = read.finish({
-    dataDir: readLastingFolder(read),
-    timeZone: readTimeZone(read),
-  });
-  const { backupNote } = pathsIn(folder);
-  if (!existsSync(backupNote)) throw new Error(`${folder} is not a finished backup.`);
-  const { takenAt } = JSON.parse(await readFile(backupNote, 'utf8'));
+  const timeZone = readTimeZone(read);
+  const { dataDir, databaseUrl, ledgerDir } = read.finish(readPlaces(read));
+  const note = await readBackupNote(folder);
+  checkEngine(folder, databaseUrl);
+  const ledgers = withoutLedger ? [] : [await findLedger(note, ledgerDir), ledgerDir ?? []].flat();
+  const { database } = pathsIn(dataDir);
 
-  const target = pathsIn(dataDir);
-  const next = await fillEmptyFolder(dataDir, async () => {
-    // While the note is there no server opens the folder, even if this is cut short.
-    await copyFile(backupNote, target.backupNote);
-    await copyData(folder, dataDir);
-    const reference = await withKeylessStore(target.database, (store) =>
-      store.write(async (db) => {
-        await deleteAllAccess(db);
-        return skipToReference(db, timeZone, new Date().toISOString(), nextReference);
+  const { next, counts, damage } = await fillEmptyFolder(dataDir, async () => {
+    if (!databaseUrl) {
+      await copyFile(pathsIn(folder).database, database);
+      await chmod(database, 0o600);
+      await syncToDisk(database);
+    }
+    return withStore(databaseUrl ?? database, (store) =>
+      fillEmptyStore(store, 'DATABASE_URL', async () => {
+        if (databaseUrl) await loadDump(databaseUrl, pathsIn(folder).dump);
+        await store.migrate();
+        const ledger = await settleIn(store, dataDir, ledgers);
+        const { counts } = await replayLedger({ store, ledger });
+        const next = await store.write(async (db) => {
+          await deleteAllAccess(db);
+          await deleteUnrestorable(db);
+          await deleteFileRows(db, note.removedFiles ?? []);
+          return skipToReference(db, timeZone, new Date().toISOString(), nextReference);
+        });
+        const damage = await copyFiles(await listStoredFiles(store.db), folder, dataDir, progress);
+        return { next, counts, damage };
       })
     );
-    await rm(target.backupNote);
-    return reference;
   });
 
-  return [
-    `Restored the backup of ${takenAt}. All sessions have ended, and the next reference is ${next}.`,
-    'Deletions confirmed since then are not in it, and must be repeated.',
-  ].join('\n');
+  const replayed = Object.entries(counts).map(([what, count]) => `${what} ${count}`);
+  const lines = [
+    `Restored the backup of ${note.takenAt}. All sessions have ended, and the next reference is ${next}.`,
+    ledgers.length > 0
+      ? `Done again from the ledger: ${replayed.join(', ')}.`
+      : 'No ledger was read: deletions, holds and revocations since then must be repeated.',
+  ];
+  return conclude(lines, damage);
 }

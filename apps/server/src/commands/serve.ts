@@ -1,11 +1,11 @@
 import { drawCode } from '../crypto/secrets';
-import { kannelGateway, kannelSender } from '../sms/kannel';
+import { kannelGateway } from '../sms/kannel';
 import { openDataFolder } from '../startup/dataFolder';
 import { createLog } from '../startup/log';
 import {
   ADMIN_TOKEN_LENGTH,
   readCommonSettings,
-  readLastingFolder,
+  readPlaces,
   settingsReader,
   type Environment,
 } from '../startup/settings';
@@ -14,7 +14,7 @@ import { startServer, type RunningServer } from '../startup/startServer';
 function readServeSettings(environment: Environment) {
   const read = settingsReader(environment);
   const settings = {
-    dataDir: readLastingFolder(read),
+    places: readPlaces(read),
     dataKey: read.required('DATA_KEY'),
     adminToken: read.required('ADMIN_TOKEN'),
     smsUrl: read.required('SMS_URL'),
@@ -33,11 +33,10 @@ export async function serve(
   environment: Environment,
   log = createLog('info')
 ): Promise<RunningServer> {
-  const { dataDir, dataKey, smsUrl, ...settings } = readServeSettings(environment);
-  const data = await openDataFolder(dataDir, 'real', dataKey);
-  const sendCode = kannelSender(smsUrl);
+  const { places, dataKey, smsUrl, ...settings } = readServeSettings(environment);
+  const data = await openDataFolder(places.dataDir, 'real', dataKey, places);
   const sendText = kannelGateway(smsUrl);
-  const server = await startServer({ ...settings, data, log, drawCode, sendCode, sendText });
+  const server = await startServer({ ...settings, data, log, drawCode, sendText });
   log.info({ url: server.url }, 'listening');
   return server;
 }

@@ -16,9 +16,9 @@ const blanks = new Proxy({}, { get: (_, name) => new Blank(name) });
 export function compileOnce<Values extends object, Row>(
   build: (query: Db['query'], values: Values) => Compilable<Row>
 ) {
-  let compiled: CompiledQuery<Row> | undefined;
-  return async ({ query }: Db, values: Values): Promise<Row[]> => {
-    compiled ??= build(query, blanks as Values).compile();
+  const byEngine: Partial<Record<Db['engine'], CompiledQuery<Row>>> = {};
+  return async ({ query, engine }: Db, values: Values): Promise<Row[]> => {
+    const compiled = (byEngine[engine] ??= build(query, blanks as Values).compile());
     const parameters = compiled.parameters.map((parameter) =>
       parameter instanceof Blank ? values[parameter.name as keyof Values] : parameter
     );

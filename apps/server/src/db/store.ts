@@ -1,15 +1,13 @@
 import { randomBytes } from 'node:crypto';
-
-import type { Kysely } from 'kysely';
+import { EventEmitter } from 'node:events';
 
 import { createVault, KEY_BYTES, type Vault } from '../crypto/vault';
-import { groupCommits } from './groupCommit';
-import { migrate } from './migrations';
-import { connect, emptyLog, rewrite } from './sqlite';
-import type { Tables } from './tables';
+import type { EngineName, PeerMessage, Peers, Query } from './engines/engine';
+import { isPostgresUrl, openPostgres } from './engines/postgres';
+import { openSqlite } from './engines/sqlite';
 
 /** What a repository works through. Repositories seal and open, so callers see plain values. */
-export type Db = Readonly<{ query: Kysely<Tables>; vault: Vault }>;
+export type Db = Readonly<{ query: Query; vault: Vault; engine: EngineName }>;
 
 export type WritingDb = Db &
   Readonly<{
@@ -17,35 +15,70 @@ export type WritingDb = Db &
     lock: (...key: string[]) => Promise<void>;
   }>;
 
-export type Store = Awaited<ReturnType<typeof openStore>>;
+export type Store = ReturnType<typeof openStore>;
 
-export async function openStore(path: string, vault: Vault) {
-  const query = connect(path);
-  await migrate(query);
-  const commit = groupCommits(query);
+/** `location` is a PostgreSQL URL or a SQLite file. Nothing is written before `migrate`. */
+export function openStore(location: string, vault: Vault, { serving = false } = {}) {
+  const engine = isPostgresUrl(location) ? openPostgres(location, serving) : openSqlite(location);
+  const { query, shared } = engine;
+  const db: Db = { query, vault, engine: engine.name };
+  const peers: Peers = new EventEmitter();
+  const running = new Set<string>();
 
   return {
     /** For use outside transactions only: inside one, it would wait for it for ever. */
-    db: { query, vault } as Db,
+    db,
 
-    /** One transaction, on disk when it resolves. `work` must await nothing but the database. */
+    /**
+     * One transaction, on disk when it resolves. `work` must await nothing slow, and may be run
+     * again if it loses a race with another process.
+     */
     write: <Value>(work: (db: WritingDb) => Promise<Value>) =>
-      commit((transaction) => work({ query: transaction, vault, lock: async () => {} })),
+      engine.write((transaction) =>
+        work({
+          ...db,
+          query: transaction,
+          lock: async (...key) => void (await shared?.lock(transaction, vault.fingerprint(...key))),
+        })
+      ),
 
-    emptyLog: () => emptyLog(query),
-    rewrite: () => rewrite(query),
+    /** One transaction of any size, for a command that has the database to itself. */
+    writeInBulk: (work: (db: Db) => Promise<void>) =>
+      query.transaction().execute((transaction) => work({ ...db, query: transaction })),
 
-    async close() {
-      // Writes commit in order, so this one is the last.
-      await commit(async () => {});
-      await query.destroy();
+    /** Runs `work`, unless this process or another is running work of that name: then false. */
+    async alone(name: string, work: () => Promise<void>): Promise<boolean> {
+      if (running.has(name)) return false;
+      running.add(name);
+      const ran = shared ? shared.alone(name, work) : work().then(() => true);
+      return ran.finally(() => running.delete(name));
     },
+
+    /** Whether other processes may be using the same data. */
+    isShared: Boolean(shared),
+    peers,
+    listenToPeers: async () => shared?.listen(peers),
+    /** The other processes hear these if, and when, the transaction commits. */
+    tellPeers: async (db: Db, messages: PeerMessage[]) => shared?.tell(db.query, messages),
+
+    migrate: () =>
+      engine.migrate().catch((error: Error) => {
+        if (!/previously executed migration .* is missing/.test(error.message)) throw error;
+        throw new Error('This data was written by a newer release. Run that one, or a later one.');
+      }),
+    emptyLog: engine.emptyLog,
+    rewrite: engine.rewrite,
+    close: engine.close,
   };
 }
 
-/** For backups, which move sealed data without reading it and so have no need of DATA_KEY. */
-export async function withKeylessStore<Value>(path: string, use: (store: Store) => Promise<Value>) {
-  const store = await openStore(path, createVault(randomBytes(KEY_BYTES)));
+/** For a command. One that moves sealed data without reading it has no need of DATA_KEY. */
+export async function withStore<Value>(
+  location: string,
+  use: (store: Store) => Promise<Value>,
+  vault = createVault(randomBytes(KEY_BYTES))
+) {
+  const store = openStore(location, vault);
   try {
     return await use(store);
   } finally {

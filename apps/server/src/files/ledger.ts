@@ -65,8 +65,12 @@ export async function openLedger(folders: [string, ...string[]], earlier: string
   }
 
   return {
-    list,
     holds,
+
+    /** When each account was deleted, or each reviewer revoked. */
+    async times(kind: 'deletion' | 'revocation') {
+      return new Map((await list(kind)).map(({ id, time }) => [id, new Date(time).toISOString()]));
+    },
 
     /** On disk when it resolves. */
     async note(kind: LedgerKind, id: string, at: string) {

@@ -6,6 +6,8 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import { admitCitizen, type Caller, type Session } from '../application/admission';
 import type { Context } from '../application/context';
 import { errorBodyOf } from '../application/refusal';
+import { SECOND } from '../application/time';
+import { relayPeers } from './relayPeers';
 import { rooms, socketEvents, type SocketEvent } from './socketEvents';
 
 type Admitted = { caller: Caller; session: Session };
@@ -13,6 +15,8 @@ type PhoneSocket = Socket<DefaultEventsMap, EventsToPhone, DefaultEventsMap, Adm
 type Sockets = Server<DefaultEventsMap, EventsToPhone, DefaultEventsMap, Admitted>;
 
 type Options = { addressOf: (request: IncomingMessage) => string; payloadBytes: number };
+
+const LONGEST_ADMISSION = 20 * SECOND;
 
 async function answer(context: Context, socket: PhoneSocket, event: SocketEvent, args: unknown[]) {
   const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
@@ -69,8 +73,18 @@ export function attachSockets(server: HttpServer, context: Context, options: Opt
     );
   });
 
+  // A session may end between a socket's admission and its joining the session's room.
+  const justEnded = new Set<string>();
+  context.announcements.on('sessionsEnded', (tokenHashes) => {
+    for (const tokenHash of tokenHashes) {
+      justEnded.add(tokenHash);
+      setTimeout(() => justEnded.delete(tokenHash), LONGEST_ADMISSION).unref();
+    }
+  });
+
   io.on('connection', (socket) => {
     const { userId, tokenHash } = socket.data.session;
+    if (justEnded.has(tokenHash)) return void socket.disconnect(true);
     void socket.join([rooms.user(userId), rooms.session(tokenHash)]);
     for (const [name, event] of Object.entries(socketEvents)) {
       socket.on(name, (...args) => context.background.add(answer(context, socket, event, args)));
@@ -78,5 +92,6 @@ export function attachSockets(server: HttpServer, context: Context, options: Opt
   });
 
   relayAnnouncements(context, io);
+  relayPeers(context, io);
   return () => void io.engine.close();
 }

@@ -4,54 +4,41 @@ import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import type { Context } from '../application/context';
 import { createVault, KEY_BYTES } from '../crypto/vault';
-import { listStorageKeys } from '../db/repositories/attachments';
-import { readMetadata, writeMetadata } from '../db/repositories/metadata';
-import { IN_MEMORY, lockFile } from '../db/sqlite';
-import { openStore, type Db, type Store } from '../db/store';
-import { openFileStore, type FileStore } from '../files/fileStore';
-import { openLedger, type Ledger } from '../files/ledger';
+import { IN_MEMORY } from '../db/engines/sqlite';
+import { openStore, type Store } from '../db/store';
+import { measureDisk } from '../files/diskSpace';
+import { openFileStore } from '../files/fileStore';
+import { openLedger } from '../files/ledger';
+import { openStrays } from '../files/strays';
+import {
+  checkFolder,
+  claimDatabase,
+  claimFolder,
+  hasSqliteFile,
+  lockFolder,
+  refuseUsedFolder,
+  type Kind,
+} from './claim';
+import { pathsIn } from './folderRecord';
 
-export type Data = { store: Store; files: FileStore; ledger: Ledger; close: () => Promise<void> };
+export { pathsIn };
 
-type Kind = 'stand-in' | 'real';
-
-export function pathsIn(folder: string) {
-  return {
-    database: join(folder, 'database.sqlite'),
-    files: join(folder, 'files'),
-    ledger: join(folder, 'ledger'),
-    lock: join(folder, 'lock'),
-    standInKey: join(folder, 'stand-in.key'),
-    backupNote: join(folder, 'backup.json'),
-  };
-}
-
-const wrongKind = {
-  real: "DATA_DIR is a stand-in's folder, whose accounts anyone could open. Use another.",
-  'stand-in': "DATA_DIR is a real server's folder, which a stand-in's fixed code must not open.",
+export type Data = Pick<Context, 'store' | 'files' | 'strays' | 'ledger' | 'measureDisk'> & {
+  close: () => Promise<void>;
 };
 
-/** Marks a new database with its kind and key, and refuses an old one that has others. */
-async function claim(db: Db, kind: Kind) {
-  const keyCheck = db.vault.fingerprint('key check');
-  const claimedAs = await readMetadata(db, 'kind');
-  if (!claimedAs) {
-    await writeMetadata(db, 'kind', kind);
-    await writeMetadata(db, 'keyCheck', keyCheck);
-  } else if (claimedAs !== kind) {
-    throw new Error(wrongKind[kind]);
-  } else if ((await readMetadata(db, 'keyCheck')) !== keyCheck) {
-    throw new Error('DATA_KEY is not the key that this data was written with.');
-  }
-}
+type Places = { databaseUrl?: string; ledgerDir?: string };
 
 async function openData(
-  paths: { database: string; files: string; ledger: string },
+  folder: string,
   kind: Kind,
   key: Buffer,
+  { database, databaseUrl, ledgerDir }: Places & { database: string },
   release: () => unknown
 ): Promise<Data> {
+  const paths = pathsIn(folder);
   const vault = createVault(key);
   let store: Store | undefined;
   async function close() {
@@ -59,11 +46,19 @@ async function openData(
     await release();
   }
   try {
-    store = await openStore(paths.database, vault);
-    await store.write((db) => claim(db, kind));
-    const files = await openFileStore(paths.files, vault);
-    await files.keepOnly(await listStorageKeys(store.db));
-    return { store, files, ledger: await openLedger([paths.ledger]), close };
+    store = openStore(database, vault, { serving: true });
+    await store.migrate();
+    await claimDatabase(store, kind, () => refuseUsedFolder(folder, databaseUrl));
+    const { ledgers } = await claimFolder(store, folder, ledgerDir);
+    await store.listenToPeers();
+    return {
+      store,
+      files: await openFileStore(paths.files, vault),
+      strays: openStrays(paths.files, paths.setAside),
+      ledger: await openLedger(ledgerDir ? [paths.ledger, ledgerDir] : [paths.ledger], ledgers),
+      measureDisk: () => measureDisk(folder, database),
+      close,
+    };
   } catch (error) {
     await close();
     throw error;
@@ -74,32 +69,26 @@ async function openData(
 export async function openTemporaryData(): Promise<Data> {
   const folder = await mkdtemp(join(tmpdir(), 'complaint-service-'));
   const release = () => rm(folder, { recursive: true, force: true });
-  return openData(
-    { ...pathsIn(folder), database: IN_MEMORY },
-    'stand-in',
-    randomBytes(KEY_BYTES),
-    release
-  );
+  return openData(folder, 'stand-in', randomBytes(KEY_BYTES), { database: IN_MEMORY }, release);
 }
 
-export async function openDataFolder(folder: string, kind: Kind, key: Buffer): Promise<Data> {
-  const paths = pathsIn(folder);
-  if (existsSync(paths.backupNote)) {
-    throw new Error('DATA_DIR is a backup. Use the restore command to make a folder from it.');
-  }
+export async function openDataFolder(folder: string, kind: Kind, key: Buffer, places: Places = {}) {
+  const { databaseUrl } = places;
+  await checkFolder(folder, databaseUrl);
+  if (!databaseUrl && !hasSqliteFile(folder)) await refuseUsedFolder(folder, databaseUrl);
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  const release = lockFile(paths.lock);
-  if (!release) throw new Error('DATA_DIR is in use by another server.');
-  // SQLite gives its side files the mode of this one.
-  await writeFile(paths.database, '', { flag: 'a', mode: 0o600 });
-  return openData(paths, kind, key, release);
+  const release = databaseUrl ? () => {} : lockFolder(folder);
+  const database = databaseUrl ?? pathsIn(folder).database;
+  return openData(folder, kind, key, { ...places, database }, release);
 }
 
 /** The key that a stand-in keeps beside its data. A folder that has data never gets a new one. */
 export async function keptKey(folder: string): Promise<Buffer> {
-  const { standInKey, database } = pathsIn(folder);
+  const { standInKey, database, record } = pathsIn(folder);
   if (!existsSync(standInKey)) {
-    if (existsSync(database)) throw new Error('DATA_KEY is needed to open this DATA_DIR.');
+    if ([database, record].some(existsSync)) {
+      throw new Error('DATA_KEY is needed to open this DATA_DIR.');
+    }
     await mkdir(folder, { recursive: true, mode: 0o700 });
     const key = randomBytes(KEY_BYTES).toString('base64');
     await writeFile(standInKey, key, { flag: 'wx', mode: 0o600, flush: true });

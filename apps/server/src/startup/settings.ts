@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 
 import { KEY_BYTES } from '../crypto/vault';
-import { IN_MEMORY } from '../db/sqlite';
+import { isPostgresUrl } from '../db/engines/postgres';
+import { IN_MEMORY } from '../db/engines/sqlite';
 import { callerAddress } from '../http/callerAddress';
 import type { Tls } from '../http/httpServer';
 
@@ -24,20 +26,40 @@ function wholeNumber(lowest: number, highest = Number.MAX_SAFE_INTEGER) {
 const asGiven = (text: string) => text;
 const fileAt = (path: string) => readFileSync(path);
 
+function dataKey(text: string) {
+  demand(/^[\w+/-]{43}=?$/.test(text));
+  return Buffer.from(text, 'base64');
+}
+
+function postgresUrl(text: string) {
+  demand(isPostgresUrl(text) && URL.canParse(text));
+  return text;
+}
+
 /** Each setting: what it must be, and how it is read. A reader throws on what it cannot use. */
 const definitions = {
   HOST: ['the address to listen on', asGiven],
   PORT: ['a port from 0 to 65535', wholeNumber(0, 65535)],
   DATA_DIR: ['the folder for the database and files', asGiven],
-  CONTENT_DIR: ['a folder with departments.json, faq.json or tutorials.json', asGiven],
+  DATABASE_URL: [
+    'a URL such as postgres://user:password@host/database, to use PostgreSQL',
+    postgresUrl,
+  ],
+  LEDGER_DIR: [
+    'a folder for the ledger of deletions and holds, best on another disk',
+    (path: string) => resolve(path),
+  ],
+  CONTENT_DIR: [
+    'a folder with authority.json, departments.json, faq.json or tutorials.json',
+    asGiven,
+  ],
   ADMIN_TOKEN: [`the reviewer's secret, ${ADMIN_TOKEN_LENGTH} characters or more`, asGiven],
   DATA_KEY: [
     `${KEY_BYTES} random bytes in base64, as from \`openssl rand -base64 ${KEY_BYTES}\``,
-    (text: string) => {
-      demand(/^[\w+/-]{43}=?$/.test(text));
-      return Buffer.from(text, 'base64');
-    },
+    dataKey,
   ],
+  NEW_DATA_KEY: [`for rekey, another ${KEY_BYTES} random bytes in base64`, dataKey],
+  NEW_DATABASE_URL: ['for rekey on PostgreSQL, the URL of an empty database', postgresUrl],
   SMS_URL: [
     'a Kannel sendsms URL, with its username and password in the query',
     (text: string) => {
@@ -115,10 +137,15 @@ export function readTimeZone(read: SettingsReader): string {
   return read.optional('TIME_ZONE') ?? 'UTC';
 }
 
-export function readLastingFolder(read: SettingsReader): string {
+/** Where lasting data is. */
+export function readPlaces(read: SettingsReader) {
   const dataDir = read.required('DATA_DIR');
   if (dataDir === IN_MEMORY) read.complain('DATA_DIR', 'would keep nothing');
-  return dataDir;
+  return {
+    dataDir,
+    databaseUrl: read.optional('DATABASE_URL'),
+    ledgerDir: read.optional('LEDGER_DIR'),
+  };
 }
 
 function readTls(read: SettingsReader): Tls | undefined {

@@ -5,9 +5,11 @@ import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
 import { createBackground } from '../application/background';
-import type { Context } from '../application/context';
-import { runDueJobs } from '../application/jobs';
+import { transact, type Context } from '../application/context';
+import { runDueJobs, runQuickJobs } from '../application/jobs';
 import type { MovableClock } from '../application/movableClock';
+import { replayLedger } from '../application/operations/replay';
+import { sweepAtStart } from '../application/operations/sweep';
 import { MINUTE, SECOND } from '../application/time';
 import { addEndpoint } from '../http/api';
 import { addApiPage } from '../http/apiPage';
@@ -24,7 +26,7 @@ import { describeFault } from './log';
 import type { readCommonSettings } from './settings';
 
 export type ServerOptions = ReturnType<typeof readCommonSettings> &
-  Pick<Context, 'drawCode' | 'sendCode' | 'sendText'> & {
+  Pick<Context, 'drawCode' | 'sendText'> & {
     adminToken: string;
     data: Data;
     log: Logger;
@@ -45,18 +47,30 @@ function createContext(options: ServerOptions): Context {
   return {
     store: data.store,
     files: data.files,
+    strays: data.strays,
     ledger: data.ledger,
+    measureDisk: data.measureDisk,
     content: loadContent(options.contentDir),
     policy: { adminToken, smsPerHour, callsPerMinute, timeZone },
     now: standIn?.clock.now ?? (() => new Date().toISOString()),
     drawCode: options.drawCode,
-    sendCode: options.sendCode,
     sendText: options.sendText,
     announcements: new EventEmitter(),
     background: createBackground(logFault),
     logFault,
     logWarning: (message, details = {}) => log.warn(details, message),
   };
+}
+
+/** Makes good whatever a crash, a long stop or an older database has left undone. */
+async function recover(context: Context) {
+  const { counts, endedSessions } = await replayLedger(context);
+  if (Object.values(counts).some(Boolean)) {
+    context.logWarning('the database was behind the ledger', counts);
+    await transact(context, async (tx) => tx.announce('sessionsEnded', endedSessions));
+  }
+  await sweepAtStart(context);
+  await runQuickJobs(context);
 }
 
 /** Takes no new calls, lets those under way finish, and cuts off any that outlast its patience. */
@@ -91,7 +105,7 @@ async function listen(options: ServerOptions): Promise<RunningServer> {
     payloadBytes: JSON_BODY_BYTES,
   });
 
-  await runDueJobs(context);
+  await recover(context);
   await app.listen({ host, port, backlog: BACKLOG });
   const jobs = setInterval(() => context.background.add(runDueJobs(context)), MINUTE);
 

@@ -1,9 +1,13 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 import { onTestFinished } from 'vitest';
+
+import { databaseOf } from './engine';
+import { psql } from './postgresCluster';
 
 export function tempFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'complaint-test-'));
@@ -23,7 +27,21 @@ export function rawBytes(folder) {
   );
 }
 
+/** The same, with a dump of the folder's database if that is in PostgreSQL. */
+export function storedBytes(dataDir) {
+  const url = databaseOf(dataDir);
+  const dump = url ? [execFileSync('pg_dump', [url], { maxBuffer: Infinity })] : [];
+  return Buffer.concat([rawBytes(dataDir), ...dump]);
+}
+
+export const foundIn = (bytes, needles) => needles.filter((needle) => bytes.includes(needle));
+
 export function selectRows(dataDir, sql, ...values) {
+  const url = databaseOf(dataDir);
+  if (url) {
+    const filled = sql.replaceAll('?', () => `'${values.shift()}'`);
+    return JSON.parse(psql(url, `select coalesce(json_agg(row), '[]') from (${filled}) as row`));
+  }
   const database = new Sqlite(join(dataDir, 'database.sqlite'), { readonly: true });
   try {
     return database.prepare(sql).all(...values);

@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 
 import { onTestFinished } from 'vitest';
 
 import { people } from './client';
+import { onEngine } from './engine';
+
+export { freePorts } from './freePorts';
 
 const cli = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
 
@@ -24,14 +26,14 @@ export function launch(command, args, env = {}) {
 }
 
 export async function runCli(args, env) {
-  const { exited, printed } = launch(process.execPath, [cli, ...args], env);
+  const { exited, printed } = launch(process.execPath, [cli, ...args], onEngine(env));
   return { code: await exited, ...printed };
 }
 
 /** The built server as a process. `wrapper` is a command to run it through. */
 export async function serverProcess(command, settings, { gateway, wrapper = [] } = {}) {
   const [program, ...args] = [...wrapper, process.execPath, cli, command];
-  const running = launch(program, args, settings);
+  const running = launch(program, args, onEngine(settings));
   const url = await new Promise((resolve, reject) => {
     running.child.stdout.on('data', function lookForAddress() {
       const address = /https?:\/\/[\d.]+:\d+/.exec(running.printed.out)?.[0];
@@ -42,12 +44,4 @@ export async function serverProcess(command, settings, { gateway, wrapper = [] }
     running.exited.then(() => reject(new Error(running.printed.err)));
   });
   return { ...running, ...people(url, settings.ADMIN_TOKEN, gateway?.codeFor) };
-}
-
-export async function freePorts(count) {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
 }

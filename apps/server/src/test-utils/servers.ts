@@ -8,6 +8,7 @@ import { onTestFinished } from 'vitest';
 import { serve } from '../commands/serve';
 import { startStandIn } from '../commands/standIn';
 import { people } from './client';
+import { onEngine, onPostgres } from './engine';
 import { tempFolder } from './folders';
 
 export const ADMIN_TOKEN = 'the-token-of-the-reviewers-0123456789';
@@ -25,7 +26,8 @@ function stoppedWithTest(server) {
 
 /** A stand-in of this test's own, in this process. */
 export async function standIn(settings = {}, webFolder?) {
-  const server = stoppedWithTest(await startStandIn({ ...unlimited, ...settings }, webFolder));
+  const all = { ...unlimited, ...(onPostgres && { DATA_DIR: tempFolder() }), ...settings };
+  const server = stoppedWithTest(await startStandIn(onEngine(all), webFolder));
   return { ...server, ...people(server.url, ADMIN_TOKEN, () => CODE) };
 }
 
@@ -66,7 +68,7 @@ export async function realServer(overrides = {}, givenGateway?) {
   const settings = realSettings(gateway, overrides);
   const logLines = [];
   const log = pino({}, { write: (line) => logLines.push(line) });
-  const server = stoppedWithTest(await serve(settings, log));
+  const server = stoppedWithTest(await serve(onEngine(settings), log));
   const everyone = people(server.url, ADMIN_TOKEN, gateway.codeFor);
   return { ...server, ...everyone, gateway, settings, logLines };
 }

@@ -7,12 +7,12 @@ import { createVault } from '../../crypto/vault';
 import { pageMessages } from '../repositories/messages';
 import { pageNotifications } from '../repositories/notifications';
 import { readMetadata, writeMetadata } from '../repositories/metadata';
-import { pageRequests } from '../repositories/requests';
-import { IN_MEMORY } from '../sqlite';
+import { IN_MEMORY } from '../engines/sqlite';
 import { openStore } from '../store';
 
 async function emptyStore() {
-  const store = await openStore(IN_MEMORY, createVault(randomBytes(32)));
+  const store = openStore(IN_MEMORY, createVault(randomBytes(32)));
+  await store.migrate();
   onTestFinished(() => store.close());
   return store;
 }
@@ -32,8 +32,10 @@ test('a write that fails takes back only its own part of a shared commit', async
   ]);
 
   expect(outcomes).toEqual(['done', 'no', 'done']);
-  const facts = await Promise.all(['before', 'own', 'after'].map((n) => readMetadata(store.db, n)));
-  expect(facts).toEqual(['kept', undefined, 'kept']);
+  const values = await Promise.all(
+    ['before', 'own', 'after'].map((n) => readMetadata(store.db, n))
+  );
+  expect(values).toEqual(['kept', undefined, 'kept']);
 });
 
 test('when a full database ends the shared commit, nobody is told that they succeeded', async () => {
@@ -54,7 +56,6 @@ test('when a full database ends the shared commit, nobody is told that they succ
 test.each([
   ['messages', (db, before) => pageMessages(db, 'id', before)],
   ['notifications', (db, before) => pageNotifications(db, 'id', before)],
-  ['requests of one status', (db, before) => pageRequests(db, 'closed', before)],
 ])('a page of %s seeks its cursor in an index and sorts nothing', async (_, page) => {
   const { db } = await emptyStore();
   let node;

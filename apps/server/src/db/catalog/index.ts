@@ -18,6 +18,7 @@ export type AnyTable = {
   primaryKey: string[];
   erasedWith: [column: string, parent: string] | null;
   droppedByRestore?: true;
+  droppedByRekey?: true;
   sealed?: Record<string, (row: AnyRow) => string>;
   hashes?: Record<string, HashRule<AnyRow>>;
   fileBytes?: (row: AnyRow) => number;

@@ -22,6 +22,8 @@ export type TableRules<Row> = {
   erasedWith: [column: Column<Row>, parent: keyof Tables] | null;
   /** For what opens an account, or would be done twice. */
   droppedByRestore?: true;
+  /** For what means nothing without the rows that a `dropRow` hash takes with it. */
+  droppedByRekey?: true;
 } & IfAny<
   Sealed<Row>,
   { /** The place of each. */ sealed: Record<Sealed<Row>, (row: Row) => string> }

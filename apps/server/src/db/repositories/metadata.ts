@@ -2,7 +2,17 @@ import type { Db } from '../store';
 
 /** What the database knows about itself. */
 type MetadataName =
-  'kind' | 'keyCheck' | 'clockOffset' | 'rewriteDue' | 'rewrittenAt' | 'logHoldsErased';
+  | 'kind'
+  | 'keyCheck'
+  | 'folderId'
+  | 'movedAt'
+  | 'clockOffset'
+  | 'rewriteDue'
+  | 'rewrittenAt'
+  | 'logHoldsErased'
+  | 'sweptOn'
+  | 'lastJobs'
+  | 'checkedAt';
 
 export async function readMetadata({ query }: Db, name: MetadataName): Promise<string | undefined> {
   const row = await query

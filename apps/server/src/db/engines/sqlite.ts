@@ -1,16 +1,19 @@
+import { once } from 'node:events';
+import { existsSync, writeFileSync } from 'node:fs';
+import { Worker } from 'node:worker_threads';
+
 import Sqlite from 'better-sqlite3';
 import {
   Kysely,
-  sql,
   SqliteAdapter,
   SqliteDialect,
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
 
-import type { Tables } from './tables';
-
-// All that is particular to SQLite. The rest of `db` would run on PostgreSQL as it is.
+import { migrate } from '../migrations';
+import type { Engine, Query } from './engine';
+import { groupCommits } from './groupCommit';
 
 export const IN_MEMORY = ':memory:';
 
@@ -77,26 +80,37 @@ function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
   };
 }
 
-export function connect(path: string): Kysely<Tables> {
+/** Gives whether the write-ahead log could be emptied afterwards. */
+async function runInWorker(path: string, task: 'emptyLog' | 'rewrite'): Promise<boolean> {
+  if (path === IN_MEMORY) return true;
+  const file = new URL('sqliteWorker.mjs', import.meta.url);
+  const worker = new Worker(file, { workerData: { path, task }, execArgv: [] });
+  const [{ logEmptied, fault }] = await once(worker, 'message');
+  if (fault) throw Object.assign(new Error(), fault);
+  return logEmptied;
+}
+
+export function openSqlite(path: string): Engine {
+  // SQLite gives its side files the mode of this one.
+  if (path !== IN_MEMORY && !existsSync(path)) writeFileSync(path, '', { mode: 0o600 });
   const database = keepingStatements(new Sqlite(path).exec(SET_UP));
-  return new Kysely({ dialect: new AtomicMigrationDialect({ database }) });
-}
+  const query: Query = new Kysely({ dialect: new AtomicMigrationDialect({ database }) });
+  const { commit, betweenCommits } = groupCommits(query);
 
-/** Drops the old page images in the write-ahead log. False while a backup is reading them. */
-export async function emptyLog(db: Kysely<Tables>): Promise<boolean> {
-  const { rows } = await sql<{ busy: number }>`pragma main.wal_checkpoint(truncate)`.execute(db);
-  return rows[0]?.busy === 0;
-}
-
-/** `secure_delete` misses the stale copies that moving rows between pages can leave. */
-export async function rewrite(db: Kysely<Tables>): Promise<void> {
-  // The copy may be larger than memory, unlike the savepoints that are otherwise kept there.
-  await sql`pragma temp_store = file`.execute(db);
-  try {
-    await sql`vacuum main`.execute(db);
-  } finally {
-    await sql`pragma temp_store = memory`.execute(db);
-  }
+  return {
+    name: 'sqlite',
+    query,
+    migrate: () => migrate(query),
+    write: commit,
+    emptyLog: () => betweenCommits(() => runInWorker(path, 'emptyLog')),
+    // `secure_delete` misses the stale copies that moving rows between pages can leave.
+    rewrite: async () => void (await betweenCommits(() => runInWorker(path, 'rewrite'))),
+    async close() {
+      // Writes commit in order, so this one is the last.
+      await commit(async () => {});
+      await query.destroy();
+    },
+  };
 }
 
 /** Copies one moment of a database that another process may be writing to. */

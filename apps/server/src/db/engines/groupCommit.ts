@@ -6,6 +6,9 @@ type Waiting<Tables> = {
   reject: (reason: unknown) => void;
 };
 
+/** Small enough that reads are answered between the groups of a backlog. */
+const LARGEST_GROUP = 128;
+
 const SAVE = CompiledQuery.raw('savepoint one_write');
 const UNDO = CompiledQuery.raw('rollback to savepoint one_write');
 const KEEP = CompiledQuery.raw('release savepoint one_write');
@@ -31,11 +34,21 @@ async function runAlone<Tables>(transaction: Kysely<Tables>, waiting: Waiting<Ta
  * all or nothing by itself, and none is answered before that sync.
  */
 export function groupCommits<Tables>(db: Kysely<Tables>) {
-  let queue: Waiting<Tables>[] = [];
+  const queue: Waiting<Tables>[] = [];
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  /** Writes wait while `work` runs, and reads do not. */
+  function betweenCommits<Value>(work: () => Promise<Value>): Promise<Value> {
+    const turn = lastTurn.then(work);
+    lastTurn = turn.catch(() => {});
+    return turn;
+  }
+
+  const commitSoon = () => setImmediate(betweenCommits, commitQueue);
 
   async function commitQueue() {
-    const group = queue;
-    queue = [];
+    const group = queue.splice(0, LARGEST_GROUP);
+    if (queue.length > 0) commitSoon();
     const outcomes: (() => void)[] = [];
     try {
       await db.transaction().execute(async (transaction) => {
@@ -47,8 +60,10 @@ export function groupCommits<Tables>(db: Kysely<Tables>) {
     }
   }
 
-  return <Value>(work: (transaction: Kysely<Tables>) => Promise<Value>) =>
+  const commit = <Value>(work: (transaction: Kysely<Tables>) => Promise<Value>) =>
     new Promise<Value>((resolve, reject) => {
-      if (queue.push({ work, resolve, reject }) === 1) setImmediate(commitQueue);
+      if (queue.push({ work, resolve, reject }) === 1) commitSoon();
     });
+
+  return { commit, betweenCommits };
 }
