@@ -15,6 +15,10 @@ export async function addWebBuild(app: FastifyInstance, folder: string) {
       done();
     });
     // Expo keeps assets under the path of their package, which may pass through `.pnpm`.
-    await scope.register(import('@fastify/static'), { root: resolve(folder), dotfiles: 'allow' });
+    await scope.register(import('@fastify/static'), {
+      root: resolve(folder),
+      dotfiles: 'allow',
+      preCompressed: true,
+    });
   });
 }
