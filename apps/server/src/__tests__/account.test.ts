@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { invalid, newPhone, ok, PASSWORD, refusal } from '../test-utils/client';
+import { newsReader } from '../test-utils/origins';
 import { MINUTES } from '../test-utils/samples';
 import { CODE, standIn } from '../test-utils/servers';
 
@@ -14,6 +15,7 @@ async function busyAccount() {
   const { phone } = here.user;
   const there = await logIn(phone);
   const socketThere = await there.connect();
+  const closedApp = await newsReader(server.url, here);
   const halfLogin = await ok(nobody.post('/auth/login', { phone, password: PASSWORD }));
   const getResetToken = async () =>
     (await ok(verify(await ok(nobody.post('/auth/password/reset', { phone })), CODE))).resetToken;
@@ -23,6 +25,7 @@ async function busyAccount() {
 
   async function expectOtherWaysInShut() {
     await socketThere.dropped;
+    expect(await closedApp.get('/news')).toMatchObject(refusal(401, 'unauthorized'));
     expect(await there.get('/account')).toMatchObject(refusal(401, 'unauthorized'));
     expect(await verify(halfLogin, CODE)).toMatchObject(refusal(410, 'codeExpired'));
     expect(await confirmReset(spareToken)).toMatchObject(refusal(410, 'codeExpired'));
@@ -108,7 +111,7 @@ test('a deletion ends every session and frees the number at once', async () => {
   expect(await ok((await signUp({ phone })).get('/requests'))).toEqual({ items: [] });
 });
 
-test('only the language can be patched', async () => {
+test('the phone cannot be patched along with the language', async () => {
   const owner = await (await standIn()).signUp();
 
   const patched = await ok(owner.patch('/account', { locale: 'ar', phone: newPhone() }));

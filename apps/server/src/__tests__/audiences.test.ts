@@ -5,15 +5,23 @@ import { expect, test } from 'vitest';
 import { endpoints } from '../http/routes';
 import { socketEvents } from '../realtime/socketEvents';
 import { caller, connect, ok } from '../test-utils/client';
+import { newsReader } from '../test-utils/origins';
 import { ADMIN_TOKEN, realServer } from '../test-utils/servers';
 
-/** Who must get which kind of answer. An audience that is not here fails the walk. */
-const expectations = {
-  anyone: { nobody: 'served', stranger: 'served', staff: 'served', owner: 'served' },
-  citizen: { nobody: 401, stranger: 'served', staff: 401, owner: 'served' },
-  reviewer: { nobody: 401, stranger: 401, staff: 'served', owner: 401 },
-  admin: { nobody: 401, stranger: 401, staff: 'served', owner: 401 },
+/** Who gets past each audience; everyone else gets 401. An audience that is not here fails the walk. */
+const admitted = {
+  anyone: ['nobody', 'forger', 'closedApp', 'stranger', 'outsider', 'handler', 'admin', 'owner'],
+  citizen: ['stranger', 'owner'],
+  news: ['closedApp'],
+  reviewer: ['outsider', 'handler', 'admin'],
+  admin: ['outsider', 'handler', 'admin'],
 };
+
+function expectedOutcome({ audience, url }, who) {
+  if (!admitted[audience].includes(who)) return 401;
+  if (audience === 'admin' && who !== 'admin') return 403;
+  return url.includes(':id') && ['stranger', 'outsider'].includes(who) ? 404 : 'served';
+}
 
 test('the server has no route but those that declare an audience', async () => {
   const { app } = await realServer();
@@ -28,33 +36,45 @@ test.each(endpoints)('$method $url serves $audience alone', async (endpoint) => 
   const { owner, id } = await underReview();
   const file = await ok(owner.upload(id));
   await (await owner.connect()).say(id, '', { attachmentIds: [file.id] });
-  const stranger = await signUp();
-  const ownId = endpoint.url.includes('attachments/:id') ? file.id : id;
-  const body = { kind: 'status', upTo: new Date().toISOString() };
-  function call(who, target) {
-    if (endpoint.multipart && who.upload) return who.upload(target);
+  const everyone = {
+    nobody,
+    forger: caller(url, 'forged'),
+    closedApp: await newsReader(url, owner),
+    stranger: await signUp(),
+    outsider: await staff.addReviewer('traffic'),
+    handler: await staff.addReviewer('police'),
+    admin: staff,
+    owner,
+  };
+  const ids = { attachments: file.id, reviewers: everyone.handler.id, requests: id };
+  const ownId = ids[/(\w+)\/:id/.exec(endpoint.url)?.[1]];
+  const bodies = {
+    read: { kind: 'status', upTo: new Date().toISOString() },
+    assign: { departmentId: 'police' },
+    status: { status: 'needsInfo', note: 'Which day?' },
+    messages: { body: 'Hello' },
+    hold: { held: true },
+  };
+  function call(name, target) {
+    const who = everyone[name];
+    if (endpoint.multipart && admitted[endpoint.audience].includes(name)) return who.upload(target);
     const path = endpoint.url.replace(':id', target);
+    const body = bodies[path.split('/').at(-1)];
     return endpoint.method === 'GET' ? who.get(path) : who.json(endpoint.method, path, body);
   }
 
-  const expected = { ...expectations[endpoint.audience] };
-  const isPrivate = endpoint.audience === 'citizen' && endpoint.url.includes(':id');
-  if (isPrivate) expected.stranger = 404;
-  const outcomes = {};
-  for (const [name, who] of Object.entries({ nobody, stranger, staff, owner })) {
-    const { status, headers } = await call(who, ownId);
-    outcomes[name] = [401, 404, 500].includes(status) ? status : 'served';
-    expect(headers.get('cache-control')).toBe('no-store');
+  for (const name of Object.keys(everyone)) {
+    const { status, headers, body } = await call(name, ownId);
+    const outcome = [401, 403, 404, 500].includes(status) ? status : 'served';
+    expect(outcome, name).toBe(expectedOutcome(endpoint, name));
     expect(headers.get('x-content-type-options')).toBe('nosniff');
-  }
-
-  expect(outcomes).toEqual(expected);
-  expect((await call(caller(url, 'forged'), ownId)).status).toBe(
-    (await call(nobody, ownId)).status
-  );
-  // An upload to an id that does not exist yet is how a draft begins.
-  if (isPrivate && !endpoint.multipart) {
-    expect((await call(stranger, ownId)).body).toEqual((await call(stranger, randomUUID())).body);
+    if (endpoint.audience !== 'anyone' || !headers.has('etag')) {
+      expect(headers.get('cache-control')).toBe('no-store');
+    }
+    // A citizen's upload to an id that does not exist yet is how a draft begins.
+    if (status === 404 && !(endpoint.multipart && name === 'stranger')) {
+      expect((await call(name, randomUUID())).body).toEqual(body);
+    }
   }
 });
 

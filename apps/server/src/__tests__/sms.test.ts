@@ -1,8 +1,9 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { caller, newPhone, ok, PASSWORD, refusal } from '../test-utils/client';
+import { newPhone, ok, PASSWORD, refusal } from '../test-utils/client';
 import { hasKannel, startKannel } from '../test-utils/kannel';
-import { realServer } from '../test-utils/servers';
+import { tally, times, visitor } from '../test-utils/origins';
+import { realServer, smsGateway } from '../test-utils/servers';
 
 const unavailable = refusal(503, 'smsUnavailable');
 
@@ -74,17 +75,71 @@ test('a silent gateway fails a login within 10 seconds, and does not hold up a r
   expect(gateway.texts.map(({ to }) => to)).toEqual(Array(7).fill(phone));
 });
 
-test('texts are capped by the hour, and one address may cause a hundredth of them', async () => {
-  const { url } = await realServer({ SMS_PER_HOUR: '100' });
-  const resetFrom = async (address) => {
-    const from = caller(url, undefined, { 'x-forwarded-for': address });
-    return (await from.post('/auth/password/reset', { phone: newPhone() })).body.code ?? 'sent';
-  };
+test.each([
+  ['en', /^Your code to delete your account/],
+  ['ar', /^رمز حذف حسابك.{0,57}$/],
+])('the code of a deletion says what it is for (%s)', async (locale, words) => {
+  const { signUp, gateway } = await realServer();
+  await ok((await signUp({ locale })).post('/account/deletion'));
+  expect(gateway.texts.at(-1)).toMatchObject({ text: expect.stringMatching(words), validity: '5' });
+});
 
-  expect(await resetFrom('2001:db8:0:1::1')).toBe('sent');
-  expect(await resetFrom('2001:db8:0:1::2')).toBe('sendLimit');
-  for (let host = 1; host < 80; host++) expect(await resetFrom(`192.0.2.${host}`)).toBe('sent');
-  expect(await resetFrom('192.0.2.200')).toBe('sendLimit');
+test('texts that a silent gateway may have sent are counted', async () => {
+  const { register, gateway } = await realServer();
+  const phone = newPhone();
+  gateway.status = null;
+
+  expect(tally(await times(5, () => register({ phone })))).toEqual({ smsUnavailable: 5 });
+
+  expect(await register({ phone })).toMatchObject(refusal(429, 'sendLimit'));
+});
+
+test('resets during an outage are not counted, alike with and without an account', async () => {
+  const gateway = await smsGateway();
+  const { signUp, settings, stop } = await realServer({}, gateway);
+  const phones = [newPhone(), (await signUp()).user.phone, newPhone()];
+  await stop();
+  // Stopping waits for the texts that a reset sends after its answer.
+  async function resets(phone, count) {
+    const server = await realServer(settings, gateway);
+    const answers = await times(count, () => visitor(server.url).reset(phone));
+    await server.stop();
+    return tally(answers);
+  }
+
+  gateway.status = 503;
+  for (const phone of phones) expect(await resets(phone, 5)).toEqual({ ok: 5 });
+  gateway.status = 202;
+
+  for (const index of [1, 0, 2])
+    expect(await resets(phones[index], 6)).toEqual({ ok: 5, sendLimit: 1 });
+});
+
+test('strangers may cause four fifths of the texts of an hour, and one address a hundredth', async () => {
+  const { url, signUp, logIn, logLines, staff } = await realServer({ SMS_PER_HOUR: '100' });
+  const { user } = await signUp();
+  const resetFrom = (address?) => visitor(url, { address }).reset(newPhone());
+  const smsCheck = async () => (await staff.get('/admin/health')).body.checks.sms;
+
+  await ok(resetFrom('2001:db9:0:1::1'));
+  expect(await resetFrom('2001:db9:0:1::2')).toMatchObject(refusal(429, 'sendLimit'));
+  await times(68, () => ok(resetFrom()));
+  expect(logLines.filter((line) => line.includes('SMS_PER_HOUR'))).toHaveLength(1);
+  expect(await smsCheck()).toEqual({ ok: true, detail: expect.stringContaining('70%') });
+
+  expect(tally(await times(12, () => resetFrom()))).toEqual({ ok: 10, sendLimit: 2 });
+  expect(await smsCheck()).toMatchObject({ ok: false });
+  await logIn(user.phone);
+});
+
+test('health follows the gateway, and one bad number does not spoil it', async () => {
+  const { register, gateway, staff } = await realServer();
+  const verdicts = [];
+  for (gateway.status of [202, 400, 503, 202]) {
+    await register();
+    verdicts.push((await staff.get('/admin/health')).body.checks.sms.ok);
+  }
+  expect(verdicts).toEqual([true, true, false, true]);
 });
 
 if (!hasKannel) console.warn("Kannel's tests were skipped: install kannel and kannel-extras.");

@@ -13,11 +13,14 @@ export type { NewsGrant, Reviewer, Session };
 
 export const SESSION_IDLE_LIMIT = 30 * DAY;
 
-/** Ten full files in the smallest parts, with room for repeats. */
-const TRANSFERS_PER_MINUTE = 12_000;
-
-/** A session's calls that are counted apart from the rest. */
-export type Allowance = 'transfers';
+/** A session's calls that are counted apart from the rest, and their limit given the usual one. */
+const allowances = {
+  // Ten full files in the smallest parts, with room for repeats.
+  transfers: (usual: number) => Math.max(usual, 12_000),
+  // One costs as much as hundreds of other calls.
+  documents: (usual: number) => Math.ceil(usual / 10),
+};
+export type Allowance = keyof typeof allowances;
 
 export type Caller = {
   token: string | undefined;
@@ -34,11 +37,16 @@ function countedAs({ store }: Context, caller: Caller, proven?: { tokenHash: str
   return store.db.vault.fingerprint('calls', caller.holder ?? caller.address());
 }
 
-async function limitCalls(context: Context, caller: string, now: string, atLeast = 0) {
+async function limitCalls(
+  context: Context,
+  caller: string,
+  now: string,
+  allowed = context.policy.callsPerMinute
+) {
   const resetsAt = shift(now, MINUTE);
   const call = { caller, now, resetsAt, horizon: horizonOf(resetsAt) };
   const [window] = await countCall(context.store.db, call);
-  if (window && window.calls > Math.max(context.policy.callsPerMinute, atLeast)) {
+  if (window && window.calls > allowed) {
     throw new Refusal('rateLimited', { retryAfterSeconds: secondsBetween(now, window.resetsAt) });
   }
 }
@@ -65,7 +73,8 @@ export async function admitAnyone(context: Context, caller: Caller): Promise<Ses
   const now = context.now();
   const session = await liveSession(context, caller.token, now);
   if (session && caller.allowance) {
-    await limitCalls(context, `transfers ${session.tokenHash}`, now, TRANSFERS_PER_MINUTE);
+    const allowed = allowances[caller.allowance](context.policy.callsPerMinute);
+    await limitCalls(context, `${caller.allowance} ${session.tokenHash}`, now, allowed);
   } else {
     await limitCalls(context, countedAs(context, caller, session), now);
   }

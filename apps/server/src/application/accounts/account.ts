@@ -10,7 +10,7 @@ import { requeueAlerts } from '../texts/alerts';
 import { DAY, shift } from '../time';
 import type { Origin } from './allowances';
 import { closeAccount, revokeAccess } from './closing';
-import { provePassword } from './credentials';
+import { proveOwnPassword } from './credentials';
 import { lockLiveUser } from './lock';
 import { startChallenge } from './sendingCodes';
 
@@ -43,11 +43,9 @@ export async function askToChangePhone(
   input: unknown
 ) {
   const { phone, password } = accept(context, PhoneAndPasswordBody, input);
-  const current = await showAccount(context, session);
-  const proof = await provePassword(context, origin, { phone: current.phone, password });
-  if (phone === current.phone) throw new Refusal('samePhone');
+  const proof = await proveOwnPassword(context, origin, session.userId, password);
+  if (phone === proof.phone) throw new Refusal('samePhone');
   return startChallenge(context, origin, async (tx) => {
-    await lockLiveUser(tx, session.userId);
     const { id: userId, locale } = (await proof.lockAccount(tx)).user;
     return { purpose: 'changePhone', userId, phone, locale, askingSession: session.tokenHash };
   });

@@ -1,10 +1,16 @@
 import { checkPassword, hashPassword } from '../../crypto/secrets';
-import { findAccountByPhone, lockAccountByPhone, type Account } from '../../db/repositories/users';
+import {
+  findAccountByPhone,
+  lockAccountByPhone,
+  readAccount,
+  type Account,
+} from '../../db/repositories/users';
 import { transact, type Context, type Transaction } from '../context';
 import { refund, spend } from '../quotas';
 import { Refusal } from '../refusal';
 import { recognise, wrongPasswordQuotas, type Origin } from './allowances';
 import { hashingQueues } from './hashingQueue';
+import { lockLiveUser } from './lock';
 
 /** Checks a password, which is too slow to do inside a transaction. */
 export async function provePassword(
@@ -42,6 +48,27 @@ export async function provePassword(
       const account = await lockAccountByPhone(tx, phone);
       if (!account || account.passwordHash !== passwordHash) throw new Refusal('wrongCredentials');
       return account;
+    },
+  };
+}
+
+/** The same, for the account that the caller is signed in to. */
+export async function proveOwnPassword(
+  context: Context,
+  origin: Origin,
+  userId: string,
+  password: string
+) {
+  const { phone } = await transact(context, async (tx) => {
+    await lockLiveUser(tx, userId);
+    return (await readAccount(tx, userId)).user;
+  });
+  const proof = await provePassword(context, origin, { phone, password });
+  return {
+    phone,
+    async lockAccount(tx: Transaction): Promise<Account> {
+      await lockLiveUser(tx, userId);
+      return proof.lockAccount(tx);
     },
   };
 }

@@ -23,9 +23,8 @@ import { Refusal } from '../refusal';
 import { DAY, MINUTE, shift } from '../time';
 import { wrongPasswordGroup, type Origin } from './allowances';
 import { revokeAccess } from './closing';
-import { provePassword } from './credentials';
+import { proveOwnPassword } from './credentials';
 import { hashingQueues } from './hashingQueue';
-import { lockLiveUser } from './lock';
 import { startChallenge } from './sendingCodes';
 
 const RESET_TOKEN_LIFETIME = 10 * MINUTE;
@@ -75,12 +74,10 @@ export async function changePassword(
   input: unknown
 ) {
   const { oldPassword, newPassword } = accept(context, PasswordChangeBody, input);
-  const { phone } = (await readAccount(context.store.db, userId)).user;
-  const proof = await provePassword(context, origin, { phone, password: oldPassword });
+  const proof = await proveOwnPassword(context, origin, userId, oldPassword);
   if (isSamePassword(newPassword, oldPassword)) throw new Refusal('samePassword');
   const passwordHash = await hashingQueues.knownCallers(origin, () => hashPassword(newPassword));
   await transact(context, async (tx) => {
-    await lockLiveUser(tx, userId);
     await saveAccount(tx, { ...(await proof.lockAccount(tx)), passwordHash });
     await revokeAccess(tx, userId, { session: tokenHash, deviceId: origin.deviceId });
   });
