@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { create, type Font } from 'fontkit';
+import type { Font } from 'fontkit';
 
 export type Weight = '400Regular' | '700Bold';
 
@@ -14,7 +14,9 @@ const families = {
   'noto-emoji': 'NotoEmoji',
 };
 
-const { resolve } = createRequire(import.meta.url);
+const installed = createRequire(import.meta.url);
+const { resolve } = installed;
+const { create } = installed('fontkit') as typeof import('fontkit');
 
 function load(weight: Weight): Typeface[] {
   return Object.entries(families).map(([folder, family]) => {

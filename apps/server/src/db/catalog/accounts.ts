@@ -71,5 +71,5 @@ export const accountCatalog: Catalog<AccountTables> = {
     sealed: { sealedText: ({ id }) => `notice ${id}` },
   },
   smsOutcomes: { primaryKey: ['id'], erasedWith: null },
-  decoySends: { primaryKey: ['id'], erasedWith: null },
+  decoySends: { primaryKey: ['id'], erasedWith: null, droppedByRekey: true },
 };

@@ -23,7 +23,7 @@ export async function deleteSession({ query }: Db, tokenHash: string) {
   await query.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 
-export function deleteIdleSessions(db: Db, lastUsedBy: string, now = lastUsedBy) {
+export function deleteIdleSessions(db: Db, lastUsedBy: string, now: string) {
   return endTokens(db, 'sessions', now, (row) => row('lastUsedAt', '<=', lastUsedBy));
 }
 

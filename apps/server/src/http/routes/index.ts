@@ -2,6 +2,7 @@ import { accountEndpoints } from './account';
 import { contentEndpoints } from './content';
 import { copyEndpoint } from './copy';
 import { fileEndpoints } from './files';
+import { healthEndpoint } from './health';
 import { lostNumberEndpoint } from './lostNumber';
 import { newsEndpoints } from './news';
 import { requestEndpoints } from './requests';
@@ -19,4 +20,5 @@ export const endpoints = [
   ...newsEndpoints,
   ...reviewerEndpoints,
   lostNumberEndpoint,
+  healthEndpoint,
 ];
