@@ -1,5 +1,5 @@
 // Each step is skipped when its sources have not changed.
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { expo } from './expo.mjs';
@@ -18,7 +18,11 @@ export const webFolder = fromRoot('apps/mobile/dist/web');
 
 export function install() {
   const installed = fromRoot('node_modules/.pnpm/lock.yaml');
-  if (existsSync(installed) && readFileSync(installed).equals(readFileSync(lockfile))) return;
+  if (existsSync(installed)) {
+    if (readFileSync(installed).equals(readFileSync(lockfile))) return;
+    // Over an older install, pnpm goes on skipping a package that was optional and now is needed.
+    rmSync(fromRoot('node_modules'), { recursive: true });
+  }
   run('npx', ['--yes', PNPM, 'install', '--frozen-lockfile'], {
     // Otherwise NODE_ENV=production would leave out the build tools.
     env: { NODE_ENV: 'development' },
