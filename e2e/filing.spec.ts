@@ -1,5 +1,6 @@
 import { pdf } from './support/files';
 import { continueTo, fileRequest, fillForm, startForm, submit } from './support/filing';
+import { tap } from './support/tap';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ citizen }) => citizen.register());
@@ -16,7 +17,7 @@ test('the summary leads to each wrong field, and an error clears once mended', a
   await citizen.check('errors');
 
   const entry = citizen.button(`${label}: ${problem.required}`);
-  await entry.click();
+  await tap(entry);
   await expect(citizen.box(label)).toBeFocused();
   await citizen.type(label, 'Layla');
   await expect(entry).toHaveCount(0);

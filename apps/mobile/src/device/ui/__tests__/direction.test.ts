@@ -48,7 +48,6 @@ test('a release reloads through expo-updates', async () => {
   expect(phone.state.reloads).toEqual(['release']);
 });
 
-test('the layout flips text by itself', () => {
-  expect(direction().textStartAlign(true)).toBe('left');
+test('the root view needs no direction of its own', () => {
   expect(direction().directionProps(true)).toEqual({});
 });

@@ -1,0 +1,103 @@
+import type { Locator } from '@playwright/test';
+
+import { pdf } from './support/files';
+import { continueTo, fillForm, startForm } from './support/filing';
+import { aimAt } from './support/tap';
+import { expect, test } from './support/test';
+
+test.use({ hasTouch: true });
+
+const BETWEEN_TAPS_MS = 175;
+
+/** Taps where each control is now. The taps carry their own times, however slow the machine is. */
+async function tapQuickly(first: Locator, ...others: Locator[]) {
+  const page = first.page();
+  const spots = [];
+  for (const control of [first, ...others]) spots.push(await aimAt(control));
+  await page.waitForTimeout(1000);
+  const devTools = await page.context().newCDPSession(page);
+  const start = Date.now();
+  for (const [index, spot] of spots.entries()) {
+    const timestamp = (start + index * BETWEEN_TAPS_MS) / 1000;
+    const touch = (type, touchPoints) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+    await touch('touchStart', [spot]);
+    await touch('touchEnd', []);
+    await page.waitForTimeout(BETWEEN_TAPS_MS);
+  }
+}
+
+const tapTwice = (control: Locator) => tapQuickly(control, control);
+
+test('each quick tap on Next turns a slide', async ({ citizen, page }) => {
+  await page.goto('/');
+  await citizen.press('English');
+  await tapTwice(citizen.button(citizen.words.signIn.next));
+  await citizen.sees(/3 of \d/);
+});
+
+test.describe('in a form', () => {
+  test.beforeEach(({ citizen }) => citizen.register());
+
+  test('two taps on Continue skip no step, and on Back to review file nothing', async ({
+    citizen,
+  }) => {
+    const { app, field, files, filing } = citizen.words;
+    const change = `${filing.change}: ${field.detainee.motherName}`;
+    await startForm(citizen, 'detainee');
+    await fillForm.detainee(citizen);
+    await tapTwice(citizen.button(app.continue));
+    await citizen.sees(files.rules);
+
+    await continueTo(citizen, 'review');
+    await citizen.press(change);
+    await tapTwice(citizen.button(filing.backToReview));
+    await expect(citizen.button(change)).toBeVisible();
+  });
+
+  test('two taps on Start over leave its question open, on every card', async ({ citizen }) => {
+    const { app, field, filing, service } = citizen.words;
+    for (const [type, label] of [
+      ['complaint', field.complaint.incidentPlace],
+      ['travelBan', field.travelBan.motherName],
+      ['detainee', field.detainee.motherName],
+    ] as const) {
+      await startForm(citizen, type);
+      await citizen.type(label, 'Kept');
+      await citizen.goBack();
+      await tapTwice(citizen.button(`${filing.startOver}: ${service[type].name}`));
+      await citizen.sees(filing.startOverBody);
+      await citizen.button(app.cancel).press('Enter');
+    }
+  });
+
+  test('two taps on Remove take one file', async ({ citizen }) => {
+    const { files } = citizen.words;
+    await startForm(citizen, 'detainee');
+    await fillForm.detainee(citizen);
+    await continueTo(citizen, 'attachments');
+    await citizen.attach('documents', [pdf('a.pdf', 2000), pdf('b.pdf', 3000)]);
+    await expect(citizen.text(files.uploaded)).toHaveCount(2);
+    await tapTwice(citizen.button(`${files.remove}: a.pdf`));
+    await expect(citizen.text(/^[ab]\.pdf$/)).toHaveText(['b.pdf']);
+  });
+
+  test('two taps on a picker choose nothing', async ({ citizen }) => {
+    const { app, field, form } = citizen.words;
+    await startForm(citizen, 'complaint');
+    await tapTwice(citizen.button(`${field.complaint.departmentId}: ${form.choose}`));
+    await expect(citizen.box(app.search)).toBeVisible();
+  });
+
+  test('a quick tap elsewhere, and a quick key, both count', async ({ citizen, page }) => {
+    const { child, parent } = citizen.words.choice.detainee.relationship;
+    const radio = (name: string) => page.getByRole('radio', { name });
+    await startForm(citizen, 'detainee');
+    await tapQuickly(radio(child), radio(parent));
+    await expect(radio(parent)).toBeChecked();
+
+    await radio(parent).press('Enter');
+    await radio(child).press('Enter');
+    await expect(radio(child)).toBeChecked();
+  });
+});
