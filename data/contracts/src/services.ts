@@ -1,6 +1,6 @@
 import { Type } from '@sinclair/typebox';
 
-import { check, type CheckContext, type Checked, type Clean } from './check';
+import type { Clean } from './check';
 import {
   approximatePastDate,
   country,
@@ -123,11 +123,3 @@ export type ServiceFields<Of extends Service> = Clean<(typeof serviceForms)[Of]>
 
 /** Any service's answers, as they travel and rest. */
 export type RequestFields = Record<string, string | null>;
-
-export function checkServiceFields(
-  service: Service,
-  input: unknown,
-  context: CheckContext
-): Checked<RequestFields> {
-  return check(serviceForms[service], input, context);
-}

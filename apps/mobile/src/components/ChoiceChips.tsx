@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import type { Option } from '../i18n/options';
 import { usePalette } from '../theme/palette';
 import { AppText } from './AppText';
-import { AppIcon } from './AppIcon';
 import { Row, Touchable } from './layout';
 
 type Props = Readonly<{
@@ -40,15 +39,14 @@ export function ChoiceChips({ label, options, value, wrong, onChange }: Props) {
             style={[
               styles.chip,
               chosen
-                ? { borderColor: palette.action, backgroundColor: palette.actionTint }
+                ? { borderColor: palette.action, backgroundColor: palette.action }
                 : {
                     borderColor: wrong ? palette.alarm : palette.outline,
                     backgroundColor: palette.field,
                   },
             ]}
           >
-            {chosen && <AppIcon name="check" tone="action" size="small" />}
-            <AppText>{option.label}</AppText>
+            <AppText tone={chosen ? 'onAction' : 'ink'}>{option.label}</AppText>
           </Touchable>
         );
       })}
@@ -58,12 +56,6 @@ export function ChoiceChips({ label, options, value, wrong, onChange }: Props) {
 
 const styles = StyleSheet.create({
   group: { columnGap: 8 },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
-    borderWidth: 1,
-    borderRadius: 24,
-  },
+  // A chosen chip keeps its width, so that choosing moves no other from under the finger.
+  chip: { alignItems: 'center', paddingHorizontal: 14, borderWidth: 1, borderRadius: 24 },
 });

@@ -48,7 +48,8 @@ export function PageScroller({ followsKeyboard, footerHeight, bottomInset, child
       {content}
     </KeyboardAwareScrollView>
   ) : (
-    <ScrollView ref={scroller} contentContainerStyle={styles.filling}>
+    // A page with no control must still be within the keyboard's reach.
+    <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.filling}>
       {content}
     </ScrollView>
   );

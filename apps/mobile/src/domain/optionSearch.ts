@@ -17,25 +17,31 @@ const consonantsOf = (word: string) =>
     .replace(/[اوي]/g, '')
     .replace(/[غك]/g, 'ج');
 
-/**
- * Gives a search over items that each go by several names. Whole names come first, then names that
- * start with the query, then the rest. Other spellings are tried only when nothing else matches.
- */
-export function searchByName<Item>(items: readonly Item[], namesOf: (item: Item) => string[]) {
-  const indexed = items.map((item) => ({ item, names: namesOf(item).map(wordsOf) }));
-  const named = (fits: (name: string[]) => boolean) =>
-    indexed.filter(({ names }) => names.some(fits)).map(({ item }) => item);
+type Entry<Item> = Readonly<{ item: Item; names: string[][] }>;
 
+/** Whole names come first, then names that start with the words, then names that hold them. */
+function ranked<Item>(entries: readonly Entry<Item>[], words: string[]): Item[] {
+  const phrase = words.join(' ');
+  const ranks: ((name: string[]) => boolean)[] = [
+    (name) => name.join(' ') === phrase,
+    (name) => name.join(' ').startsWith(phrase),
+    (name) => words.every((word) => name.some((each) => each.includes(word))),
+  ];
+  const found = ranks.flatMap((fits) => entries.filter(({ names }) => names.some(fits)));
+  return [...new Set(found)].map(({ item }) => item);
+}
+
+/** Gives a search over items that go by several names. Other spellings are its last resort. */
+export function searchByName<Item>(items: readonly Item[], namesOf: (item: Item) => string[]) {
+  const spelled = items.map((item) => ({ item, names: namesOf(item).map(wordsOf) }));
   return (query: string): Item[] => {
     const words = wordsOf(query.replace(STATE_TITLE, ''));
-    const phrase = words.join(' ');
-    const found = new Set([
-      ...named((name) => name.join(' ') === phrase),
-      ...named((name) => name.join(' ').startsWith(phrase)),
-      ...named((name) => words.every((word) => name.some((each) => each.includes(word)))),
-    ]);
-    if (found.size > 0) return [...found];
-    const sounds = words.map(consonantsOf);
-    return named((name) => sounds.every((sound) => name.map(consonantsOf).includes(sound)));
+    const found = ranked(spelled, words);
+    if (found.length > 0) return found;
+    const sounded = spelled.map(({ item, names }) => ({
+      item,
+      names: names.map((name) => name.map(consonantsOf)),
+    }));
+    return ranked(sounded, words.map(consonantsOf));
   };
 }

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { check } from '../check';
 import { reasons } from '../errors';
 import { countCharacters } from '../normalise';
-import { checkServiceFields, services } from '../services';
+import { serviceForms, services } from '../services';
 import { checkForm, forms, reasonsOf, rules, seeded } from '../test-utils/forms';
 
 test.each(services)('a sound %s form passes unchanged, without unknown keys', (service) => {
@@ -12,7 +13,7 @@ test.each(services)('a sound %s form passes unchanged, without unknown keys', (s
 
 test.each(services)('an empty %s form names every field that is not optional', (service) => {
   const required = Object.keys(forms[service]).filter((name) => forms[service][name] !== null);
-  expect(reasonsOf(checkServiceFields(service, {}, rules))).toEqual(
+  expect(reasonsOf(check(serviceForms[service], {}, rules))).toEqual(
     Object.fromEntries(required.map((name) => [name, 'required']))
   );
 });

@@ -9,13 +9,13 @@ export const en = {
     complaint: {
       name: 'General complaint',
       when: 'Complain about an employee, or about a department’s service.',
-      atHand: ['The date and place of the incident', 'Any photos or papers about it'],
+      atHand: ['The date and the place', 'Any photos or papers'],
       usefulFiles: 'Photos, receipts or letters can support your complaint.',
     },
     travelBan: {
       name: 'Travel ban lifting',
       when: 'Ask to remove a travel ban on you, from any country.',
-      atHand: ['Your national ID number', 'Your passport, even if it has expired'],
+      atHand: ['Your national ID', 'Your passport, even if it has expired'],
       usefulFiles: 'A copy of your passport, or any paper about the ban, can help.',
     },
     detainee: {

@@ -1,4 +1,5 @@
-import { checkServiceFields } from '../services';
+import { check } from '../check';
+import { serviceForms } from '../services';
 
 export const rules = { today: '2027-01-06', isDepartment: (id) => id === 'traffic' };
 
@@ -34,7 +35,7 @@ export const forms = {
 };
 
 export const checkForm = (service, changes) =>
-  checkServiceFields(service, { ...forms[service], ...changes }, rules);
+  check(serviceForms[service], { ...forms[service], ...changes }, rules);
 
 export const reasonsOf = (checked) => (checked.ok ? {} : checked.fields);
 

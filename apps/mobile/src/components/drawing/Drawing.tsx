@@ -45,7 +45,7 @@ export const Drawing = memo(function Drawing({ layers, size, neutral }: DrawingP
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <Circle cx={middle} cy={middle} r={middle} fill={tint} />
+        <Circle cx={middle} cy={middle} r={middle} fill={ink} fillOpacity={0.13} />
         {layers.map(([pen, path, transform], index) => (
           <Path key={index} d={path} transform={transform} {...pens[pen]} />
         ))}

@@ -5,8 +5,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { moveFocusTo } from '../../device/ui/screenReader';
 import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
+import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
-import { Panel, Touchable } from '../layout';
+import { Grow, Panel, Row, Touchable } from '../layout';
 import { useScrollIntoView } from '../PageScroller';
 import type { TypedForm } from './useCheckedForm';
 
@@ -24,7 +25,7 @@ export function ErrorSummary({ form, labels, attempt }: Props) {
   const { errors } = useFormState({ control: form.control });
   const panel = useRef<View>(null);
   const summary = useRef<View>(null);
-  const wrong = Object.keys(labels).filter((name) => errors[name]);
+  const wrong = Object.entries(labels).filter(([name]) => errors[name]);
   const shown = attempt > 0 && wrong.length > 0;
   const scrollIntoView = useScrollIntoView();
 
@@ -43,20 +44,32 @@ export function ErrorSummary({ form, labels, attempt }: Props) {
           {t('form.summary')}
         </AppText>
       </View>
-      {wrong.map((name) => (
-        <Touchable key={name} onPress={() => form.setFocus(name)}>
-          <AppText
-            size="tag"
-            tone="alarm"
+      {wrong.map(([name, label]) => {
+        const message = errors[name]?.message ?? '';
+        return (
+          <Touchable
+            key={name}
+            aria-label={`${label}: ${message}`}
+            onPress={() => form.setFocus(name)}
             style={styles.entry}
-          >{`${labels[name]?.replace(/[^?؟…]$/, '$&:')} ${errors[name]?.message}`}</AppText>
-        </Touchable>
-      ))}
+          >
+            <Row>
+              <Grow>
+                <AppText size="compact">{label}</AppText>
+                <AppText size="tag" tone="alarm">
+                  {message}
+                </AppText>
+              </Grow>
+              <AppIcon name="chevron-right" tone="mutedInk" />
+            </Row>
+          </Touchable>
+        );
+      })}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { borderWidth: 2, gap: 0 },
-  entry: { textDecorationLine: 'underline', paddingVertical: 8 },
+  summary: { borderWidth: 1, paddingVertical: 12, gap: 0 },
+  entry: { paddingVertical: 6 },
 });

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+
 import { useFilingDraft } from '../../application/filing/filing';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
@@ -25,14 +27,20 @@ export function AttachmentsStep({ service, onBack, fromReview, onDone }: Props) 
         />
       }
     >
-      <AppText>{`${t(`service.${service}.usefulFiles`)} ${t('filing.filesOptional')}`}</AppText>
-      <FileAdder draftKey={service} />
+      <View style={styles.adding}>
+        <AppText>{t(`service.${service}.usefulFiles`)}</AppText>
+        <AppText size="detail" tone="mutedInk">
+          {t('files.rules')}
+        </AppText>
+        <FileAdder draftKey={service} />
+      </View>
       <PickNotices draftKey={service} />
       {files?.map((file) => (
-        <DraftFileRow key={file.id} draftKey={service} file={file} />
+        <DraftFileRow key={file.id} file={file} />
       ))}
-      <Footnote icon="information-outline" text={t('files.rules')} />
       <Footnote icon="lock-outline" text={t('files.location')} />
     </StepPage>
   );
 }
+
+const styles = StyleSheet.create({ adding: { gap: 8 } });

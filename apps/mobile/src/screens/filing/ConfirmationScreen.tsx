@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { copyText } from '../../application/deviceActions';
+import { dismissJustFiled } from '../../application/outbox/status';
 import { useRequest } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { AppIcon } from '../../components/AppIcon';
@@ -36,6 +37,7 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
     announce(t('filing.copied'));
   });
 
+  useEffect(() => dismissJustFiled(requestId), [requestId]);
   useEffect(() => announce(`${t('tracking.reference')}: ${refNo}`), [refNo, t]);
 
   function track() {

@@ -1,6 +1,6 @@
 import { serviceDefinitions, type Service } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFilingDraft, useIsSubmitted } from '../../application/filing/filing';
 import { AppIcon } from '../../components/AppIcon';
@@ -46,9 +46,7 @@ export function DraftRow({ service }: Readonly<{ service: Service }>) {
           <AppIcon name="chevron-right" tone="mutedInk" />
         </Row>
       </Touchable>
-      <View style={styles.status}>
-        <SubmissionStatus service={service} />
-      </View>
+      <SubmissionStatus service={service} style={styles.status} />
     </Panel>
   );
 }
@@ -57,5 +55,5 @@ const styles = StyleSheet.create({
   // Dashed, so that it is not taken for a request that has been filed.
   row: { marginBottom: GAP, padding: 0, gap: 0, borderWidth: 1, borderStyle: 'dashed' },
   button: { padding: GAP },
-  status: { paddingHorizontal: GAP },
+  status: { padding: GAP, paddingTop: 0 },
 });

@@ -48,6 +48,7 @@ export function FilingScreen({ navigation, route }: ScreenProps<'Filing'>) {
   useFocusEffect(() => watchBackButton(goBack));
 
   const page = { service, onBack: goBack };
+  if (filed) return null;
   if (!furthest) return <StepPage {...page} step={step} />;
   switch (step) {
     case 'details':

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useContent } from '../../application/content';
 import { ActionButton } from '../../components/ActionButton';
@@ -25,37 +25,33 @@ export function ReviewAnswers({ draft: { service, values }, onChange }: Props) {
   );
   return (
     <Panel style={styles.panel}>
-      {answers.map(({ name, label, value }, index) => {
+      {answers.map(({ name, kind, label, value }, index) => {
         const problem = reading.ok ? undefined : reading.problems[name];
         const withdrawn = problem?.code === 'choose' && !!values[name];
         return (
           <Fragment key={name}>
             {index > 0 && <Divider />}
-            <View style={styles.answer}>
-              <Row style={styles.label}>
-                <Grow>
-                  <AppText size="detail" tone="mutedInk">
-                    {label}
-                  </AppText>
-                </Grow>
-                {onChange && (
-                  <View style={styles.change}>
-                    <ActionButton
-                      look="plain"
-                      label={t('filing.change')}
-                      about={label}
-                      onPress={() => onChange(name)}
-                    />
-                  </View>
-                )}
-              </Row>
-              {!withdrawn && <AppText typed>{value}</AppText>}
-              {problem && (
-                <AppText size="strong" tone="alarm">
-                  {withdrawn ? t('filing.noLongerOffered') : problemText(translation, problem)}
+            <Row wrap style={styles.answer}>
+              <Grow style={kind === 'longText' ? styles.long : styles.short}>
+                <AppText size="detail" tone="mutedInk">
+                  {label}
                 </AppText>
+                {!withdrawn && <AppText typed>{value}</AppText>}
+                {problem && (
+                  <AppText size="strong" tone="alarm">
+                    {withdrawn ? t('filing.noLongerOffered') : problemText(translation, problem)}
+                  </AppText>
+                )}
+              </Grow>
+              {onChange && (
+                <ActionButton
+                  look="plain"
+                  label={t('filing.change')}
+                  about={label}
+                  onPress={() => onChange(name)}
+                />
               )}
-            </View>
+            </Row>
           </Fragment>
         );
       })}
@@ -65,8 +61,8 @@ export function ReviewAnswers({ draft: { service, values }, onChange }: Props) {
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: 2, gap: 0 },
-  answer: { paddingVertical: 12 },
-  label: { zIndex: 1 },
-  // Its touch target reaches into the padding, so that the label stays close to its answer.
-  change: { marginVertical: -12, marginEnd: -8 },
+  answer: { justifyContent: 'flex-end', paddingVertical: 10, rowGap: 0 },
+  // Change moves below a long answer, or large text, instead of squeezing it.
+  short: { minWidth: 160 },
+  long: { minWidth: '100%' },
 });

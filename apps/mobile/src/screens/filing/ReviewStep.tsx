@@ -26,11 +26,7 @@ export function ReviewStep({ service, onBack, onDetour, onChangeFiles }: Props) 
       service={service}
       onBack={onBack}
       footer={
-        <SubmitPanel
-          service={service}
-          onFieldsRefused={(refused) => onDetour({ refused })}
-          onChange={() => {}}
-        />
+        <SubmitPanel service={service} onFieldsRefused={(refused) => onDetour({ refused })} />
       }
     >
       <PickNotices draftKey={service} />
@@ -53,7 +49,7 @@ export function ReviewStep({ service, onBack, onDetour, onChangeFiles }: Props) 
         )}
       </Row>
       {draft.files.map((file) => (
-        <DraftFileRow key={file.id} draftKey={service} file={file} locked={locked} />
+        <DraftFileRow key={file.id} file={file} locked={locked} />
       ))}
     </StepPage>
   );

@@ -1,7 +1,7 @@
 import type { Service } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { useId, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { discardDraft } from '../../application/filing/draftFiles';
 import {
@@ -18,7 +18,7 @@ import { Divider, Grow, Panel, Row, Touchable } from '../../components/layout';
 import { useTranslation } from '../../i18n/translation';
 import { GAP } from '../../theme/metrics';
 import { SubmissionStatus } from '../outbox/SubmissionStatus';
-import { ServiceDrawing } from '../services/ServiceDrawing';
+import { BesideDrawing } from '../services/BesideDrawing';
 
 export function ServiceCard({ service }: Readonly<{ service: Service }>) {
   const { t } = useTranslation();
@@ -55,26 +55,25 @@ export function ServiceCard({ service }: Readonly<{ service: Service }>) {
         style={[styles.button, !hasDraft && styles.roomy]}
       >
         <Row>
-          <ServiceDrawing service={service} size="medium" />
           <Grow>
-            <AppText size="header">{name}</AppText>
-            {showsSentence && (
-              <AppText id={sentenceId} size="compact" tone={atLimit ? 'attention' : 'mutedInk'}>
-                {sentence}
-              </AppText>
-            )}
-            {hasDraft && !submitted && (
-              <AppText size="strong" tone="action">
-                {action}
-              </AppText>
-            )}
+            <BesideDrawing service={service}>
+              <AppText size="header">{name}</AppText>
+              {showsSentence && (
+                <AppText id={sentenceId} size="compact" tone={atLimit ? 'attention' : 'mutedInk'}>
+                  {sentence}
+                </AppText>
+              )}
+              {hasDraft && !submitted && (
+                <AppText size="strong" tone="action">
+                  {action}
+                </AppText>
+              )}
+            </BesideDrawing>
           </Grow>
           <AppIcon name="chevron-right" tone="mutedInk" />
         </Row>
       </Touchable>
-      <View style={styles.status}>
-        <SubmissionStatus service={service} />
-      </View>
+      <SubmissionStatus service={service} style={styles.status} />
       {canStartOver && (
         <>
           <Divider />
@@ -105,5 +104,5 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   button: { padding: GAP, paddingEnd: 8 },
   roomy: { minHeight: 132 },
-  status: { paddingHorizontal: GAP },
+  status: { padding: GAP, paddingTop: 0 },
 });

@@ -26,11 +26,11 @@ export const serviceEntries: Record<Service, ServiceEntry> = {
   travelBan: {
     Form: TravelBanForm,
     drawing: [
-      ['paper', box(19, 29, 37, 49, 5)],
-      ['tinted', circle(37.5, 49, 11)],
-      ['line', 'M26.5 49h22M37.5 38c-6 6-6 16 0 22 6-6 6-16 0-22'],
-      ['faint', 'M30 69h15'],
-      ['solid', AEROPLANE, 'translate(70 31) rotate(45) scale(0.9)'],
+      ['paper', box(17, 29, 36, 48, 5)],
+      ['tinted', circle(35, 48, 11)],
+      ['line', 'M24 48h22M35 37c-6 6-6 16 0 22 6-6 6-16 0-22'],
+      ['faint', 'M28 68h14'],
+      ['solid', AEROPLANE, 'translate(72 33) rotate(45) scale(0.9)'],
     ],
   },
   detainee: {
