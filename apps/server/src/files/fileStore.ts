@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 
@@ -62,10 +62,5 @@ export async function openFileStore(folder: string, vault: Vault) {
       Readable.from(decrypted(file, range), { objectMode: false }),
 
     remove,
-
-    /** Removes what a crash left without a row. Only safe while nothing is being uploaded. */
-    async keepOnly(storageKeys: Set<string>) {
-      await remove((await readdir(folder)).filter((name) => !storageKeys.has(name)));
-    },
   };
 }

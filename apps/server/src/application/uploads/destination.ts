@@ -22,6 +22,8 @@ export type Destination = Uploader & {
 export async function lockUpload(tx: Transaction, destination: Destination, id?: string) {
   const { userId, byStaff, requestId } = destination;
   await destination.lock(tx);
+  // Another account may be using the same id at this moment.
+  if (id) await tx.lock('upload', id);
   const finished = id ? await findAttachment(tx, id) : undefined;
   const unfinished = id && !finished ? await findUpload(tx, id) : undefined;
   const held = finished ?? unfinished;

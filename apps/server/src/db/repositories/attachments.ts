@@ -89,9 +89,3 @@ export async function deleteUnboundAttachment(db: Db, id: string) {
 export async function deleteAbandonedAttachments(db: Db, uploadedBy: string) {
   return keysOf(await deletingUnbound(db).where('uploadedAt', '<=', uploadedBy).execute());
 }
-
-export async function listStorageKeys({ query }: Db): Promise<Set<string>> {
-  const parts = query.selectFrom('uploadParts').select('storageKey');
-  const all = query.selectFrom('attachments').select('storageKey').unionAll(parts);
-  return new Set(keysOf(await all.execute()));
-}

@@ -112,7 +112,7 @@ export async function countOpenRequests(db: Db, userId: string, type: Service): 
 export function listRequestsToClose({ query }: Db, now: string, limit: number) {
   return query
     .selectFrom('requests')
-    .select(storedColumns)
+    .select('id')
     .where('closesAt', '<=', now)
     .limit(limit)
     .execute();

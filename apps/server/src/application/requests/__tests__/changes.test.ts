@@ -128,7 +128,7 @@ test("a cursor that is not from this account's history has expired", async () =>
 
 test('once older data is put back, a cursor from the lost days never passes', async () => {
   const [DATA_DIR, older] = [tempFolder(), tempFolder()];
-  const onSqlite = (folder) => standIn({ DATA_DIR: folder, DATABASE_URL: '' });
+  const onSqlite = (folder) => standIn({ DATA_DIR: folder, DATABASE_URL: undefined });
   const first = await onSqlite(DATA_DIR);
   const { owner: account, id } = await first.underReview();
   const [early, late] = [phoneCopy(), phoneCopy()];
@@ -161,7 +161,7 @@ test('what release 0.1.0 stored is in the feed', async () => {
   vi.useFakeTimers({ toFake: ['Date'], now: new Date(expected.at) });
   onTestFinished(() => void vi.useRealTimers());
   const DATA_KEY = Buffer.from('a key for made-up test data only').toString('base64');
-  const { url } = await realServer({ DATA_DIR, DATA_KEY, DATABASE_URL: '' });
+  const { url } = await realServer({ DATA_DIR, DATA_KEY, DATABASE_URL: undefined });
   const owner = citizen(url, expected.account);
   const copy = phoneCopy();
 
