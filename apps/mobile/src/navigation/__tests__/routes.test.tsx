@@ -105,7 +105,7 @@ async function signInAndFile(...files) {
   await reach('Requests');
   await app.type('complaint', filledForm('complaint', 'Nobody answered at the counter.'));
   if (files.length > 0) await app.attach('complaint', ...files);
-  return app.submitFiling('complaint');
+  return app.file('complaint');
 }
 
 test('acceptance check 10: before sign-in, every screen with a phone, ID or password is blocked', async () => {
@@ -130,7 +130,7 @@ test('acceptance check 10: before sign-in, every screen with a phone, ID or pass
 
 test('acceptance check 10: the capture block follows pushes, pops and tab changes', async () => {
   const requestId = await signInAndFile(await samplePhoto());
-  const [file] = (await app.openAccount().api.request(requestId)).attachments;
+  const [file] = app.request(requestId).attachments;
   await expectGuarded('Requests');
   await push('RequestDetail', { requestId });
   await push('Chat', { requestId });
@@ -193,8 +193,7 @@ test('acceptance check 1: registering leads to the biometric offer, then to the 
 
 test('acceptance check 6: a tapped push opens its request, also from a closed app', async () => {
   const requestId = await signInAndFile();
-  const { useLiveLink } = require('../../application/tracking/chat');
-  await eventually(() => expect(useLiveLink.getState().link.isConnected()).toBe(true));
+  await app.openAccount().socket.whenConnected();
   await standIn.reviewer.assign(requestId, defaultDepartments[1].id);
   await eventually(() => expect(phone.state.tray).toHaveLength(1));
 
@@ -209,14 +208,17 @@ test('acceptance check 6: a tapped push opens its request, also from a closed ap
   expect(navigation.getCurrentRoute().params).toEqual({ requestId });
 });
 
-test('a 401 leads to Log in, which says why', async () => {
+test('a 401 leads to Log in, which says why, but not to the next person', async () => {
   const requestId = await signInAndFile();
   await push('RequestDetail', { requestId });
   const { token, api } = app.openAccount();
   await standIn.call('/auth/logout', { token, body: {} });
-  await expect(api.requests()).rejects.toBeDefined();
+  await expect(api.account()).rejects.toBeDefined();
   await expectGuarded('LogIn');
   expect(screen.getByText(en.notice.expired)).toBeTruthy();
+  await act(phone.toBackground);
+  await act(phone.toForeground);
+  expect(screen.queryByText(en.notice.expired)).toBeNull();
   await press(en.app.back);
   await reach('Welcome');
 });
@@ -284,7 +286,7 @@ test('a submission that ends behind another screen is confirmed on the way back'
   await app.type('detainee', filledForm('detainee', 'Taken in June.'), 'review');
   await push('Filing', { service: 'detainee' });
   await push('RequestDetail', { requestId });
-  await app.submitFiling('detainee');
+  await app.file('detainee');
   await pause(100);
   await reach('RequestDetail');
   await popTo('Confirmation');
