@@ -30,6 +30,18 @@ function spillingTexts() {
     .map((text) => text.textContent);
 }
 
+/** Runs in the page: the references that run over more than one line. */
+function splitReferences() {
+  return [...document.querySelectorAll('[data-doubled]')].flatMap(({ firstChild: text }) => {
+    const reference = text instanceof Text && /R-\d{4}-\d+/.exec(text.data);
+    if (!reference) return [];
+    const range = new Range();
+    range.setStart(text, reference.index);
+    range.setEnd(text, reference.index + reference[0].length);
+    return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1 ? text.data : [];
+  });
+}
+
 /** Doubles text from now on, also after a reload. Each `citizen.check` then looks for clipping. */
 export async function enlargeText(citizen: Citizen) {
   const { page } = citizen;
@@ -39,6 +51,7 @@ export async function enlargeText(citizen: Citizen) {
   citizen.audited = true;
   citizen.check = async (screen) => {
     expect.soft(await page.evaluate(spillingTexts), screen).toEqual([]);
+    expect.soft(await page.evaluate(splitReferences), screen).toEqual([]);
     await audit(`large-${screen}`);
   };
 }

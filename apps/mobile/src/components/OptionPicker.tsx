@@ -23,12 +23,13 @@ type Props = Readonly<{
   onChange(value: string): void;
 }>;
 
-function OptionLine({ option }: Readonly<{ option: Option }>) {
+function OptionLine({ option, chosen }: Readonly<{ option: Option; chosen?: boolean }>) {
   return (
     <Row>
       <Grow>
         <AppText tone={option.value ? 'ink' : 'mutedInk'}>{option.label}</AppText>
       </Grow>
+      {chosen && <AppIcon name="check" tone="action" />}
       {option.detail && (
         <AppText typed tone="mutedInk" style={styles.detail}>
           {option.detail}
@@ -41,6 +42,7 @@ function OptionLine({ option }: Readonly<{ option: Option }>) {
 function OptionSearch({
   label,
   options,
+  value,
   onChange,
   onClose,
 }: Props & Readonly<{ onClose(): void }>) {
@@ -80,7 +82,7 @@ function OptionSearch({
             ListEmptyComponent={<AppText tone="mutedInk">{t('app.noMatches')}</AppText>}
             renderItem={({ item }) => (
               <Touchable onPress={() => pick(item)} style={[styles.option, edge.divider]}>
-                <OptionLine option={item} />
+                <OptionLine option={item} chosen={item.value === value} />
               </Touchable>
             )}
           />
