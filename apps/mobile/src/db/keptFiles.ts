@@ -15,7 +15,7 @@ import type { AccountCopies, KeptFile } from './repositories/accountCopies';
 // Apart from the drafts' files, which are never dropped.
 const FOLDER = 'kept';
 
-export const KEPT_BYTES = 10 * limits.fileBytes;
+const KEPT_BYTES = 10 * limits.fileBytes;
 
 type Setup = Readonly<{
   accountId: string;
@@ -47,8 +47,6 @@ export function keptFiles(
     setIndex([file, ...others].filter(({ sizeBytes }) => (total += sizeBytes) <= KEPT_BYTES));
   }
 
-  const remove = (prefix: string) => setIndex(index.filter(({ name }) => !name.startsWith(prefix)));
-
   /** Listed before it is written, so that a kill leaves no file that nothing would drop. */
   async function add(file: KeptFile, write: () => Promise<void>) {
     putFirst(file);
@@ -61,8 +59,9 @@ export function keptFiles(
   return {
     has: (name: string) => index.some((file) => file.name === name),
 
-    /** Removes every file whose name starts so. */
-    remove,
+    list: (prefix: string) => index.filter(({ name }) => name.startsWith(prefix)),
+
+    remove: (prefix: string) => setIndex(index.filter(({ name }) => !name.startsWith(prefix))),
 
     /** A damaged file counts as one that is not here. */
     async read(name: string): Promise<Uint8Array | null> {

@@ -3,19 +3,10 @@ import type { Attachment, ByteRange, HeldRanges, UploadProgress } from '@complai
 import { filePart } from '../device/network/filePart';
 import { serverAddress } from '../device/network/serverAddress';
 import { sha256Hex } from '../device/storage/cipher';
-import { countBytes, missingRanges } from '../domain/bytes';
 import { asFailure, Failure } from '../domain/failure';
-import { PATIENCE_MS } from '../domain/timing';
 import { exchange, type Caller } from './exchange';
 import { callJson } from './http';
-
-// A cut loses the parts on their way, so they are small where the link is slow or was just cut.
-const PART_BYTES = 64 * 1024;
-const SMALL_PART_BYTES = 16 * 1024;
-const CAUTIOUS_FOR_BYTES = 1024 * 1024;
-
-/** One part travels while the other's answer does. */
-const PARTS_AT_ONCE = 2;
+import { countBytes, missingRanges, moveInParts } from './parts';
 
 const NOTHING: UploadProgress = { ranges: [], attachment: null };
 
@@ -57,40 +48,17 @@ export async function uploadFile(caller: Caller, upload: Upload): Promise<void> 
   const { id, bytes, resumed, onProgress } = upload;
   const { ranges, attachment } = resumed ? await uploadProgress(caller, id) : NOTHING;
   if (attachment) return;
-  const heldBefore = countBytes(ranges);
-  onProgress(heldBefore);
+  let held = countBytes(ranges);
+  onProgress(held);
 
   const sha256 = await sha256Hex(bytes);
   const missing = missingRanges(ranges, bytes.length);
-  // A server that stopped before joining the parts does so at the next one.
+  // A server that stopped before joining the parts does so at the next one, even an empty one.
   if (missing.length === 0) missing.push([0, 0]);
-  let held = heldBefore;
-  let slow = false;
-  let outcome: 'accepted' | Failure | undefined;
-
-  function takePart(small: boolean): ByteRange {
-    const [start, end] = missing.shift()!;
-    const partEnd = Math.min(end, start + (small ? SMALL_PART_BYTES : PART_BYTES));
-    if (partEnd < end) missing.unshift([partEnd, end]);
-    return [start, partEnd];
-  }
-
-  async function sendParts(_: unknown, sender: number) {
-    // One sender starts small, which keeps the two out of step.
-    for (let first = sender === 0; missing.length > 0 && !outcome; first = false) {
-      const cautious = resumed && held - heldBefore < CAUTIOUS_FOR_BYTES;
-      const part = takePart(first || slow || cautious);
-      const sentAt = performance.now();
-      // After a failure the other sender finishes its part, which would otherwise be wasted.
-      const answer = await sendPart(caller, upload, sha256, part).catch(asFailure);
-      const scaledMs = ((performance.now() - sentAt) * PART_BYTES) / countBytes([part]);
-      slow = scaledMs > PATIENCE_MS * (2 / 3);
-      if (answer instanceof Failure) outcome ??= answer;
-      else if ('ranges' in answer) onProgress((held = Math.max(held, countBytes(answer.ranges))));
-      else if (answer.id === id) outcome = 'accepted';
-    }
-  }
-
-  await Promise.all(Array.from({ length: PARTS_AT_ONCE }, sendParts));
-  if (outcome !== 'accepted') throw outcome ?? new Failure('unexpected');
+  const accepted = await moveInParts(missing, upload, async (part) => {
+    const answer = await sendPart(caller, upload, sha256, part);
+    if ('ranges' in answer) onProgress((held = Math.max(held, countBytes(answer.ranges))));
+    return 'id' in answer && answer.id === id;
+  });
+  if (!accepted) throw new Failure('unexpected');
 }

@@ -25,20 +25,6 @@ export const DOWNLOAD = /^GET \/attachments\/[^/]+$/;
 export const SUBMIT = /^POST \/requests$/;
 export const PULL = /^GET \/changes$/;
 
-/** The same answer, on a connection that is cut after so many bytes of its body. */
-export async function cutAfter(response, length) {
-  const bytes = new Uint8Array(await response.arrayBuffer());
-  const chunks = [bytes.subarray(0, length)];
-  const read = async () =>
-    chunks.length > 0
-      ? { value: chunks.pop() }
-      : bytes.length > length
-        ? cutLink()
-        : { done: true };
-  const { ok, status, headers } = response;
-  return { ok, status, headers, body: { getReader: () => ({ read }) } };
-}
-
 export function seededRandom(seed) {
   let state = seed;
   return () => (state = (state * 48271) % 2147483647) / 2147483647;

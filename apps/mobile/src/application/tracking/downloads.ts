@@ -1,54 +1,56 @@
+import type { ByteRange } from '@complaints/contracts';
+
 import { joinBytes } from '../../domain/bytes';
-import { Failure, ignoreFailure } from '../../domain/failure';
+import { Failure } from '../../domain/failure';
 import { leadingEvent } from '../../domain/timeline';
 import { download } from '../../sync/download';
+import { countBytes, missingRanges, moveInParts } from '../../sync/parts';
 import type { SentFile } from '../session/accountStores';
 import type { Account } from '../session/openAccount';
 import type { Attempt, Job } from '../worker';
-
-/** What has arrived is stored in pieces of this size, so that a restart loses at most one. */
-const PIECE_BYTES = 256 * 1024;
 
 const FETCHED_AHEAD_BYTES = 2 * 1024 * 1024;
 /** Few enough that their files never push each other out of the kept ones. */
 const REQUESTS_FETCHED_AHEAD = 20;
 
+const noRoom = () => Promise.reject(new Failure('noRoom'));
+
+/** Each part is kept as it arrives, named by where it starts, so that a restart loses none. */
 async function fetchFile({ caller, storage, stores }: Account, file: SentFile, attempt: Attempt) {
   const { id, mime, sizeBytes } = file;
   const { files } = storage;
-  const pieces: Uint8Array[] = [];
-  let stored = 0;
-  for (let piece; (piece = await files.read(`${id}.${stored}`)); stored += piece.length) {
-    pieces.push(piece);
-  }
+  const prefix = `${id}.`;
+  const held = () =>
+    files
+      .list(prefix)
+      .map((part): ByteRange => {
+        const start = Number(part.name.slice(prefix.length));
+        return [start, start + part.sizeBytes];
+      })
+      .sort(([a], [b]) => a - b);
 
-  const arriving: Uint8Array[] = [];
-  let received = stored;
-  function storePiece() {
-    if (received === stored) return;
-    const piece = joinBytes(arriving.splice(0));
-    const writing = files.write(`${id}.${stored}`, piece).catch(ignoreFailure);
-    pieces.push(piece);
-    stored = received;
-    return writing;
-  }
-  function onBytes(bytes: Uint8Array) {
-    arriving.push(bytes);
-    attempt.onProgress((received += bytes.length));
-    if (received - stored >= PIECE_BYTES) void storePiece();
-  }
+  const resumed = held().length > 0;
+  const inOnePart = await moveInParts(
+    missingRanges(held(), sizeBytes),
+    { resumed },
+    async (range) => {
+      const wanted = { path: `/attachments/${id}`, mime, part: { range, sizeBytes } };
+      const { start, bytes } = await download({ ...caller, ended: attempt.signal }, wanted);
+      const whole = bytes.length === sizeBytes;
+      await files.write(whole ? id : prefix + start, bytes).catch(noRoom);
+      attempt.onProgress(countBytes(held()));
+      return whole;
+    }
+  );
 
-  if (stored < sizeBytes) {
-    const wanted = { path: `/attachments/${id}`, mime, sizeBytes, offset: stored, onBytes };
-    await download({ ...caller, ended: attempt.signal }, wanted).catch(async (error) => {
-      await storePiece();
-      throw error;
-    });
+  if (!inOnePart) {
+    const parts = await Promise.all(held().map(([start]) => files.read(prefix + start)));
+    const bytes = joinBytes(parts.filter((part) => part !== null));
+    // A damaged part is dropped as it is read, and the next try fetches it again.
+    if (bytes.length !== sizeBytes) throw new Failure('unexpected');
+    await files.write(id, bytes).catch(noRoom);
   }
-  files.remove(`${id}.`);
-  await files.write(id, joinBytes([...pieces, ...arriving])).catch(() => {
-    throw new Failure('noRoom');
-  });
+  files.remove(prefix);
   for (const each of stores.downloads.getState().wanted) if (each.file.id === id) each.onKept();
 }
 

@@ -18,6 +18,11 @@ const GATHERING_MS = 20;
 /** However many events come, pulls take a small share of the calls that a session may make. */
 const GAP_MS = 400;
 
+function noteSynced({ stores, storage }: Account, syncedAt: string | null): void {
+  stores.tracking.setState({ syncedAt });
+  void storage.copies.keep('syncedAt', syncedAt);
+}
+
 async function pullPage(account: Account): Promise<{ more: boolean }> {
   const { cursor: since, requests: known } = account.stores.tracking.getState();
   let replace = !since && known.length > 0;
@@ -29,7 +34,8 @@ async function pullPage(account: Account): Promise<{ more: boolean }> {
       return account.api.changes(null);
     });
   const updates = notifications.map(({ titleAr, titleEn, ...update }) => update);
-  if (since && !replace) tellOfNews(account, notifications);
+  if (replace) noteSynced(account, null);
+  else if (since) tellOfNews(account, notifications);
   await saveRows(account, { requests, messages, notifications: updates }, { cursor, replace });
   // The names that these requests show are then at hand offline too.
   void learnDepartments(
@@ -50,9 +56,8 @@ async function pull(account: Account, { onProgress }: Attempt): Promise<void> {
     tracking.setState({ stale: true, pulling: false });
     throw error;
   }
-  const syncedAt = new Date(serverNow()).toISOString();
-  tracking.setState({ syncedAt, pulling: false });
-  void account.storage.copies.keep('syncedAt', syncedAt);
+  noteSynced(account, new Date(serverNow()).toISOString());
+  tracking.setState({ pulling: false });
 }
 
 export function pullJobs(account: Account): Job[] {

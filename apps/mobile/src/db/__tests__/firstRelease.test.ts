@@ -48,7 +48,7 @@ test.each([1, 2])(
       files: [{ fileName: 'passport.pdf' }],
     });
     // Only the link stands in the way, so the answers are valid.
-  await expect(app.submitFiling('detainee')).rejects.toMatchObject({ code: 'offline' });
+    await expect(app.submitFiling('detainee')).rejects.toMatchObject({ code: 'offline' });
     const { drafts } = app.openAccount().storage;
     expect(await drafts.readFile(inquiry.files[0].id)).toEqual(samplePdf({ sizeBytes: 64 }).bytes);
 

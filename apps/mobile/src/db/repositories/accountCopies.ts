@@ -7,7 +7,7 @@ import { connection } from '../connection';
 
 export type KeptFile = Readonly<{ name: string; sizeBytes: number }>;
 
-type Copies = { user: User; syncedAt: string; keptFiles: readonly KeptFile[] };
+type Copies = { user: User; syncedAt: string | null; keptFiles: readonly KeptFile[] };
 
 /** An account's single values, each one encrypted row. */
 export function accountCopies(accountId: string, cipher: Cipher, saves: SaveQueue) {

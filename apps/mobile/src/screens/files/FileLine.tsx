@@ -35,7 +35,9 @@ export function FileLine({ file, children }: Props) {
         )}
       </View>
       <Grow>
-        <AppText typed pageAligned>{file.fileName}</AppText>
+        <AppText typed pageAligned>
+          {file.fileName}
+        </AppText>
         <AppText size="detail" tone="mutedInk">
           {kilobytes < 1024
             ? t('files.kilobytes', { size: kilobytes })
