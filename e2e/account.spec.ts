@@ -1,5 +1,7 @@
 import { PASSWORD } from './support/citizen';
+import { continueTo, fillForm, startForm } from './support/filing';
 import { CODE } from './support/standIn';
+import { tap } from './support/tap';
 import { expect, test } from './support/test';
 
 const NEW_PASSWORD = 'كلمةسرية١٢';
@@ -126,4 +128,30 @@ test('texts are off until switched on, and the switch shows only what the server
   await page.reload();
   await citizen.openTab('Account');
   await expect(texts).toBeChecked();
+});
+
+test('Log out first says that an unsent request will go at the next log-in', async ({
+  citizen,
+  page,
+}) => {
+  const { account, app, filing } = citizen.words;
+  await citizen.register();
+  await startForm(citizen, 'detainee');
+  await fillForm.detainee(citizen);
+  await continueTo(citizen, 'attachments');
+  await continueTo(citizen, 'review');
+  await page.route('**/requests', (route) => route.abort());
+  await Promise.all([page.waitForRequest('**/requests'), citizen.press(filing.submit)]);
+
+  await page.reload();
+  await citizen.openTab('Account');
+  await citizen.press(account.logOut);
+  await citizen.sees(account.logOutUnsent);
+  await citizen.press(app.cancel);
+  await citizen.press(account.logOut);
+  await tap(page.getByRole('dialog').getByRole('button', { name: account.logOut }));
+
+  await page.unroute('**/requests');
+  await citizen.logIn();
+  await citizen.sees(/R.\d{4}.\d{6}/);
 });

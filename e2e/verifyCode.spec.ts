@@ -143,6 +143,7 @@ test("a day's lock says how long it lasts", async ({ citizen, page, request }) =
   }
   await citizen.enterCode();
   await citizen.sees('Too many wrong codes. Try again in 24 hours.');
+  await expect(citizen.button(/Resend/)).toHaveCount(0);
 });
 
 test('a number that looks mistyped is asked about first, and the citizen may insist', async ({
@@ -156,7 +157,8 @@ test('a number that looks mistyped is asked about first, and the citizen may ins
   });
   await citizen.launch();
   await citizen.askToRegister('0944567891');
-  await citizen.sees(/^Is \W*1 0944567891\W* right\?/);
+  await citizen.sees(signIn.isNumberRight);
+  await citizen.sees(/\+1 0944567891/);
   await citizen.press(signIn.correctNumber);
   await expect(citizen.box(signIn.phone)).toBeFocused();
 

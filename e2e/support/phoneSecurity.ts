@@ -25,13 +25,13 @@ function replaceAdapters() {
       if (replacement) module.exports = { ...module.exports, ...replacement };
     };
 
-  let define: (factory: Factory, ...rest: unknown[]) => void;
+  type Define = (factory: Factory, ...rest: unknown[]) => void;
+  let define: Define | undefined;
   Object.defineProperty(globalThis, '__d', {
-    set: (metroDefine) => (define = metroDefine),
-    get:
-      (): typeof define =>
-      (factory, ...rest) =>
-        define(replacing(factory), ...rest),
+    get: () => define,
+    set(metroDefine: Define) {
+      define = (factory, ...rest) => metroDefine(replacing(factory), ...rest);
+    },
   });
 }
 

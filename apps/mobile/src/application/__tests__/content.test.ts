@@ -1,31 +1,23 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { defaultContent } from '@complaints/contracts';
 
 import { phone, withStandIn } from '../../test-utils';
+import { contentFolder } from '../../test-utils/contentFolder';
+import { intercept } from '../../test-utils/link';
 import { eventually, withRunningApp } from '../../test-utils/runningApp';
 
 const customs = { id: 'customs', nameAr: 'الجمارك', nameEn: 'Customs' };
 
-const CONTENT_DIR = mkdtempSync(join(tmpdir(), 'content-'));
-writeFileSync(join(CONTENT_DIR, 'departments.json'), JSON.stringify([customs]));
-afterAll(() => rmSync(CONTENT_DIR, { recursive: true }));
-
-withStandIn({ CONTENT_DIR });
+withStandIn({ CONTENT_DIR: contentFolder({ departments: [customs] }) });
 const app = withRunningApp();
 
 /** Gives a list that gains each content call's path and status. */
 function watchCalls() {
   const calls = [];
-  const phoneFetch = globalThis.fetch;
-  globalThis.fetch = async (url, options) => {
-    const response = await phoneFetch(url, options);
-    const name = url.split('/').at(-1);
-    if (name in defaultContent) calls.push(`${name} ${response.status}`);
+  intercept(/^GET \/(authority|departments|faq|tutorials)$/, async (send, { url }) => {
+    const response = await send();
+    calls.push(`${url.split('/').at(-1)} ${response.status}`);
     return response;
-  };
+  });
   return calls;
 }
 

@@ -22,7 +22,7 @@ export const account = {
     passwordHint: `At least ${limits.passwordMinLength} characters, with a letter and a digit.`,
     confirmation: 'Confirm password',
     sendCode: 'Send code',
-    isNumberRight: 'Is %{phone} right? It does not look like a mobile number.',
+    isNumberRight: 'Is this number right? It does not look like a mobile number.',
     correctNumber: 'Correct the number',
     numberIsRight: 'Yes, send the code',
     forgot: 'Forgot password',
@@ -46,6 +46,9 @@ export const account = {
     biometrics: 'Fingerprint or face unlock',
     biometricsBody:
       'Anyone whose fingerprint or face is saved on this phone will be able to open the app.',
+    biometricsBenefit: 'Keep your requests private',
+    appLocked: 'The app is locked',
+    appLockedBody: 'Unlock it with your fingerprint or face.',
     enable: 'Turn on',
     unlock: 'Unlock',
     usePassword: 'Use password',

@@ -1,5 +1,6 @@
-import { PhoneAndPasswordBody } from '@complaints/contracts';
+import { countryOfPhone, PhoneAndPasswordBody } from '@complaints/contracts';
 
+import { useProfile } from '../../application/session/profile';
 import { askPhoneChange } from '../../application/signIn/credentials';
 import { PhoneField } from '../../components/form/choiceFields';
 import { TextField } from '../../components/form/textFields';
@@ -11,7 +12,9 @@ import { usePhoneForm } from '../signIn/usePhoneForm';
 
 export function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>) {
   const { t } = useTranslation();
+  const country = useProfile(({ user }) => user && countryOfPhone(user.phone));
   const { form, footer } = usePhoneForm({
+    initial: country ? { phone: { country, number: '' } } : {},
     read: (values) => readForm(PhoneAndPasswordBody, values),
     askForCode: askPhoneChange,
     blame: {

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Panel, Row } from '../../components/layout';
+import { Panel, Row, Touchable } from '../../components/layout';
 import { FailureNotice } from '../../components/Notice';
-import { TOUCH } from '../../theme/metrics';
-import { usePalette } from '../../theme/palette';
+import { palettes, usePalette } from '../../theme/palette';
 import { useAction } from '../shared/useAction';
 
 type Props = Readonly<{
@@ -15,6 +14,9 @@ type Props = Readonly<{
   onChange(on: boolean): Promise<unknown>;
 }>;
 
+// White in both themes, as an iPhone's is. A browser names the colour for each side apart.
+const thumb = { thumbColor: palettes.light.field, activeThumbColor: palettes.light.field };
+
 /** Moves at once, and moves back with the reason if the change fails. */
 export function SettingSwitch({ label, hint, on, onChange }: Props) {
   const palette = usePalette();
@@ -23,14 +25,18 @@ export function SettingSwitch({ label, hint, on, onChange }: Props) {
     setWanted(!on);
     return onChange(!on);
   });
-  // A browser's switch names the colour of its thumb apart for each side.
-  const thumb = { thumbColor: palette.onAction, activeThumbColor: palette.onAction };
   return (
     <Panel style={styles.setting}>
       <Row>
-        <Pressable accessible={false} tabIndex={-1} onPress={switching.run} style={styles.label}>
+        <Touchable
+          role="none"
+          accessible={false}
+          tabIndex={-1}
+          onPress={switching.run}
+          style={styles.label}
+        >
           <AppText>{label}</AppText>
-        </Pressable>
+        </Touchable>
         <Switch
           aria-label={label}
           value={switching.busy ? wanted : on}
@@ -49,5 +55,5 @@ export function SettingSwitch({ label, hint, on, onChange }: Props) {
 
 const styles = StyleSheet.create({
   setting: { paddingTop: 6, gap: 0 },
-  label: { flex: 1, minHeight: TOUCH, justifyContent: 'center' },
+  label: { flex: 1 },
 });

@@ -35,6 +35,8 @@ function wordingFor(purpose: CodePurpose) {
   } as const;
 }
 
+const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+
 function readCode(values: FormValues): Reading<string> {
   // The use case adds the real challenge.
   const reading = readForm(VerifyBody, { ...values, challengeId: 'awaited' });
@@ -85,10 +87,12 @@ function CodeForm({ navigation, route, resent, onResent }: CodeFormProps) {
       </Notice>
     );
   }
+  // Such a lock holds for a new code too.
+  const lockedForNow = failure?.code === 'codeLocked' && !!failure.details.retryAfterSeconds;
   return (
     <>
       {purpose === 'delete' && <Notice tone="attention" text={t('account.codeDeletes')} />}
-      <AppText>{t(wording.sent, { phone: formatPhone(phone) })}</AppText>
+      <AppText>{t(wording.sent, { phone: unbroken(formatPhone(phone)) })}</AppText>
       <TextField
         form={form}
         name="code"
@@ -106,7 +110,7 @@ function CodeForm({ navigation, route, resent, onResent }: CodeFormProps) {
         <Notice tone="action" text={t(wording.resent)} />
       )}
       <FailureNotice {...resending} />
-      <ResendButton busy={resending.busy} onPress={resending.run} />
+      {!lockedForNow && <ResendButton busy={resending.busy} onPress={resending.run} />}
     </>
   );
 }

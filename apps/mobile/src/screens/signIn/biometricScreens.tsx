@@ -16,7 +16,11 @@ export function BiometricOfferScreen() {
   const enabling = useAction(() => setBiometrics(true, prompt));
   return (
     <Page title={t('signIn.biometrics')}>
-      <IllustratedMessage picture="biometrics" body={t('signIn.biometricsBody')} />
+      <IllustratedMessage
+        picture="biometrics"
+        title={t('signIn.biometricsBenefit')}
+        body={t('signIn.biometricsBody')}
+      />
       <FailureNotice {...enabling} />
       <ActionButton
         label={t('signIn.enable')}
@@ -37,7 +41,11 @@ export function UnlockScreen() {
   useEffect(() => void askAtOnce(), []);
   return (
     <Page title={t('app.name')}>
-      <IllustratedMessage picture="locked" title={t('signIn.biometrics')} />
+      <IllustratedMessage
+        picture="locked"
+        title={t('signIn.appLocked')}
+        body={t('signIn.appLockedBody')}
+      />
       <FailureNotice {...unlocking} />
       <ActionButton
         label={t('signIn.unlock')}

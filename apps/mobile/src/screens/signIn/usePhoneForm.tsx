@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 
 import type { SentCode } from '../../application/signIn/challenge';
 import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { useScrollIntoView } from '../../components/PageScroller';
 import { useTranslation } from '../../i18n/translation';
@@ -23,7 +24,10 @@ function NumberQuestion({ phone, onYes, onNo }: QuestionProps) {
   }, [scrollIntoView]);
   return (
     <View ref={question} collapsable={false}>
-      <Notice tone="attention" text={t('signIn.isNumberRight', { phone: formatPhone(phone) })}>
+      <Notice tone="attention" text={t('signIn.isNumberRight')}>
+        <AppText size="strong" typed centred>
+          {formatPhone(phone)}
+        </AppText>
         <ActionButton label={t('signIn.correctNumber')} onPress={onNo} />
         <ActionButton look="outlined" label={t('signIn.numberIsRight')} onPress={onYes} />
       </Notice>
