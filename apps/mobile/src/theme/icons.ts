@@ -48,9 +48,11 @@ export const icons = {
   'play-circle-outline': 0xf040d,
   'plus-circle-outline': 0xf0419,
   'progress-clock': 0xf0996,
+  refresh: 0xf0450,
   send: 0xf048a,
   'shield-lock-outline': 0xf0ccc,
   translate: 0xf05ca,
+  'tray-arrow-down': 0xf0120,
   'tray-arrow-up': 0xf011d,
   web: 0xf059f,
 };
