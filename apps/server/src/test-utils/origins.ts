@@ -1,5 +1,3 @@
-import { onTestFinished, vi } from 'vitest';
-
 import { caller, ok, PASSWORD } from './client';
 
 let addressesDrawn = 0;
@@ -29,20 +27,6 @@ export function tally(answers) {
   const counts = {};
   for (const { body } of answers) counts[body.code ?? 'ok'] = (counts[body.code ?? 'ok'] ?? 0) + 1;
   return counts;
-}
-
-/** Moves this process's clock, for the real servers in it. It keeps running. */
-export function moveClock(seconds) {
-  if (!vi.isFakeTimers()) {
-    vi.useFakeTimers({
-      toFake: ['Date'],
-      now: Date.now(),
-      shouldAdvanceTime: true,
-      advanceTimeDelta: 1,
-    });
-    onTestFinished(() => void vi.useRealTimers());
-  }
-  vi.setSystemTime(Date.now() + seconds * 1000);
 }
 
 export const newsReader = async (url, who) =>

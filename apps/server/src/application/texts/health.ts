@@ -13,7 +13,7 @@ export async function checkSms(context: Context): Promise<{ ok: boolean; detail:
   const isCapped =
     used >= policy.smsPerHour || (await usageOf(store.db, open, now)).used >= open.allowed;
 
-  // One bad number says nothing about the gateway.
+  // A bad number says nothing about the gateway, unless several are all that it has seen.
   const telling = outcomes.find(({ outcome }) => outcome !== 'rejected') ?? outcomes[2];
   const taken = outcomes.filter(({ outcome }) => outcome === 'taken').length;
   const percent = Math.floor((100 * used) / policy.smsPerHour);

@@ -2,12 +2,15 @@ import type { Text } from '../../sms/gateway';
 import { transact, type Context, type Transaction } from '../context';
 import type { Quota } from '../quotas';
 import { Refusal } from '../refusal';
-import { DAY, MINUTE, shift } from '../time';
+import { DAY, MINUTE, SECOND, shift } from '../time';
 import { deliver } from './delivery';
 import { countText } from './hourlyCap';
 
 /** A claim outlasts the gateway's timeout. If its process dies, another then sends the text. */
 export const CLAIM_LIFETIME = 2 * MINUTE;
+
+/** So that a slow gateway holds up neither the other jobs nor a shutdown. */
+const LONGEST_RUN = 20 * SECOND;
 
 /** A stored text that this process alone may send, for `CLAIM_LIFETIME`. */
 export type ClaimedText = {
@@ -37,10 +40,13 @@ async function sendOne(context: Context, id: string, claim: Claim): Promise<bool
   return isSettled;
 }
 
-/** Sends in turn until the gateway fails or the hourly cap is reached. The rest stay stored. */
+/** Sends in turn until the gateway fails, or the time or the hourly cap is up. The rest wait. */
 export async function sendEach(context: Context, ids: string[], claim: Claim) {
+  const deadline = performance.now() + LONGEST_RUN;
   try {
-    for (const id of ids) if (!(await sendOne(context, id, claim))) return;
+    for (const id of ids) {
+      if (performance.now() > deadline || !(await sendOne(context, id, claim))) return;
+    }
   } catch (error) {
     if (!(error instanceof Refusal && error.body.code === 'sendLimit')) throw error;
   }

@@ -1,6 +1,7 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { invalid, newPhone, ok, refusal } from '../../../test-utils/client';
+import { serveForAMinute } from '../../../test-utils/clock';
 import { rawBytes } from '../../../test-utils/folders';
 import { newsReader, times, visitor } from '../../../test-utils/origins';
 import { DAYS } from '../../../test-utils/samples';
@@ -79,10 +80,7 @@ test('both texts outlast an outage and a restart, sealed like the reason', async
   }
 
   Object.assign(gateway, { status: 202, texts: [] });
-  await realServer(settings, gateway);
+  await serveForAMinute(settings, gateway);
 
-  await vi.waitFor(
-    () => expect(gateway.texts.map(({ to }) => to).sort()).toEqual([lost, found]),
-    10_000
-  );
+  expect(gateway.texts.map(({ to }) => to).sort()).toEqual([lost, found]);
 });

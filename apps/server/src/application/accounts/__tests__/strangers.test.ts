@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { newPhone, ok, PASSWORD, refusal } from '../../../test-utils/client';
-import { moveClock, tally, times, visitor } from '../../../test-utils/origins';
+import { moveClock } from '../../../test-utils/clock';
+import { tally, times, visitor } from '../../../test-utils/origins';
 import { HOURS } from '../../../test-utils/samples';
 import { CODE, standIn, WRONG_CODE } from '../../../test-utils/servers';
 

@@ -1,7 +1,8 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { newPhone, ok } from '../../../test-utils/client';
-import { moveClock, visitor } from '../../../test-utils/origins';
+import { moveClock, serveForAMinute } from '../../../test-utils/clock';
+import { visitor } from '../../../test-utils/origins';
 import { DAYS, HOURS, MINUTES } from '../../../test-utils/samples';
 import { realServer, standIn } from '../../../test-utils/servers';
 
@@ -125,16 +126,32 @@ test('an outage and restarts neither lose a text nor double it', async () => {
   const { owner, text } = await subscriber(first);
   await first.stop();
   moveClock(1 * HOURS + 1);
-  async function textsOfOneRun(status, count) {
+  async function textsOfOneRun(status) {
     Object.assign(gateway, { status, texts: [] });
-    const { stop } = await realServer(settings, gateway);
-    await vi.waitFor(() => expect(gateway.texts).toHaveLength(count), 10_000);
-    await stop();
+    await serveForAMinute(settings, gateway);
     return gateway.texts;
   }
 
-  await textsOfOneRun(503, 1);
-  expect(await textsOfOneRun(202, 1)).toMatchObject([{ to: owner.user.phone, text }]);
+  expect(await textsOfOneRun(503)).toHaveLength(1);
+  expect(await textsOfOneRun(202)).toMatchObject([{ to: owner.user.phone, text }]);
   moveClock(2 * DAYS);
-  expect(await textsOfOneRun(202, 0)).toEqual([]);
+  expect(await textsOfOneRun(202)).toEqual([]);
+});
+
+test('a text that a silent gateway may have sent is tried again only the next day', async () => {
+  const first = await realServer();
+  const { gateway, settings } = first;
+  await subscriber(first);
+  await first.stop();
+  Object.assign(gateway, { status: null, texts: [] });
+  const tries = [];
+
+  for (const hours of [1, 12, 12]) {
+    moveClock(hours * HOURS);
+    await serveForAMinute(settings, gateway);
+    gateway.status = 202;
+    tries.push(gateway.texts.length);
+  }
+
+  expect(tries).toEqual([1, 1, 2]);
 });
