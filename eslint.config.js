@@ -35,6 +35,11 @@ const noPlatform = {
   importNames: ['Platform'],
   message: 'Platform differences belong in a device adapter.',
 };
+const noBarePressable = {
+  regex: '^react-native$',
+  importNamePattern: '^(Pressable|Button|Touchable\\w+)$',
+  message: 'Use Touchable, which takes a double tap as one.',
+};
 const pure = {
   regex: '^(node:|react$|react-native|@react-native|expo|@expo/)',
   message: 'This code is pure: it runs alike on a phone, in a browser and on the server.',
@@ -139,6 +144,13 @@ module.exports = defineConfig([
     common: everywhere,
     extra: (layer) => mobileExtras[layer] ?? [noPlatform],
   }),
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    ignores: ['apps/mobile/src/components/layout.tsx', ...TESTS],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [noBarePressable] }],
+    },
+  },
   {
     files: ['apps/mobile/{App.tsx,index.ts,src/**}', 'data/contracts/src/**'],
     ignores: ['**/*.web.*', ...TESTS],
