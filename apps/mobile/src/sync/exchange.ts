@@ -63,13 +63,12 @@ export async function exchange<Answer>(
     });
 
   if (stopped()) throw new Failure('cancelled');
-  if (!reply && attempt.signal.aborted) throw new Failure('timeout');
   if (reply && reply.status < 300) {
     caller.onReach(true);
     return reply.answer as Answer;
   }
-  const failure = refusalIn(reply?.answer);
-  caller.onReach(failure.code !== 'offline');
+  const failure = attempt.signal.aborted ? new Failure('timeout') : refusalIn(reply?.answer);
+  caller.onReach(!failure.unanswered);
   if (failure.code === 'unauthorized') caller.onUnauthorized?.(failure.details);
   throw failure;
 }

@@ -14,7 +14,6 @@ import { useSpoken } from '../shared/useSpoken';
 import { TransferProgress } from './TransferProgress';
 
 type Props = Readonly<{
-  draftKey?: string;
   file: DraftFile;
   /** Its draft is in the outbox, which shows the progress of all its files together. */
   locked?: boolean;

@@ -11,7 +11,6 @@ import { SubmissionStatus } from './SubmissionStatus';
 type Props = Readonly<{
   service: Service;
   onFieldsRefused(fields: FieldReasons): void;
-  onChange?(): void;
 }>;
 
 /** The Submit button, and what became of pressing it. */
