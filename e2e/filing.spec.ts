@@ -80,7 +80,8 @@ test('a field that the server refused keeps its error until it is changed', asyn
     return route.continue({ postData: { ...body, fields } });
   });
   await citizen.press(filing.submit);
-  await citizen.sees(form.summary);
+  await expect(citizen.text(problem.required)).toHaveCount(2);
+  await citizen.press(form.summary);
 
   await citizen.type(incidentPlace, 'Homs');
   await expect(entry(incidentPlace)).toHaveCount(0);

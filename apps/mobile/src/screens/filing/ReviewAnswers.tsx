@@ -1,3 +1,4 @@
+import { serviceForms } from '@complaints/contracts';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,13 +9,14 @@ import { problemText } from '../../components/form/useCheckedForm';
 import { Divider, Grow, Panel, Row } from '../../components/layout';
 import type { FilingDraft } from '../../domain/drafts';
 import { useTranslation } from '../../i18n/translation';
+import { problemsFor } from '../../validation/readForm';
 import { readServiceForm, uncheckedFields } from '../../validation/serviceForm';
 import { useAnswers } from '../shared/useAnswers';
 
 type Props = Readonly<{ draft: FilingDraft; onChange?(name: string): void }>;
 
 /** Every answer of a draft, with a flag on each one that could not be sent as it is. */
-export function ReviewAnswers({ draft: { service, values }, onChange }: Props) {
+export function ReviewAnswers({ draft: { service, values, refusal }, onChange }: Props) {
   const translation = useTranslation();
   const { t } = translation;
   const departments = useContent((content) => content.departments);
@@ -23,10 +25,13 @@ export function ReviewAnswers({ draft: { service, values }, onChange }: Props) {
     service,
     reading.ok ? reading.value : uncheckedFields(service, values)
   );
+  const problems = reading.ok
+    ? problemsFor(serviceForms[service], refusal?.fields ?? {})
+    : reading.problems;
   return (
     <Panel style={styles.panel}>
       {answers.map(({ name, kind, label, value }, index) => {
-        const problem = reading.ok ? undefined : reading.problems[name];
+        const problem = problems[name];
         const withdrawn = problem?.code === 'choose' && !!values[name];
         return (
           <Fragment key={name}>
