@@ -1,5 +1,8 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';
+import { checkForNews } from './src/application/news/backgroundCheck';
+import { defineBackgroundCheck } from './src/device/push/backgroundCheck';
 
+defineBackgroundCheck(checkForNews);
 registerRootComponent(App);

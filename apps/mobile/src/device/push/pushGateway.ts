@@ -7,12 +7,11 @@ type LocalPush = PushGateway & {
   deliver(push: Push): Promise<void>;
   /** What Android's settings call these notifications. Give it before `register`. */
   nameChannel(name: string): void;
-  clear(): Promise<void>;
-};
+} & Pick<typeof tray, 'permission' | 'askPermission' | 'withdraw' | 'clear'>;
 
 const receivers = new Set<(push: Push) => void>();
 
-/** The gateway with no vendor: the socket feeds `deliver`, so a closed app hears nothing. */
+/** The gateway with no vendor: the change feed and the background check call `deliver`. */
 export const localPush: LocalPush = {
   // The session token would name this phone to a vendor's gateway; here it goes nowhere.
   register: () => tray.prepare(),
@@ -26,5 +25,8 @@ export const localPush: LocalPush = {
     await tray.show(push);
   },
   nameChannel: tray.nameChannel,
+  permission: tray.permission,
+  askPermission: tray.askPermission,
+  withdraw: tray.withdraw,
   clear: tray.clear,
 };

@@ -27,19 +27,30 @@ export async function prepare(): Promise<void> {
     importance: Notifications.AndroidImportance.DEFAULT,
     lockscreenVisibility: Notifications.AndroidNotificationVisibility.SECRET,
   });
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
+export async function permission(): Promise<'granted' | 'askable' | 'denied'> {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return granted ? 'granted' : canAskAgain ? 'askable' : 'denied';
+}
+
+export async function askPermission(): Promise<void> {
+  await Notifications.requestPermissionsAsync();
+}
+
+/** It takes the place of the request's earlier one. */
 export async function show({ requestId, kind, text }: Push): Promise<void> {
-  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  if ((await permission()) !== 'granted') return;
   await Notifications.scheduleNotificationAsync({
+    identifier: requestId,
     content: { title: text, data: { requestId, kind, text } },
     trigger: { channelId: CHANNEL },
   });
 }
 
-/** The library holds the last tap, so one made before unlock reaches the first handler, once. */
+export const withdraw = (requestId: string) => Notifications.dismissNotificationAsync(requestId);
+
+/** The library holds the last tap, so one that launched the app reaches the first handler, once. */
 export function watchTaps(handler: (push: Push) => void): () => void {
   const open = (tap: Notifications.NotificationResponse) => {
     Notifications.clearLastNotificationResponse();

@@ -3,7 +3,15 @@ export function nameChannel(): void {}
 
 export async function prepare(): Promise<void> {}
 
+export async function permission(): Promise<'denied'> {
+  return 'denied';
+}
+
+export async function askPermission(): Promise<void> {}
+
 export async function show(): Promise<void> {}
+
+export async function withdraw(): Promise<void> {}
 
 export function watchTaps(): () => void {
   return () => {};

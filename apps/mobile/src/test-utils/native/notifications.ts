@@ -25,7 +25,11 @@ export const setNotificationChannelAsync = nativeCall((id, channel) => {
 
 export const setNotificationHandler = (handler) => void (state().notificationHandler = handler);
 
-export const scheduleNotificationAsync = nativeCall(async ({ content, trigger }) => {
+function dismiss(identifier) {
+  state().tray = state().tray.filter((shown) => shown.identifier !== identifier);
+}
+
+export const scheduleNotificationAsync = nativeCall(async ({ identifier, content, trigger }) => {
   if (!permission().granted) throw new Error('Notifications are not allowed.');
   // With no handler, a notification that arrives in the foreground is dropped.
   const shown =
@@ -34,8 +38,11 @@ export const scheduleNotificationAsync = nativeCall(async ({ content, trigger })
       : { shouldShowBanner: true, shouldShowList: true };
   if (!shown?.shouldShowList) return;
   const channel = state().channels.get(trigger?.channelId);
-  state().tray.push({ content, channel, banner: shown.shouldShowBanner });
+  dismiss(identifier);
+  state().tray.push({ identifier, content, channel, banner: shown.shouldShowBanner });
 });
+
+export const dismissNotificationAsync = nativeCall(dismiss);
 
 export const dismissAllNotificationsAsync = nativeCall(() => void (state().tray = []));
 
