@@ -1,12 +1,10 @@
-import { join } from 'node:path';
-
 import sharp from 'sharp';
 
 import { newPhone, PASSWORD } from './support/citizen';
 import { pdf, png, sidewaysPhoto } from './support/files';
 import { continueTo, fileRequest, fillForm, startForm, story, submit } from './support/filing';
-import { WEB_BUILD } from './support/standIn';
 import { expect, test } from './support/test';
+import { keepAppFilesOffline } from './support/tracking';
 
 // A browser has no biometrics, so the prompt between the code and Home does not appear here.
 test('1. registering leads to an empty list, which a restart opens again', async ({
@@ -101,7 +99,7 @@ test('6. an assignment arrives as a push, which opens the request', async ({
   await citizen.press(`Open: Update on request ${reference}`);
   await citizen.sees(citizen.words.meaning.underReview);
   await citizen.sees('Legal Affairs');
-  await citizen.sees(citizen.words.step.assigned);
+  await citizen.sees('Assigned to Legal Affairs');
 });
 
 test('7. a reply reaches the department and resumes the review', async ({ citizen, reviewer }) => {
@@ -129,21 +127,14 @@ test('8. a draft outlives an offline restart, and is sent once back online', asy
   context,
   page,
 }) => {
-  const { app, failure, field, filing, service } = citizen.words;
+  const { app, field, filing, outbox, service } = citizen.words;
   await citizen.register();
   await startForm(citizen, 'complaint');
   await context.setOffline(true);
   await fillForm.complaint(citizen);
   await citizen.sees(app.offline);
 
-  // A phone has the app's own files without a connection.
-  await context.route(
-    ({ pathname }) => pathname === '/' || /\.\w+$/.test(pathname),
-    (route) => {
-      const path = decodeURIComponent(new URL(route.request().url()).pathname);
-      return route.fulfill({ path: join(WEB_BUILD, path === '/' ? 'index.html' : path) });
-    }
-  );
+  await keepAppFilesOffline(context);
   // Nothing on the screen says when the last keystroke has been stored.
   await page.waitForTimeout(1500);
   await page.reload();
@@ -154,7 +145,7 @@ test('8. a draft outlives an offline restart, and is sent once back online', asy
   await continueTo(citizen, 'attachments');
   await continueTo(citizen, 'review');
   await citizen.press(filing.submit);
-  await citizen.sees(failure.offline);
+  await citizen.sees(outbox.offline);
   await citizen.sees(app.offline);
 
   await context.setOffline(false);
@@ -198,7 +189,7 @@ test('10. Request detail asks for capture to be blocked, and Help does not', asy
 });
 
 test('11. after a phone change, only the new number logs in', async ({ citizen }) => {
-  const { account, failure, signIn } = citizen.words;
+  const { account, failure, notice, signIn } = citizen.words;
   const phone = newPhone();
   await citizen.register();
   await citizen.openTab('Account');
@@ -207,7 +198,7 @@ test('11. after a phone change, only the new number logs in', async ({ citizen }
   await citizen.type(account.currentPassword, PASSWORD);
   await citizen.press(signIn.sendCode);
   await citizen.enterCode();
-  await citizen.sees(account.phoneChanged);
+  await citizen.sees(notice.phoneChanged);
   await citizen.press(account.logOut);
 
   await citizen.press(signIn.logIn);

@@ -1,6 +1,8 @@
 import { docx, pdf, png } from './support/files';
 import { fileRequest, story } from './support/filing';
+import { tap } from './support/tap';
 import { expect, test } from './support/test';
+import { rowOf } from './support/tracking';
 
 for (const [language, colorScheme, width] of [
   ['ar', 'light', 320],
@@ -90,7 +92,7 @@ for (const [language, colorScheme, width] of [
     await citizen.press(citizen.words.signIn.logIn);
     await citizen.askToLogIn(citizen.phone);
     await citizen.enterCode();
-    await citizen.press(new RegExp(inquiry));
+    await tap(rowOf(citizen, inquiry));
     await citizen.sees(answer);
   });
 }

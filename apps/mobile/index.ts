@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';
-import { checkForNews } from './src/application/news/backgroundCheck';
+import { checkForNews } from './src/application/tracking/backgroundCheck';
 import { defineBackgroundCheck } from './src/device/push/backgroundCheck';
 
 defineBackgroundCheck(checkForNews);

@@ -21,5 +21,7 @@ export async function readToldIds(): Promise<string[]> {
 }
 
 export function storeToldIds(ids: readonly string[]): Promise<void> {
-  return ids.length ? AsyncStorage.setItem(TOLD, JSON.stringify(ids)) : AsyncStorage.removeItem(TOLD);
+  return ids.length
+    ? AsyncStorage.setItem(TOLD, JSON.stringify(ids))
+    : AsyncStorage.removeItem(TOLD);
 }

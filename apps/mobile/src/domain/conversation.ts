@@ -1,19 +1,36 @@
-import type { Message, StatusEvent } from '@complaints/contracts';
+import { needsNote, type Attachment } from '@complaints/contracts';
 
+import type { MessageDraft } from './drafts';
 import { oldestFirst, type TrackedRequest } from './trackedRequests';
 
-export type Question = StatusEvent & { note: string };
+export type ChatEntry = Readonly<{
+  id: string;
+  from: 'citizen' | 'department' | 'question' | 'answer';
+  text: string;
+  files: readonly Attachment[];
+  /** The same instant as its notification has. */
+  at: string;
+  /** Set while it is in the outbox. */
+  unsent?: MessageDraft;
+}>;
 
-export type Said = Message | Question;
-
-export const timeOf = (said: Said) => ('sentAt' in said ? said.sentAt : said.at);
-
-export const isMine = (said: Said) => 'sentAt' in said && said.senderRole === 'citizen';
-
-/** The messages and the department's questions, which a reply answers, oldest first. */
-export function conversationOf({ messages, events }: TrackedRequest): Said[] {
-  const questions = events.filter(
-    (event): event is Question => event.toStatus === 'needsInfo' && !!event.note
-  );
-  return [...messages, ...questions].sort(oldestFirst(timeOf));
+/** The messages, with the department's questions and answer, oldest first; then the unsent. */
+export function conversationOf(
+  { messages, events }: Pick<TrackedRequest, 'messages' | 'events'>,
+  queued: readonly MessageDraft[]
+): ChatEntry[] {
+  const entries: ChatEntry[] = [];
+  for (const { id, senderRole, body, attachments, sentAt } of messages) {
+    entries.push({ id, from: senderRole, text: body, files: attachments, at: sentAt });
+  }
+  for (const { id, toStatus, note, attachments, at } of events) {
+    const from = toStatus === 'needsInfo' ? 'question' : 'answer';
+    if (note && needsNote(toStatus)) entries.push({ id, from, text: note, files: attachments, at });
+  }
+  entries.sort(oldestFirst(({ at }) => at));
+  for (const unsent of queued) {
+    if (messages.some(({ id }) => id === unsent.id)) continue;
+    entries.push({ id: unsent.id, from: 'citizen', text: unsent.text, files: [], at: '', unsent });
+  }
+  return entries;
 }

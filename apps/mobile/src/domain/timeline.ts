@@ -1,27 +1,29 @@
 import {
   decidedStatuses,
+  limits,
+  statuses,
   type RequestDetail,
   type Status,
   type StatusEvent,
 } from '@complaints/contracts';
 
-export type StepToCome = 'review' | 'answer' | 'closing';
+const DAY_MS = 24 * 60 * 60 * 1000;
 
-export const stepsToCome: Record<Status, readonly StepToCome[]> = {
+/** A newer server may send a status that this app does not know. */
+export const knownStatus = (status: Status) => (statuses.includes(status) ? status : 'unknown');
+
+export const stepsToCome: Partial<Record<Status, ('review' | 'answer' | 'closing')[]>> = {
   submitted: ['review', 'answer'],
   underReview: ['answer'],
   needsInfo: ['answer'],
   resolved: ['closing'],
   rejected: ['closing'],
-  closed: [],
 };
 
-export type StepName = Status | 'assigned' | 'reassigned' | 'resumed';
-
-export function nameOfStep({ fromStatus, toStatus }: StatusEvent): StepName {
+export function nameOfStep({ fromStatus, toStatus }: StatusEvent) {
   if (fromStatus === toStatus) return 'reassigned';
-  if (toStatus !== 'underReview') return toStatus;
-  return fromStatus === 'submitted' ? 'assigned' : 'resumed';
+  if (fromStatus === 'submitted' && toStatus === 'underReview') return 'assigned';
+  return knownStatus(toStatus);
 }
 
 /** The event whose note matters now: the answer, also once closed, or the open question. */
@@ -33,3 +35,6 @@ export function leadingEvent({
   // A reassignment repeats the status without the question.
   return events.filter((event) => wanted.includes(event.toStatus) && event.note).at(-1);
 }
+
+export const autoCloseTime = (answer: StatusEvent) =>
+  new Date(Date.parse(answer.at) + limits.autoCloseDays * DAY_MS);

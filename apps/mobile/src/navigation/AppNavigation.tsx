@@ -3,42 +3,54 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 
-import type { Push } from '../application/tracking/pushes';
-import { useIsOpen } from '../application/session/session';
+import { Grow } from '../components/layout';
 import { useTranslation } from '../i18n/translation';
-import { PushBanner } from '../screens/shared/PushBanner';
+import { NewsBanner, type FrontRoute } from '../screens/news/NewsBanner';
+import { ErrorBoundary } from '../screens/shared/ErrorBoundary';
 import { usePalette } from '../theme/palette';
 import { guardCapture } from './captureGuard';
 import type { RouteName, StackRoutes } from './routes';
-import { ScreenStack, useStage } from './ScreenStack';
+import { ScreenStack } from './ScreenStack';
+import { usePushNavigation } from './usePushNavigation';
 
-export function AppNavigation() {
+const screens = <ScreenStack />;
+
+function Navigation() {
   const { t, rtl } = useTranslation();
-  const container = useNavigationContainerRef();
-  const stage = useStage();
-  const open = useIsOpen();
-  const colors = { ...DefaultTheme.colors, background: usePalette().ground };
-  const guard = () => guardCapture(container.getCurrentRoute()?.name as RouteName | undefined);
-  const isInOpenChat = ({ kind, requestId }: Push) => {
-    const { name, params } = container.getCurrentRoute() ?? {};
-    return (
-      kind === 'message' &&
-      name === 'Chat' &&
-      (params as StackRoutes['Chat']).requestId === requestId
-    );
-  };
+  const container = useNavigationContainerRef<StackRoutes>();
+  const background = usePalette().ground;
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background]
+  );
+  const [routes, setRoutes] = useState<readonly FrontRoute[]>([]);
+  usePushNavigation(container, routes[0]?.name);
+
+  function onNavigated() {
+    guardCapture(container.getCurrentRoute()?.name as RouteName | undefined);
+    setRoutes((container.getRootState()?.routes ?? []) as FrontRoute[]);
+  }
   return (
     <NavigationContainer
       ref={container}
       direction={rtl ? 'rtl' : 'ltr'}
-      theme={{ ...DefaultTheme, colors }}
+      theme={theme}
       documentTitle={{ formatter: () => t('app.name') }}
-      onReady={guard}
-      onStateChange={guard}
+      onReady={onNavigated}
+      onStateChange={onNavigated}
     >
-      {stage === 'signedIn' && open && <PushBanner isOnScreen={isInOpenChat} />}
-      <ScreenStack />
+      <Grow>
+        {screens}
+        {routes[0]?.name === 'Tabs' && <NewsBanner route={routes.at(-1)!} />}
+      </Grow>
     </NavigationContainer>
   );
 }
+
+export const AppNavigation = () => (
+  <ErrorBoundary>
+    <Navigation />
+  </ErrorBoundary>
+);

@@ -13,6 +13,7 @@ import { ConfirmationScreen } from '../screens/filing/ConfirmationScreen';
 import { FilingScreen } from '../screens/filing/FilingScreen';
 import { SignInHelpScreen } from '../screens/help/HelpScreen';
 import { TutorialScreen } from '../screens/help/TutorialScreen';
+import { withErrorBoundary } from '../screens/shared/ErrorBoundary';
 import { BiometricOfferScreen, UnlockScreen } from '../screens/signIn/biometricScreens';
 import { ForgotPasswordScreen } from '../screens/signIn/ForgotPasswordScreen';
 import { LanguageScreen } from '../screens/signIn/LanguageScreen';
@@ -87,7 +88,7 @@ export function ScreenStack() {
   // A stage opens on its first screen. `initialRouteName` is read only when the stack mounts.
   const logIn = stage === 'signedOut' && <Stack.Screen name="LogIn" component={LogInScreen} />;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withErrorBoundary}>
       {mustLogIn && logIn}
       {stages[stage]}
       {!mustLogIn && logIn}

@@ -12,6 +12,7 @@ import { useTranslation } from '../i18n/translation';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ServicesScreen } from '../screens/filing/ServicesScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
+import { ErrorBoundary } from '../screens/shared/ErrorBoundary';
 import { OnceOpen } from '../screens/shared/OnceOpen';
 import { NotificationsScreen } from '../screens/tracking/NotificationsScreen';
 import { RequestListScreen } from '../screens/tracking/RequestListScreen';
@@ -71,7 +72,11 @@ function SectionBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const onceOpen = ({ children }: { children: ReactNode }) => <OnceOpen>{children}</OnceOpen>;
+type Layout = Readonly<{ children: ReactNode }>;
+
+const guarded = ({ children }: Layout) => <ErrorBoundary>{children}</ErrorBoundary>;
+
+const onceOpen = (layout: Layout) => <OnceOpen>{guarded(layout)}</OnceOpen>;
 
 export function SectionTabs() {
   return (
@@ -80,7 +85,7 @@ export function SectionTabs() {
       tabBar={(props) => <SectionBar {...props} />}
       detachInactiveScreens
     >
-      <Sections.Screen name="Requests" component={RequestListScreen} />
+      <Sections.Screen name="Requests" component={RequestListScreen} layout={guarded} />
       <Sections.Group screenLayout={onceOpen}>
         <Sections.Screen name="New" component={ServicesScreen} />
         <Sections.Screen name="Notifications" component={NotificationsScreen} />

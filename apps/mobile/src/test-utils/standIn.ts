@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
@@ -41,6 +41,20 @@ export function withStandIn(settings = {}) {
 
   const admin = (path, body?) => call(`/admin${path}`, { token: adminToken, body });
 
+  /** A reviewer's file. Gives its id. */
+  async function upload(requestId, { name, bytes }) {
+    const { fetch, Blob, Response } = outsideJest.globals;
+    // Node's own FormData, since the global one is the phone's.
+    const type = { 'content-type': 'application/x-www-form-urlencoded' };
+    const body = await new Response('', { headers: type }).formData();
+    body.set('id', randomUUID());
+    body.set('fileName', name);
+    body.set('file', new Blob([bytes]));
+    const headers = { authorization: `Bearer ${adminToken}` };
+    const url = `${standIn.address}/admin/requests/${requestId}/attachments`;
+    return (await (await fetch(url, { method: 'POST', headers, body })).json()).id;
+  }
+
   const standIn = {
     address: '',
     call,
@@ -57,11 +71,14 @@ export function withStandIn(settings = {}) {
       return { ...citizen, ...(await call('/auth/otp/verify', { body })) };
     },
     advanceClock: (advanceSeconds) => admin('/clock', { advanceSeconds }),
+    texts: async () => (await admin('/texts')).items,
     reviewer: {
       list: async () => (await admin('/requests')).items,
       read: (id) => admin(`/requests/${id}`),
       assign: (id, departmentId) => admin(`/requests/${id}/assign`, { departmentId }),
-      setStatus: (id, status, note?) => admin(`/requests/${id}/status`, { status, note }),
+      setStatus: (id, status, note?, attachmentIds?) =>
+        admin(`/requests/${id}/status`, { status, note, attachmentIds }),
+      upload,
       sendMessage: (id, body) => admin(`/requests/${id}/messages`, { body }),
     },
   };

@@ -14,10 +14,11 @@ const light = {
   actionTint: '#e0f0e8',
   alarm: '#c0262d',
   attention: '#845400',
+  progress: '#1d5c96',
 };
 
 export type Palette = typeof light;
-export type Tone = 'ink' | 'mutedInk' | 'action' | 'onAction' | 'alarm' | 'attention';
+export type Tone = 'ink' | 'mutedInk' | 'action' | 'onAction' | 'alarm' | 'attention' | 'progress';
 
 const dark: Palette = {
   ground: '#121212',
@@ -33,9 +34,16 @@ const dark: Palette = {
   actionTint: '#102a21',
   alarm: '#ff8589',
   attention: '#e8b659',
+  progress: '#8ab8ee',
 };
 
 export const palettes = { light, dark };
+
+const neutralLight = { ...light, action: light.ink, actionTint: '#e8e6e2' };
+const neutralDark = { ...dark, action: dark.ink, actionTint: '#333333' };
+
+/** For where the accent would read as good news. */
+export const withoutGreen = (palette: Palette) => (palette === dark ? neutralDark : neutralLight);
 
 export const PaletteContext = createContext(light);
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { palettes, usePalette, type Palette } from './palette';
+import { usePalette, type Palette } from './palette';
 
 function stylesOf(palette: Palette) {
   function stylesFor<Property extends string>(property: Property) {
@@ -16,10 +16,11 @@ function stylesOf(palette: Palette) {
   };
 }
 
-const light = stylesOf(palettes.light);
-const dark = stylesOf(palettes.dark);
+const made = new Map<Palette, ReturnType<typeof stylesOf>>();
 
 /** The palette as ready-made styles, for parts that a screen draws by the dozen. */
 export function usePaletteStyles() {
-  return usePalette() === palettes.dark ? dark : light;
+  const palette = usePalette();
+  if (!made.has(palette)) made.set(palette, stylesOf(palette));
+  return made.get(palette)!;
 }

@@ -3,9 +3,11 @@ import { loadServerClock } from '../../db/storedClock';
 import { readStoredSession } from '../../db/storedSession';
 import { watchForeground, watchNetwork } from '../../device/network/network';
 import { recoverPickedFiles } from '../../device/media/pickers';
+import { whenInForeground } from '../../device/push/backgroundCheck';
 import { sweepPlainFiles } from '../../device/storage/plainFiles';
 import { ignoreFailure } from '../../domain/failure';
 import { loadContent } from '../content';
+import { watchNews } from '../tracking/backgroundCheck';
 import { resumeLogouts } from '../outbox/logouts';
 import { loadPreferences } from '../preferences';
 import { probe, requireOnline, setOnline, useConnection } from './connection';
@@ -23,6 +25,7 @@ export function watchDevice(): () => void {
   const stops = [
     watchNetwork((connected) => (connected ? void probe() : setOnline(false))),
     watchForeground(wake),
+    watchNews(),
     useConnection.subscribe(({ online }) => online && wake()),
   ];
   return () => stops.forEach((stop) => stop());
@@ -30,6 +33,7 @@ export function watchDevice(): () => void {
 
 /** Opens what is on the phone, with no wait for the network. Also the Retry after a failure. */
 export async function launch(): Promise<void> {
+  await whenInForeground();
   const { unopened } = useSession.getState();
   if (unopened) return enterAccount(unopened.id, unopened.token);
   try {

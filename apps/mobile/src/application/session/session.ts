@@ -10,6 +10,7 @@ import { DatabaseInUse } from '../../device/storage/database';
 import { sweepPlainFiles } from '../../device/storage/plainFiles';
 import { ignoreFailure } from '../../domain/failure';
 import { adoptRecoveredFiles } from '../filing/draftFiles';
+import { forgetNews } from '../tracking/backgroundCheck';
 import { queueLogout } from '../outbox/logouts';
 import { leaveNotice, type AccountNotice } from '../signIn/notice';
 import { useOpenAccount, type Account } from './openAccount';
@@ -68,6 +69,7 @@ async function cleanUp(account: Account | null, deleted: boolean): Promise<void>
     // Before the token goes, so that after a kill the server can say it again.
     await account.storage.closeDrafts();
     await eraseAccountStorage(account.id).catch(ignoreFailure);
+    await forgetNews();
   }
   await Promise.allSettled([
     storeSession(null),
@@ -92,5 +94,6 @@ export async function endSession(notice: AccountNotice | null): Promise<void> {
 export async function logOut(): Promise<void> {
   const session = useOpenAccount.getState().account ?? useSession.getState().unopened;
   if (session) cleaningUp = Promise.all([cleaningUp, queueLogout(session.token)]);
+  cleaningUp = Promise.all([cleaningUp, forgetNews()]);
   await endSession(null);
 }

@@ -9,6 +9,7 @@ import {
 import { canUseBiometrics } from '../../device/security/biometrics';
 import { asFailure, Failure } from '../../domain/failure';
 import { serverNow } from '../../domain/serverClock';
+import { renewNewsToken } from '../tracking/backgroundCheck';
 import { publicApi, requireOnline } from '../session/connection';
 import { openAccount } from '../session/openAccount';
 import { noteUser, refreshProfile, useProfile } from '../session/profile';
@@ -109,7 +110,7 @@ async function spend(
     return { outcome: 'resetAllowed', ...(await verify<'reset'>(body, signal)) };
   }
   if (challenge.purpose === 'changePhone') {
-    noteUser((await verify<'changePhone'>(body, signal)).user);
+    noteUser((await verify<'changePhone'>(body, signal).finally(renewNewsToken)).user);
     leaveNotice('phoneChanged');
   } else if (challenge.purpose === 'delete') {
     await verify<'delete'>(body, signal);

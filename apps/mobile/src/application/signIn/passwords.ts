@@ -1,6 +1,7 @@
 import type { Clean, ErrorCode, PasswordChangeBody, ResetConfirmBody } from '@complaints/contracts';
 
 import { asFailure } from '../../domain/failure';
+import { renewNewsToken } from '../tracking/backgroundCheck';
 import { publicApi, requireOnline } from '../session/connection';
 import { openAccount } from '../session/openAccount';
 import { logOut } from '../session/session';
@@ -44,7 +45,7 @@ export function finishPasswordReset(body: Clean<typeof ResetConfirmBody>, signal
 
 export function changePassword(body: Clean<typeof PasswordChangeBody>, signal?: AbortSignal) {
   return savePassword({
-    send: () => openAccount().api.changePassword(body, signal),
+    send: () => openAccount().api.changePassword(body, signal).finally(renewNewsToken),
     done: 'passwordChanged',
     inDoubt: 'passwordMayHaveChanged',
     refusalOfRepeat: 'wrongCredentials',

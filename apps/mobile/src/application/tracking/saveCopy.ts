@@ -1,7 +1,6 @@
 import { fileMimes, type RequestSummary } from '@complaints/contracts';
 
 import { shareFile } from '../../device/storage/plainFiles';
-import { joinBytes } from '../../domain/bytes';
 import { download } from '../../sync/download';
 import { openAccount } from '../session/openAccount';
 
@@ -11,10 +10,7 @@ export async function saveCopy(
   signal: AbortSignal
 ): Promise<void> {
   const account = openAccount();
-  const parts: Uint8Array[] = [];
-  await download(
-    { ...account.caller, ended: AbortSignal.any([account.signal, signal]) },
-    { path: `/requests/${id}/copy`, mime: fileMimes.pdf, onBytes: (bytes) => parts.push(bytes) }
-  );
-  await shareFile(joinBytes(parts), `${refNo}.pdf`, fileMimes.pdf);
+  const caller = { ...account.caller, ended: AbortSignal.any([account.signal, signal]) };
+  const { bytes } = await download(caller, { path: `/requests/${id}/copy`, mime: fileMimes.pdf });
+  await shareFile(bytes, `${refNo}.pdf`, fileMimes.pdf);
 }

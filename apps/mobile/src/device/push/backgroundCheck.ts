@@ -1,8 +1,4 @@
-import {
-  BackgroundTaskResult,
-  registerTaskAsync,
-  unregisterTaskAsync,
-} from 'expo-background-task';
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';

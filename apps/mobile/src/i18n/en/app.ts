@@ -15,8 +15,6 @@ export const app = {
     matches: 'Matches: %{found}',
     noMatches: 'Nothing matches. Try fewer letters.',
     offline: 'You are offline.',
-    outOfDate: 'What you see may be out of date.',
-    lastSynced: 'Offline. Last updated %{time}',
     notSaved: 'Your latest changes could not be saved on this phone. Free some space.',
     rooted:
       'This phone appears to be rooted or jailbroken. Other apps may be able to read your data.',

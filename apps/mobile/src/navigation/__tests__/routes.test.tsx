@@ -193,16 +193,19 @@ test('acceptance check 1: registering leads to the biometric offer, then to the 
 
 test('acceptance check 6: a tapped push opens its request, also from a closed app', async () => {
   const requestId = await signInAndFile();
-  await app.openAccount().socket.whenConnected();
+  await app.synced();
+  await app.askToNotify();
   await standIn.reviewer.assign(requestId, defaultDepartments[1].id);
   await eventually(() => expect(phone.state.tray).toHaveLength(1));
 
-  phone.tapNotification();
+  const [shown] = phone.state.tray;
+  phone.tapNotification(shown);
   await reach('RequestDetail');
   expect(navigation.getCurrentRoute().params).toEqual({ requestId });
+  await eventually(() => expect(phone.state.tray).toEqual([]));
 
   await app.kill();
-  phone.tapNotification();
+  phone.tapNotification(shown);
   await showApp();
   await reach('RequestDetail');
   expect(navigation.getCurrentRoute().params).toEqual({ requestId });

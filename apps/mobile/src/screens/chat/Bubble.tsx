@@ -1,75 +1,65 @@
-import type { Message } from '@complaints/contracts';
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Panel, Row } from '../../components/layout';
-import type { Question } from '../../domain/conversation';
-import type { MessageDraft } from '../../domain/drafts';
-import { useTranslation } from '../../i18n/translation';
-import { usePalette } from '../../theme/palette';
+import type { ChatEntry } from '../../domain/conversation';
+import { useTranslation, type TranslationKey } from '../../i18n/translation';
+import { GAP } from '../../theme/metrics';
+import { usePaletteStyles } from '../../theme/paletteStyles';
 import { SentFile } from '../files/SentFile';
 import { UnsentMessage } from '../outbox/UnsentMessage';
 
-type Props = Readonly<{ mine?: boolean; from?: string; text: string; children: ReactNode }>;
+const senders: Partial<Record<ChatEntry['from'], TranslationKey>> = {
+  citizen: 'chat.you',
+  question: 'tracking.question',
+  answer: 'tracking.answer',
+};
 
-function Bubble({ mine, from, text, children }: Props) {
-  const { t } = useTranslation();
-  const backgroundColor = usePalette().actionTint;
+export const senderOf = ({ from }: ChatEntry) => senders[from] ?? 'chat.department';
+
+export function Bubble({ entry }: Readonly<{ entry: ChatEntry }>) {
+  const { t, moment } = useTranslation();
+  const { fill } = usePaletteStyles();
+  const { from, text, files, at, unsent } = entry;
+  const mine = from === 'citizen';
+  const wide = files.length > 0 || !!unsent;
   return (
-    <Panel style={[styles.bubble, mine && { backgroundColor, alignSelf: 'flex-end' }]}>
-      <AppText size="tag" tone="mutedInk">
-        {from ?? t(mine ? 'chat.you' : 'chat.department')}
+    <Panel
+      style={[
+        styles.bubble,
+        mine ? [styles.mine, fill.actionTint] : styles.theirs,
+        wide && styles.wide,
+      ]}
+    >
+      <AppText size="tag" tone={from === 'question' ? 'attention' : 'mutedInk'}>
+        {t(senderOf(entry))}
       </AppText>
       {text !== '' && (
         <AppText typed selectable>
           {text}
         </AppText>
       )}
-      {children}
+      {files.map((file) => (
+        <SentFile key={file.id} file={file} />
+      ))}
+      {unsent ? (
+        <UnsentMessage key={unsent.id} draft={unsent} />
+      ) : (
+        <Row wrap>
+          {(mine ? [moment(at), t('chat.sent')] : [moment(at)]).map((note) => (
+            <AppText key={note} size="detail" tone="mutedInk">
+              {note}
+            </AppText>
+          ))}
+        </Row>
+      )}
     </Panel>
   );
 }
 
-export function SentBubble({ message }: Readonly<{ message: Message }>) {
-  const { t, moment } = useTranslation();
-  const mine = message.senderRole === 'citizen';
-  return (
-    <Bubble mine={mine} text={message.body}>
-      {message.attachments.map((file) => (
-        <SentFile key={file.id} file={file} />
-      ))}
-      <Row wrap>
-        <AppText size="detail" tone="mutedInk">
-          {moment(message.sentAt)}
-        </AppText>
-        {mine && (
-          <AppText size="detail" tone="mutedInk">
-            {t('chat.sent')}
-          </AppText>
-        )}
-      </Row>
-    </Bubble>
-  );
-}
-
-export function QuestionBubble({ question }: Readonly<{ question: Question }>) {
-  const { t, moment } = useTranslation();
-  return (
-    <Bubble from={t('tracking.question')} text={question.note}>
-      <AppText size="detail" tone="mutedInk">
-        {moment(question.at)}
-      </AppText>
-    </Bubble>
-  );
-}
-
-export function UnsentBubble({ draft }: Readonly<{ draft: MessageDraft }>) {
-  return (
-    <Bubble mine text={draft.text}>
-      <UnsentMessage draft={draft} />
-    </Bubble>
-  );
-}
-
-const styles = StyleSheet.create({ bubble: { width: '88%', padding: 12, gap: 4 } });
+const styles = StyleSheet.create({
+  bubble: { maxWidth: '88%', marginBottom: 8, paddingHorizontal: GAP, paddingVertical: 8, gap: 2 },
+  theirs: { alignSelf: 'flex-start', borderTopStartRadius: 4 },
+  mine: { alignSelf: 'flex-end', borderTopEndRadius: 4 },
+  wide: { width: '88%', gap: 6 },
+});

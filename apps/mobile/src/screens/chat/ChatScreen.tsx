@@ -1,96 +1,67 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useUnsentMessages } from '../../application/outbox/messages';
 import { followRequest, useRequest } from '../../application/tracking/requests';
 import { AppText } from '../../components/AppText';
-import { Page } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
-import { conversationOf, isMine, type Said } from '../../domain/conversation';
-import type { MessageDraft } from '../../domain/drafts';
-import { unreadOf } from '../../domain/trackedRequests';
+import { Row } from '../../components/layout';
+import { ReferenceNumber } from '../../components/ReferenceNumber';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDepartmentName } from '../shared/useDepartmentName';
-import { useMarkRead } from '../shared/useMarkRead';
-import { SyncState } from '../tracking/SyncState';
-import { QuestionBubble, SentBubble, UnsentBubble } from './Bubble';
-import { ChatPrompt } from './ChatPrompt';
+import { GUTTER } from '../../theme/metrics';
+import { usePaletteStyles } from '../../theme/paletteStyles';
+import { useRequestTitle } from '../services/useRequestTitle';
+import { RequestPage } from '../tracking/RequestPage';
+import { useIsCopyWhole } from '../tracking/SyncBar';
 import { Composer } from './Composer';
-import { useFollowedEnd } from './useFollowedEnd';
-import { useSeenUpTo } from './useSeenUpTo';
-import { useSpokenArrivals } from './useSpokenArrivals';
+import { MessageList } from './MessageList';
 
-const keepAtBottom = { startRenderingFromBottom: true };
-
-type Entry = Said | MessageDraft;
-
-function renderEntry({ item }: { item: Entry }) {
-  if ('kind' in item) return <UnsentBubble draft={item} />;
-  return 'sentAt' in item ? <SentBubble message={item} /> : <QuestionBubble question={item} />;
+/** The page ends at the home bar, so nothing needs measuring, which goes wrong during a push. */
+function useAboveKeyboard() {
+  const { height } = useReanimatedKeyboardAnimation();
+  const { bottom } = useSafeAreaInsets();
+  return useAnimatedStyle(() => ({ paddingBottom: Math.max(0, -height.value - bottom) }));
 }
 
-export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
+export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { t } = useTranslation();
+  const { edge } = usePaletteStyles();
   const { requestId } = route.params;
-  const department = useDepartmentName();
   const request = useRequest(requestId);
-  const unread = unreadOf(request, 'message').length;
-  const queued = useUnsentMessages(requestId);
-  const { seenUpTo, noteSeen, viewabilityConfigCallbackPairs } = useSeenUpTo();
-  useMarkRead(requestId, 'message', seenUpTo);
+  const { name, subject } = useRequestTitle(request);
+  const aboveKeyboard = useAboveKeyboard();
+  // Only a whole copy knows the first unread message, so the list opens again once it is.
+  const whole = useIsCopyWhole();
   useEffect(() => followRequest(requestId), [requestId]);
-
-  const said = useMemo(() => (request ? conversationOf(request) : []), [request]);
-  useSpokenArrivals(said);
-  const unsent = queued.filter((draft) => !said.some(({ id }) => id === draft.id));
-  const entries = [...said, ...unsent];
-  const { goTo, ...followingEnd } = useFollowedEnd<Entry>({
-    final: entries.at(-1),
-    ownId: unsent.at(-1)?.id,
-    onFollowed: noteSeen,
-  });
-
-  const theirLatest = request?.messages.filter((message) => !isMine(message)).at(-1);
-  const unseen = unread > 0 && theirLatest && theirLatest.sentAt > seenUpTo;
-  async function show(item: Said) {
-    await goTo(item);
-    // The list reports by position, so it misses an entry that took the place of one in view.
-    noteSeen(item);
-  }
   return (
-    <Page title={`${t('chat.title')} ${request?.refNo ?? ''}`} onBack={navigation.goBack} fixed>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.chat}>
-        <PagedList
-          {...followingEnd}
-          viewabilityConfigCallbackPairs={viewabilityConfigCallbackPairs}
-          data={entries}
-          renderItem={renderEntry}
-          maintainVisibleContentPosition={keepAtBottom}
-          ListHeaderComponent={
-            <>
-              {request?.departmentId && (
-                <AppText size="detail" tone="mutedInk" centred>
-                  {t('chat.writingTo', { department: department(request.departmentId) })}
-                </AppText>
-              )}
-            </>
-          }
-          ListEmptyComponent={
-            <AppText tone="mutedInk" centred>
-              {t('chat.empty')}
+    <RequestPage request={request} title={t('chat.title')}>
+      {request && (
+        <Animated.View testID="chat" style={[styles.chat, aboveKeyboard]}>
+          <Row wrap style={[styles.about, edge.divider]}>
+            <AppText size="tag" numberOfLines={2}>
+              {subject ? `${name} · \u2068${subject}\u2069` : name}
             </AppText>
-          }
-        />
-        <SyncState />
-        {unseen && (
-          <ChatPrompt label={t('notifications.message')} onPress={() => show(theirLatest)} />
-        )}
-        {request && <Composer request={request} />}
-      </KeyboardAvoidingView>
-    </Page>
+            <ReferenceNumber size="detail" tone="mutedInk">
+              {request.refNo}
+            </ReferenceNumber>
+          </Row>
+          <MessageList key={String(whole)} request={request} />
+          <Composer request={request} />
+        </Animated.View>
+      )}
+    </RequestPage>
   );
 }
 
-const styles = StyleSheet.create({ chat: { flex: 1 } });
+const styles = StyleSheet.create({
+  chat: { flex: 1 },
+  about: {
+    justifyContent: 'space-between',
+    rowGap: 0,
+    paddingHorizontal: GUTTER,
+    paddingBottom: 8,
+    borderBottomWidth: 1,
+  },
+});

@@ -1,6 +1,6 @@
 import { chatBlock, countCharacters, limits, tidyText } from '@complaints/contracts';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
 import {
   beginMessage,
@@ -19,7 +19,7 @@ import { asFailure, type Failure } from '../../domain/failure';
 import type { TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import { DraftFileRow } from '../outbox/DraftFileRow';
-import { FileAdder } from '../files/FileAdder';
+import { FileSourceSheet } from '../files/FileSourceSheet';
 import { NotQueuedNotice } from '../outbox/NotQueuedNotice';
 import { PickNotices } from '../outbox/PickNotices';
 
@@ -27,6 +27,7 @@ export function Composer({ request }: Readonly<{ request: TrackedRequest }>) {
   const { t } = useTranslation();
   const [attaching, setAttaching] = useState(false);
   const box = useRef<TextInput>(null);
+  const tray = useRef<ScrollView>(null);
   const draft = useComposedMessage(request.id);
   const [failure, setFailure] = useState<Failure | null>(null);
   useEffect(() => beginMessage(request.id), [request.id]);
@@ -37,19 +38,29 @@ export function Composer({ request }: Readonly<{ request: TrackedRequest }>) {
   const tooMany = draft.files.length > limits.filesPerMessage;
   const hasContent = length + draft.files.length > 0 || isPreparing(draft);
   const sendable = !block && hasContent && !tooMany && length <= limits.messageLength;
-  // The button just pressed is about to go, and would take the screen reader's place with it.
-  const closeTray = () => {
+  // They are listed first, and the files may have been scrolled past them.
+  const showRefusals = () =>
+    draft.pendingFiles.some(({ refusal }) => refusal) &&
+    tray.current?.scrollTo({ y: 0, animated: false });
+  const openSheet = () => {
+    Keyboard.dismiss();
+    setAttaching(true);
+  };
+  // The button just pressed goes or is disabled, and would take the screen reader's place with it.
+  const closeSheet = () => {
     setAttaching(false);
     moveFocusTo(box.current);
   };
   const send = () => {
-    closeTray();
+    moveFocusTo(box.current);
     setFailure(null);
     sendMessage(draft.id).catch((error) => setFailure(asFailure(error)));
   };
   return (
     <View style={styles.composer}>
       <ScrollView
+        ref={tray}
+        onContentSizeChange={showRefusals}
         keyboardShouldPersistTaps="handled"
         style={styles.tray}
         contentContainerStyle={styles.files}
@@ -63,14 +74,14 @@ export function Composer({ request }: Readonly<{ request: TrackedRequest }>) {
         {draft.files.map((file) => (
           <DraftFileRow key={file.id} file={file} />
         ))}
-        {attaching && !block && <FileAdder draftKey={draft.id} onChoose={closeTray} />}
       </ScrollView>
+      {attaching && !block && <FileSourceSheet draftKey={draft.id} onClose={closeSheet} />}
       <Row style={styles.row}>
         <IconButton
-          icon={attaching ? 'chevron-down' : 'paperclip'}
+          icon="paperclip"
           label={t('chat.attach')}
           disabled={!!block}
-          onPress={() => setAttaching(!attaching)}
+          onPress={openSheet}
         />
         <InputBox
           ref={box}

@@ -1,63 +1,55 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
+
+import type { ChatEntry } from '../../domain/conversation';
 
 const NEAR_THE_END = 40;
 
-type Setup<Item> = Readonly<{
-  final: Item | undefined;
-  /** The entry that the reader wrote last. Each new one returns to the end. */
-  ownId: string | undefined;
-  onFollowed(final: Item): void;
-}>;
-
-/** A list's props, which keep its end in view as it grows, unless the reader has scrolled back. */
-export function useFollowedEnd<Item extends { id: string }>({
-  final,
-  ownId,
-  onFollowed,
-}: Setup<Item>) {
-  const ref = useRef<FlashListRef<Item>>(null);
-  const following = useRef(true);
-  const last = useRef({ offset: 0, room: 0 });
+/**
+ * Keeps the end of the chat in view for a reader who is there, or has just written. It lets go
+ * when they scroll back, or when so much arrives that following would take away what they read.
+ */
+export function useFollowedEnd(
+  list: RefObject<FlashListRef<ChatEntry> | null>,
+  entries: readonly ChatEntry[],
+  opensAtEnd: boolean
+) {
+  const theirs = entries.findLast(({ from }) => from !== 'citizen')?.id;
+  const written = entries.at(-1)?.unsent?.id;
+  const following = useRef(opensAtEnd);
+  /** Their latest entry when the reader last asked for the end. */
+  const expected = useRef(opensAtEnd ? theirs : undefined);
+  const size = useRef({ offset: 0, room: 0, content: 0 });
 
   function follow() {
-    if (following.current) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    if (following.current) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
-  function goToEnd() {
-    following.current = true;
+  const onWritten = useEffectEvent(() => {
+    [following.current, expected.current] = [true, theirs];
     follow();
-  }
-
-  async function goTo(item: Item) {
-    const data = ref.current?.props.data ?? [];
-    if (item === data.at(-1)) return goToEnd();
-    following.current = false;
-    await ref.current?.scrollToIndex({ index: data.indexOf(item) });
-  }
-
-  const onWritten = useEffectEvent(goToEnd);
-  useEffect(() => {
-    if (ownId) onWritten();
-  }, [ownId]);
-
-  // A fresh page that replaces the stored one changes the end, but maybe not the size.
-  const onNewEnd = useEffectEvent(() => {
-    follow();
-    if (final && following.current) onFollowed(final);
   });
-  useEffect(() => onNewEnd(), [final?.id]);
+  useLayoutEffect(() => void (written && onWritten()), [written]);
 
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const [offset, room] = [contentOffset.y, layoutMeasurement.height];
-    // The list also slips back by itself when a banner or the keyboard leaves it more room.
-    const scrolledBack = last.current.offset - offset > Math.max(0, room - last.current.room);
-    if (contentSize.height - room - offset < NEAR_THE_END) following.current = true;
-    else if (scrolledBack) following.current = false;
-    last.current = { offset, room };
-  }
-
-  return { goTo, ref, onScroll, onLayout: follow, onContentSizeChange: follow };
+  return {
+    onLayout({ nativeEvent }: LayoutChangeEvent) {
+      size.current.room = nativeEvent.layout.height;
+      follow();
+    },
+    onContentSizeChange(_width: number, height: number) {
+      const { room, content } = size.current;
+      if (height <= room) following.current = true;
+      else if (theirs !== expected.current && height - content > room / 2)
+        following.current = false;
+      size.current.content = height;
+      follow();
+    },
+    onScroll({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent) {
+      if (contentSize.height - layoutMeasurement.height - y < NEAR_THE_END)
+        following.current = true;
+      else if (y < size.current.offset) following.current = false;
+      size.current.offset = y;
+    },
+  };
 }

@@ -1,29 +1,26 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { announce } from '../../device/ui/screenReader';
-import { isMine, timeOf, type Said } from '../../domain/conversation';
+import type { ChatEntry } from '../../domain/conversation';
 import { useTranslation } from '../../i18n/translation';
+import { senderOf } from './Bubble';
 
-/** Speaks all that arrives, and that one's own was sent, but not what was there before. */
-export function useSpokenArrivals(conversation: readonly Said[] | undefined) {
+/** Beyond this many at once, their number is spoken instead. */
+const SPOKEN_IN_FULL = 5;
+
+/** Speaks what arrives, and that one's own was sent, but not what was there before. */
+export function useSpokenArrivals(entries: readonly ChatEntry[], onScreen: boolean) {
   const { t } = useTranslation();
-  const heard = useRef<readonly Said[]>(undefined);
-
-  function wordsFor(said: Said) {
-    if (isMine(said)) return t('chat.sent');
-    if ('sentAt' in said) return `${t('chat.department')}: ${said.body}`;
-    return `${t('tracking.question')}: ${said.note}`;
-  }
-
-  const speak = useEffectEvent(() => {
-    const before = heard.current;
-    heard.current = conversation;
-    if (!before || !conversation) return;
-    const known = new Set(before.map(({ id }) => id));
-    // Older pages are not news. Messages and questions are fetched apart, so may come out of turn.
-    const since = before.find((said) => 'sentAt' in said)?.sentAt ?? '';
-    const arrived = conversation.filter((said) => !known.has(said.id) && timeOf(said) > since);
-    for (const said of arrived) announce(wordsFor(said));
-  });
-  useEffect(() => speak(), [conversation]);
+  const heard = useRef(entries);
+  useEffect(() => {
+    if (!onScreen || heard.current === entries) return;
+    const known = new Set(heard.current.map(({ at }) => at));
+    const arrived = entries.filter(({ at }) => at && !known.has(at));
+    heard.current = entries;
+    if (arrived.length > SPOKEN_IN_FULL)
+      return announce(t('chat.unread', { count: arrived.length }));
+    for (const entry of arrived) {
+      announce(entry.from === 'citizen' ? t('chat.sent') : `${t(senderOf(entry))}: ${entry.text}`);
+    }
+  }, [entries, onScreen, t]);
 }

@@ -14,9 +14,11 @@ import { ReferenceNumber } from '../../components/ReferenceNumber';
 import { announce } from '../../device/ui/screenReader';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
+import { NotificationOffer, TextOffer } from '../news/UpdateOffers';
 import { ServiceDrawing } from '../services/ServiceDrawing';
 import { useRequestTitle } from '../services/useRequestTitle';
 import { useAction } from '../shared/useAction';
+import { SaveCopyButton } from '../tracking/SaveCopyButton';
 
 const nextSteps = [
   ['assigned', 'progress-clock'],
@@ -79,6 +81,8 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
         />
       </Panel>
       <FailureNotice {...copying} />
+      <NotificationOffer />
+      <TextOffer refNo={refNo} />
       <View style={styles.next}>
         <AppText role="heading" size="strong">
           {t('filing.whatNext')}
@@ -90,6 +94,7 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
           </Row>
         ))}
       </View>
+      {request && <SaveCopyButton request={request} />}
     </Page>
   );
 }

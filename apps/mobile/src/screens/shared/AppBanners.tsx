@@ -1,5 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { useConnection } from '../../application/session/connection';
 import { isRooted } from '../../application/deviceActions';
@@ -7,34 +9,36 @@ import { saveAllDrafts, useDrafts } from '../../application/filing/drafts';
 import { ActionButton, IconButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { AppIcon, type IconName } from '../../components/AppIcon';
-import { Grow, Row, Touchable } from '../../components/layout';
+import { Grow, Row } from '../../components/layout';
 import { announce } from '../../device/ui/screenReader';
 import { ignoreFailure } from '../../domain/failure';
 import { useTranslation } from '../../i18n/translation';
 import { GUTTER } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
-type Props = Readonly<{ icon: IconName; text: string; onOpen?(): void; children?: ReactNode }>;
+const useOwnNotices = create(() => ({ count: 0 }));
 
-export function Banner({ icon, text, onOpen, children }: Props) {
-  const { t } = useTranslation();
-  useEffect(() => announce(text), [text]);
-  const words = (
-    <AppText size="tag" tone={onOpen ? 'action' : 'ink'}>
-      {text}
-    </AppText>
+/** For a screen that says by itself that it is offline, so that no banner pushes it down. */
+export function useOwnOfflineNotice(): void {
+  useFocusEffect(
+    useCallback(() => {
+      const add = (step: number) =>
+        useOwnNotices.setState(({ count }) => ({ count: count + step }));
+      add(1);
+      return () => add(-1);
+    }, [])
   );
+}
+
+type Props = Readonly<{ icon: IconName; text: string; children?: ReactNode }>;
+
+function Banner({ icon, text, children }: Props) {
+  useEffect(() => announce(text), [text]);
   return (
     <Row style={[styles.banner, { backgroundColor: usePalette().panel }]}>
       <AppIcon name={icon} tone="attention" />
       <Grow>
-        {onOpen ? (
-          <Touchable aria-label={`${t('files.open')}: ${text}`} onPress={onOpen}>
-            {words}
-          </Touchable>
-        ) : (
-          words
-        )}
+        <AppText size="tag">{text}</AppText>
       </Grow>
       {children}
     </Row>
@@ -45,12 +49,13 @@ export function Banner({ icon, text, onOpen, children }: Props) {
 export function AppBanners() {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.online);
+  const toldBelow = useOwnNotices(({ count }) => count > 0);
   const saveFailed = useDrafts(({ unsaved }) => unsaved.length > 0);
   const [rooted, setRooted] = useState(false);
   useEffect(() => void isRooted().then(setRooted), []);
   return (
     <>
-      {!online && <Banner icon="cloud-off-outline" text={t('app.offline')} />}
+      {!online && !toldBelow && <Banner icon="cloud-off-outline" text={t('app.offline')} />}
       {saveFailed && (
         <Banner icon="alert-outline" text={t('app.notSaved')}>
           <ActionButton

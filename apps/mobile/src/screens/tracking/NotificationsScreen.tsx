@@ -1,49 +1,62 @@
-import { notificationTitle } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { refresh } from '../../application/tracking/pull';
 import { useRequest, useRequests } from '../../application/tracking/requests';
-import { AppText } from '../../components/AppText';
 import { AppIcon } from '../../components/AppIcon';
+import { AppText } from '../../components/AppText';
+import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { Grow, Panel, Row, Touchable } from '../../components/layout';
 import { Page } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
-import { IllustratedMessage } from '../../components/IllustratedMessage';
-import { referenceOnOwnLine } from '../../domain/textDirection';
+import { ReferenceNumber } from '../../components/ReferenceNumber';
 import { oldestFirst, type Update } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
-import { SyncState } from './SyncState';
+import { GAP } from '../../theme/metrics';
+import { usePaletteStyles } from '../../theme/paletteStyles';
+import { useRequestTitle } from '../services/useRequestTitle';
+import { NewestFirstList } from './NewestFirstList';
+import { useStepOf } from './Timeline';
 
 function NotificationRow({ requestId, kind, read, at }: Update) {
-  const { t, language, moment } = useTranslation();
+  const { t, moment } = useTranslation();
+  const { fill, edge } = usePaletteStyles();
   const navigation = useNavigation();
-  const { type: service, refNo = '' } = useRequest(requestId) ?? {};
-  const title = referenceOnOwnLine(notificationTitle(refNo, language));
-  const about = [service && t(`service.${service}.name`), t(`notifications.${kind}`)];
+  const request = useRequest(requestId);
+  const { name, subject } = useRequestTitle(request);
+  const stepOf = useStepOf();
+  if (!request) return null;
+
+  const event = request.events.find((each) => each.at === at);
+  const { title, icon } = event
+    ? stepOf(request, event)
+    : ({
+        title: t(kind === 'message' ? 'notifications.message' : 'step.unknown'),
+        icon: { name: kind === 'message' ? 'message-text-outline' : 'bell-outline' },
+      } as const);
+  const screen = kind === 'message' ? 'Chat' : 'RequestDetail';
   return (
-    <Touchable
-      onPress={() =>
-        navigation.navigate(kind === 'message' ? 'Chat' : 'RequestDetail', { requestId })
-      }
-    >
-      <Panel>
-        <Row>
-          <AppIcon
-            name={kind === 'message' ? 'message-text-outline' : 'progress-clock'}
-            tone={read ? 'mutedInk' : 'action'}
-          />
-          <Grow>
+    <Touchable onPress={() => navigation.navigate(screen, { requestId })}>
+      <Panel style={[styles.row, read ? [fill.ground, edge.divider] : edge.panel]}>
+        <AppIcon {...icon} />
+        <Grow>
+          <Row wrap style={styles.spread}>
             <AppText size={read ? 'body' : 'strong'}>{title}</AppText>
-            <AppText size="detail" tone="mutedInk">
-              {`${about.filter(Boolean).join(' · ')}\n${moment(at)}`}
-            </AppText>
             {!read && (
-              <AppText size="tag" tone="action">
+              <AppText size="tag" tone="progress">
                 {t('notifications.unread')}
               </AppText>
             )}
-          </Grow>
-        </Row>
+          </Row>
+          <AppText size="compact">{subject ? `${name} · \u2068${subject}\u2069` : name}</AppText>
+          <Row wrap style={styles.spread}>
+            <ReferenceNumber size="detail" tone="mutedInk">
+              {request.refNo}
+            </ReferenceNumber>
+            <AppText size="detail" tone="mutedInk">
+              {moment(at)}
+            </AppText>
+          </Row>
+        </Grow>
       </Panel>
     </Touchable>
   );
@@ -51,28 +64,30 @@ function NotificationRow({ requestId, kind, read, at }: Update) {
 
 const renderRow = ({ item }: { item: Update }) => <NotificationRow {...item} />;
 
+const byTime = oldestFirst<Update>(({ at }) => at);
+
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const items = useRequests()
-    .flatMap(({ notifications }) => notifications)
-    .sort(oldestFirst(({ at }) => at))
-    .reverse();
+  const requests = useRequests();
+  const items = useMemo(() => {
+    const all = requests.flatMap(({ notifications }) => notifications);
+    return all.sort(byTime).reverse();
+  }, [requests]);
+  const empty = (
+    <IllustratedMessage
+      picture="noNotifications"
+      title={t('notifications.empty')}
+      body={t('notifications.emptyBody')}
+    />
+  );
   return (
     <Page title={t('tabs.Notifications')} fixed>
-      <PagedList
-        data={items}
-        renderItem={renderRow}
-        refreshing={false}
-        onRefresh={refresh}
-        ListHeaderComponent={<SyncState />}
-        ListEmptyComponent={
-          <IllustratedMessage
-            picture="tracking"
-            title={t('notifications.empty')}
-            body={t('notifications.emptyBody')}
-          />
-        }
-      />
+      <NewestFirstList items={items} renderItem={renderRow} empty={empty} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', padding: GAP, borderWidth: 1 },
+  spread: { justifyContent: 'space-between', rowGap: 0 },
+});

@@ -1,73 +1,117 @@
-import { useUnsentMessages } from '../../application/outbox/messages';
+import { isOpen } from '@complaints/contracts';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { useRequest } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
-import { LabelledValue } from '../../components/LabelledValue';
-import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
+import { AppText } from '../../components/AppText';
+import { Grow, Row } from '../../components/layout';
+import { ReferenceNumber } from '../../components/ReferenceNumber';
+import { StatusChip } from '../../components/StatusChip';
 import { leadingEvent } from '../../domain/timeline';
-import { unreadOf } from '../../domain/trackedRequests';
+import { unreadOf, type TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
-import { useDepartmentName } from '../shared/useDepartmentName';
-import { useMarkRead } from '../shared/useMarkRead';
+import { GUTTER, TOUCH } from '../../theme/metrics';
+import { usePaletteStyles } from '../../theme/paletteStyles';
+import { NotificationOffer } from '../news/UpdateOffers';
+import { ServiceDrawing } from '../services/ServiceDrawing';
+import { useRequestTitle } from '../services/useRequestTitle';
+import { RequestPage } from './RequestPage';
 import { RequestRecord } from './RequestRecord';
-import { SyncState } from './SyncState';
+import { SaveCopyButton } from './SaveCopyButton';
+import { SyncBar } from './SyncBar';
+import { UnreadPrompt } from './UnreadPrompt';
+import { useMarkRead } from './useMarkRead';
+import { useUnsentNote } from './useUnsentNote';
 import { WhatMattersNow } from './WhatMattersNow';
 
-function ChatButton({ requestId, onPress }: Readonly<{ requestId: string; onPress(): void }>) {
+const keepPlace = { minIndexForVisible: 0 };
+
+type Props = ScreenProps<'RequestDetail'>;
+
+function RequestDetail({ request, navigation, route }: Props & { request: TrackedRequest }) {
   const { t } = useTranslation();
-  const unread = unreadOf(useRequest(requestId), 'message').length;
+  const { id: requestId, type, status } = request;
+  const { subject } = useRequestTitle(request);
+  const decision = status === 'closed' && leadingEvent(request)?.toStatus;
+  const unsent = useUnsentNote(requestId);
+  const messages = unreadOf(request, 'message').length;
+  const updates = unreadOf(request).length - messages;
+  const openChat = () => navigation.navigate('Chat', { requestId });
+
+  // News is at the top. A tapped push gives new params, also to a screen that is already open.
+  const scroller = useRef<ScrollView>(null);
+  const [atTop, setAtTop] = useState(true);
+  const goToTop = () => void scroller.current?.scrollTo({ y: 0, animated: false });
+  useEffect(goToTop, [route.params]);
+  useMarkRead(request, ({ kind }) => atTop && kind !== 'message' && request.events.length > 0);
+
   return (
-    <ActionButton
-      look="outlined"
-      icon="message-text-outline"
-      label={t('tracking.openChat') + (unread ? ` (${unread})` : '')}
-      onPress={onPress}
-    />
+    <>
+      <Grow>
+        <ScrollView
+          ref={scroller}
+          maintainVisibleContentPosition={keepPlace}
+          onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < TOUCH)}
+          scrollEventThrottle={16}
+          contentContainerStyle={styles.content}
+        >
+          <Row wrap>
+            <ServiceDrawing service={type} />
+            <View style={styles.names}>
+              {subject && (
+                <AppText size="header" typed pageAligned>
+                  {subject}
+                </AppText>
+              )}
+              <ReferenceNumber size="compact" tone="mutedInk" pageAligned selectable>
+                {request.refNo}
+              </ReferenceNumber>
+            </View>
+          </Row>
+          <Row wrap>
+            {decision && <StatusChip type={type} status={decision} />}
+            <StatusChip type={type} status={status} />
+          </Row>
+          <WhatMattersNow request={request} onReply={openChat} />
+          {isOpen(status) && <NotificationOffer />}
+          <SaveCopyButton request={request} />
+          <RequestRecord request={request} />
+        </ScrollView>
+        {!atTop && updates > 0 && (
+          <UnreadPrompt label={t('tracking.unread', { count: updates })} onPress={goToTop} />
+        )}
+      </Grow>
+      <SyncBar />
+      <View style={[styles.footer, usePaletteStyles().edge.divider]}>
+        {unsent && (
+          <AppText size="tag" tone={unsent.tone} centred>
+            {unsent.text}
+          </AppText>
+        )}
+        <ActionButton
+          look={messages ? 'solid' : 'outlined'}
+          icon="message-text-outline"
+          label={t('tracking.openChat') + (messages ? ` (${messages})` : '')}
+          onPress={openChat}
+        />
+      </View>
+    </>
   );
 }
 
-export function RequestDetailScreen({ navigation, route }: ScreenProps<'RequestDetail'>) {
-  const { t } = useTranslation();
-  const { requestId } = route.params;
-  const departmentName = useDepartmentName();
-  const latest = useRequest(requestId);
-  const unsent = useUnsentMessages(requestId).some(({ refusal }) => refusal);
-  useMarkRead(requestId, 'status', latest?.events.at(-1)?.at);
-  const openChat = () => navigation.navigate('Chat', { requestId });
+export function RequestDetailScreen(props: Props) {
+  const request = useRequest(props.route.params.requestId);
   return (
-    <Page
-      title={t(latest ? `service.${latest.type}.name` : 'tabs.Requests')}
-      onBack={navigation.goBack}
-      readOnly
-    >
-      <SyncState />
-      {unsent && (
-        <Notice tone="attention" text={t('tracking.unsent')}>
-          <ActionButton
-            look="outlined"
-            label={t('files.open')}
-            about={t('chat.title')}
-            onPress={openChat}
-          />
-        </Notice>
-      )}
-      {latest && (
-        <>
-          <WhatMattersNow
-            status={latest.status}
-            leading={leadingEvent(latest)}
-            onReply={openChat}
-          />
-          <LabelledValue label={t('tracking.reference')} value={latest.refNo} />
-          <LabelledValue
-            label={t('tracking.department')}
-            value={departmentName(latest.departmentId)}
-          />
-          <ChatButton requestId={requestId} onPress={openChat} />
-        </>
-      )}
-      {latest && latest.events.length > 0 && <RequestRecord request={latest} />}
-    </Page>
+    <RequestPage request={request} title={useRequestTitle(request).name}>
+      {request && <RequestDetail {...props} request={request} />}
+    </RequestPage>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER, paddingTop: 4, gap: GUTTER },
+  names: { maxWidth: '100%' },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 4, borderTopWidth: 1 },
+});

@@ -1,29 +1,35 @@
 import { services } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
-import { refresh, useSyncState } from '../../application/tracking/pull';
+import { useDrafts } from '../../application/filing/drafts';
 import { useRequests } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
-import { Page } from '../../components/Page';
-import { PagedList } from '../../components/PagedList';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
+import { Page } from '../../components/Page';
 import type { TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
-import { OnceOpen } from '../shared/OnceOpen';
 import { DraftRow } from '../filing/DraftRow';
+import { NewestFirstList } from './NewestFirstList';
 import { RequestRow } from './RequestRow';
-import { SyncState } from './SyncState';
+import { RequestTheme } from './RequestTheme';
 
-const renderRow = ({ item }: { item: TrackedRequest }) => <RequestRow request={item} />;
+const renderRow = ({ item }: { item: TrackedRequest }) => (
+  <RequestTheme request={item}>
+    <RequestRow request={item} />
+  </RequestTheme>
+);
+
+const Drafts = () => services.map((service) => <DraftRow key={service} service={service} />);
 
 export function RequestListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const items = useRequests();
-  const synced = useSyncState().state !== 'neverSynced';
-  const empty = (
+  const hasDraft = useDrafts(({ drafts }) =>
+    services.some((service) => drafts[service]?.updatedAt)
+  );
+  const empty = !hasDraft && (
     <IllustratedMessage
-      picture="services"
+      picture="noRequests"
       title={t('tracking.empty')}
       body={t('tracking.emptyBody')}
     >
@@ -35,22 +41,11 @@ export function RequestListScreen() {
   );
   return (
     <Page title={t('tabs.Requests')} fixed>
-      <PagedList
-        data={items}
+      <NewestFirstList
+        items={useRequests()}
         renderItem={renderRow}
-        refreshing={false}
-        onRefresh={refresh}
-        ListHeaderComponent={
-          <>
-            <OnceOpen>
-              <SyncState />
-            </OnceOpen>
-            {services.map((service) => (
-              <DraftRow key={service} service={service} />
-            ))}
-          </>
-        }
-        ListEmptyComponent={synced ? empty : null}
+        ListHeaderComponent={Drafts}
+        empty={empty}
       />
     </Page>
   );

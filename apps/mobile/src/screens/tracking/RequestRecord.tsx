@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { LabelledValue } from '../../components/LabelledValue';
@@ -9,34 +9,41 @@ import { SentFile } from '../files/SentFile';
 import { useAnswers } from '../shared/useAnswers';
 import { Timeline } from './Timeline';
 
-/** What has happened to a request, and what was submitted. */
-export const RequestRecord = memo(function RequestRecord({
-  request,
-}: Readonly<{ request: TrackedRequest }>) {
+type SectionProps = Readonly<{ title: string; of: readonly unknown[]; children: ReactNode }>;
+
+const Section = ({ title, of, children }: SectionProps) =>
+  of.length > 0 && (
+    <>
+      <AppText role="heading" size="header">
+        {title}
+      </AppText>
+      {children}
+    </>
+  );
+
+type Props = Readonly<{ request: TrackedRequest }>;
+
+/** What has happened to a request and what was submitted, as far as the copy knows. */
+export const RequestRecord = memo(function RequestRecord({ request }: Props) {
   const { t } = useTranslation();
   const answers = useAnswers(request.type, request.fields);
   return (
     <>
-      <AppText role="heading" size="header">
-        {t('tracking.timeline')}
-      </AppText>
-      <Timeline request={request} />
-      <AppText role="heading" size="header">
-        {t('tracking.submitted')}
-      </AppText>
-      <Panel>
-        {answers.map(({ name, ...answer }) => (
-          <LabelledValue key={name} {...answer} />
+      <Section title={t('tracking.timeline')} of={request.events}>
+        <Timeline request={request} />
+      </Section>
+      <Section title={t('tracking.submitted')} of={Object.keys(request.fields)}>
+        <Panel>
+          {answers.map(({ name, ...answer }) => (
+            <LabelledValue key={name} {...answer} />
+          ))}
+        </Panel>
+      </Section>
+      <Section title={t('filing.attachments')} of={request.attachments}>
+        {request.attachments.map((file) => (
+          <SentFile key={file.id} file={file} />
         ))}
-      </Panel>
-      {request.attachments.length > 0 && (
-        <AppText role="heading" size="header">
-          {t('filing.attachments')}
-        </AppText>
-      )}
-      {request.attachments.map((file) => (
-        <SentFile key={file.id} file={file} />
-      ))}
+      </Section>
     </>
   );
 });

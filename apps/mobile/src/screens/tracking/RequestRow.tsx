@@ -1,45 +1,62 @@
+import { statusName } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useUnsentMessages } from '../../application/outbox/messages';
 import { AppText } from '../../components/AppText';
-import { AppIcon } from '../../components/AppIcon';
 import { Grow, Panel, Row, Touchable } from '../../components/layout';
+import { ReferenceNumber } from '../../components/ReferenceNumber';
 import { StatusChip } from '../../components/StatusChip';
 import { UnreadBadge } from '../../components/UnreadBadge';
 import { unreadOf, type TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
-import { serviceIcons } from '../shared/serviceIcons';
+import { GAP } from '../../theme/metrics';
+import { usePaletteStyles } from '../../theme/paletteStyles';
+import { ServiceDrawing } from '../services/ServiceDrawing';
+import { useRequestTitle } from '../services/useRequestTitle';
 import { useDepartmentName } from '../shared/useDepartmentName';
+import { useUnsentNote } from './useUnsentNote';
 
 export function RequestRow({ request }: Readonly<{ request: TrackedRequest }>) {
-  const { t, moment } = useTranslation();
+  const { t, moment, language } = useTranslation();
+  const { edge } = usePaletteStyles();
   const navigation = useNavigation();
   const { id, refNo, type, status } = request;
-  const unreadCount = unreadOf(request).length;
-  const service = t(`service.${type}.name`);
+  const { name, subject } = useRequestTitle(request);
   const department = useDepartmentName()(request.departmentId);
   const updated = moment(request.updatedAt);
-  const unread = unreadCount > 0 && t('tracking.unread', { count: unreadCount });
-  const unsent = useUnsentMessages(id).some(({ refusal }) => refusal) && t('tracking.unsent');
-  const spoken = [service, refNo, t(`status.${status}`), department, updated, unread, unsent];
+  const count = unreadOf(request).length;
+  const asking = status === 'needsInfo';
+  const unsent = useUnsentNote(id);
+  const note = unsent?.text ?? (asking && t('tracking.needsReply'));
+  const unread = count > 0 && t('tracking.unread', { count });
+  const spoken = [name, subject, refNo, statusName(request, language), department, updated];
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={[...spoken, unread, note].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('RequestDetail', { requestId: id })}
     >
-      <Panel style={styles.row}>
+      <Panel style={[styles.row, asking ? edge.attention : edge.panel]}>
         <Row>
-          <AppIcon name={serviceIcons[type]} tone="action" />
+          <ServiceDrawing service={type} />
           <Grow>
-            <AppText size="strong">{service}</AppText>
+            <AppText size="strong">{name}</AppText>
+            {subject && (
+              <AppText size="compact" typed pageAligned>
+                {subject}
+              </AppText>
+            )}
           </Grow>
-          <UnreadBadge count={unreadCount} />
+          <UnreadBadge count={count} />
         </Row>
         <Row wrap style={styles.spread}>
-          <AppText typed>{refNo}</AppText>
-          <StatusChip status={status} />
+          <StatusChip type={type} status={status} />
+          <ReferenceNumber size="compact">{refNo}</ReferenceNumber>
         </Row>
+        {note && (
+          <AppText size="tag" tone={unsent?.tone ?? 'attention'}>
+            {note}
+          </AppText>
+        )}
         <Row wrap style={styles.spread}>
           <AppText size="detail" tone="mutedInk">
             {department}
@@ -48,17 +65,12 @@ export function RequestRow({ request }: Readonly<{ request: TrackedRequest }>) {
             {updated}
           </AppText>
         </Row>
-        {unsent && (
-          <AppText size="tag" tone="alarm">
-            {unsent}
-          </AppText>
-        )}
       </Panel>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 8 },
-  spread: { justifyContent: 'space-between', rowGap: 0 },
+  row: { padding: GAP, gap: 8, borderWidth: 2 },
+  spread: { justifyContent: 'space-between', rowGap: 4 },
 });

@@ -1,37 +1,44 @@
-import type { Status, StatusEvent } from '@complaints/contracts';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Panel, Row } from '../../components/layout';
-import { StatusChip } from '../../components/StatusChip';
+import { LabelledValue } from '../../components/LabelledValue';
+import { Panel } from '../../components/layout';
+import { knownStatus, leadingEvent } from '../../domain/timeline';
+import type { TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
-import { usePalette } from '../../theme/palette';
+import { usePaletteStyles } from '../../theme/paletteStyles';
+import { SentFile } from '../files/SentFile';
+import { useDepartmentName } from '../shared/useDepartmentName';
+import { AnswerLetter } from './AnswerLetter';
 
-type Props = Readonly<{ status: Status; leading?: StatusEvent; onReply(): void }>;
+type Props = Readonly<{ request: TrackedRequest; onReply(): void }>;
 
-export function WhatMattersNow({ status, leading, onReply }: Props) {
+/** The answer, or the department's question, or what the status means. */
+export function WhatMattersNow({ request, onReply }: Props) {
   const { t } = useTranslation();
-  const { actionTint } = usePalette();
-  const asking = status === 'needsInfo';
+  const { edge } = usePaletteStyles();
+  const department = useDepartmentName()(request.departmentId);
+  const leading = leadingEvent(request);
+  const asking = request.status === 'needsInfo';
+  if (leading && !asking) return <AnswerLetter request={request} answer={leading} />;
   return (
-    <Panel style={leading?.toStatus === 'resolved' && { backgroundColor: actionTint }}>
-      <Row wrap>
-        {status === 'closed' && leading && <StatusChip status={leading.toStatus} />}
-        <StatusChip status={status} />
-      </Row>
-      {leading?.note ? (
-        <>
-          <AppText role="heading" size="header">
-            {t(asking ? 'tracking.question' : 'tracking.answer')}
-          </AppText>
-          <AppText typed selectable>
-            {leading.note}
-          </AppText>
-        </>
-      ) : (
-        <AppText>{t(`meaning.${status}`)}</AppText>
+    <Panel style={asking && [styles.asking, edge.attention]}>
+      {leading && (
+        <AppText role="heading" size="header">
+          {t('tracking.question')}
+        </AppText>
       )}
+      <AppText typed selectable>
+        {leading?.note ?? t(`meaning.${knownStatus(request.status)}`)}
+      </AppText>
+      {leading?.attachments.map((file) => (
+        <SentFile key={file.id} file={file} />
+      ))}
+      <LabelledValue label={t('tracking.department')} value={department} />
       {asking && <ActionButton label={t('tracking.reply')} onPress={onReply} />}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ asking: { borderWidth: 2 } });

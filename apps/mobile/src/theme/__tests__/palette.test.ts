@@ -1,6 +1,6 @@
-import { palettes } from '../palette';
+import { palettes, withoutGreen } from '../palette';
 
-const TONES = ['ink', 'mutedInk', 'action', 'alarm', 'attention'];
+const TONES = ['ink', 'mutedInk', 'action', 'alarm', 'attention', 'progress'];
 const SURFACES = ['ground', 'panel', 'field', 'tabBar', 'actionTint'];
 
 /** As WCAG 2.2 defines it. */
@@ -16,11 +16,17 @@ function contrast(...colours) {
   return Math.max(...levels) / Math.min(...levels);
 }
 
-describe.each(Object.entries(palettes))('the %s palette', (_, palette) => {
+const all = Object.entries(palettes).flatMap(([name, palette]) => [
+  [name, palette],
+  [`neutral ${name}`, withoutGreen(palette)],
+]);
+
+describe.each(all)('the %s palette', (_, palette) => {
   test.each([
     ...TONES.flatMap((tone) => SURFACES.map((surface) => [tone, surface, 4.5])),
     ['onAction', 'action', 4.5],
     ['onAction', 'alarm', 4.5],
+    ['onAction', 'ink', 4.5],
     ['outline', 'ground', 3],
     ['outline', 'field', 3],
   ])('%s on %s has a contrast of at least %d', (front, back, least) => {

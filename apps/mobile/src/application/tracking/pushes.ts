@@ -6,7 +6,7 @@ import { localPush, type Push } from '../../device/push/pushGateway';
 import { ignoreFailure } from '../../domain/failure';
 import { languageOf } from '../preferences';
 import { openAccount, type Account } from '../session/openAccount';
-import { findRequest } from '../tracking/requests';
+import { findRequest } from './requests';
 
 export type { Push };
 
@@ -14,13 +14,16 @@ const TOLD_IDS_KEPT = 500;
 
 export const usePushes = create(() => ({
   permission: null as Awaited<ReturnType<typeof localPush.permission>> | null,
+  /** Android lets an app ask again after a refusal, which need not be at once. */
+  asked: false,
   /** A tap in the system's tray, which waits here through Unlock and Log in. */
   tapped: null as Push | null,
 }));
 
 export const onPushReceived = localPush.onReceive;
 
-export const withdrawPush = (requestId: string) => localPush.withdraw(requestId).catch(ignoreFailure);
+export const withdrawPush = (requestId: string) =>
+  localPush.withdraw(requestId).catch(ignoreFailure);
 
 export const notePermission = () =>
   localPush.permission().then((permission) => usePushes.setState({ permission }), ignoreFailure);
@@ -30,7 +33,10 @@ export async function registerForPush(channelName: string): Promise<void> {
   await localPush.register(openAccount().token);
 }
 
-export const askToNotify = () => localPush.askPermission().then(notePermission, ignoreFailure);
+export function askToNotify(): Promise<void> {
+  usePushes.setState({ asked: true });
+  return localPush.askPermission().then(notePermission, ignoreFailure);
+}
 
 /** Drops the tap at the next sync. Until then the session may prove to be over. */
 export function releaseTapOnceSynced(): () => void {
@@ -42,7 +48,11 @@ export function releaseTapOnceSynced(): () => void {
 let telling: Promise<unknown> = Promise.resolve();
 
 /** One push for each request with news that this phone has not told of, whichever way it came. */
-export function tellOnce(unread: readonly Notification[], language: Locale, isWanted: () => unknown) {
+export function tellOnce(
+  unread: readonly Notification[],
+  language: Locale,
+  isWanted: () => unknown
+) {
   async function tell() {
     const told = await readToldIds().catch((): string[] => []);
     const news = unread.filter(({ id }) => !told.includes(id));

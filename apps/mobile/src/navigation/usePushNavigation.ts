@@ -1,0 +1,32 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { registerForPush, releaseTapOnceSynced, usePushes } from '../application/tracking/pushes';
+import { useTracking } from '../application/tracking/requests';
+import { ignoreFailure } from '../domain/failure';
+import { useTranslation } from '../i18n/translation';
+import { screenOf } from '../screens/news/NewsBanner';
+import type { StackRoutes } from './routes';
+
+/**
+ * Opens the request of a tapped push, through Log in if need be. It waits for the copy to hold
+ * that request, so another account is shown nothing. `home` is the first screen of the stack.
+ */
+export function usePushNavigation(container: NavigationContainerRef<StackRoutes>, home?: string) {
+  const { t } = useTranslation();
+  const tapped = usePushes((pushes) => pushes.tapped);
+  const isHeld = useTracking(({ requests }) => requests.some(({ id }) => id === tapped?.requestId));
+  const hasRequests = useTracking(({ requests }) => requests.length > 0);
+
+  useEffect(() => {
+    if (hasRequests) registerForPush(t('notifications.channel')).catch(ignoreFailure);
+  }, [hasRequests, t]);
+
+  useEffect(() => {
+    if (tapped && home && container.getCurrentRoute()?.name === 'Welcome')
+      container.navigate('LogIn');
+    if (!tapped || !isHeld || home !== 'Tabs') return;
+    container.navigate(screenOf(tapped), { requestId: tapped.requestId });
+    return releaseTapOnceSynced();
+  }, [container, home, isHeld, tapped]);
+}
