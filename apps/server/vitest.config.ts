@@ -3,7 +3,9 @@ import { defineConfig } from 'vitest/config';
 // `--mode postgres` runs the same tests on a throwaway PostgreSQL, and those that need one.
 export default defineConfig(({ mode }) => ({
   test: {
-    include: ['src/**/__tests__/**/*.test.ts'],
+    include: [
+      mode === 'fixture' ? 'src/test-utils/recordFixture.ts' : 'src/**/__tests__/**/*.test.ts',
+    ],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     globalSetup: [

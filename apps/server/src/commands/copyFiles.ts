@@ -42,9 +42,10 @@ export function copyFiles(files: StoredFile[], from: string, to: string, progres
     const fault = await copyFile(join(pathsIn(from).files, storageKey), copy).catch(
       (error) => faults[error.code] ?? Promise.reject(error)
     );
-    if (fault) return fault;
+    if (fault) return `files/${storageKey} ${fault}`;
     await syncToDisk(copy);
-    return isWholeLength(sizeBytes, (await stat(copy)).size) ? undefined : 'has the wrong length';
+    if (!isWholeLength(sizeBytes, (await stat(copy)).size))
+      return `files/${storageKey} is of the wrong length`;
   });
 }
 
@@ -60,7 +61,7 @@ export function resealFiles(
       await to.save(from.read(file), file.storageKey);
     } catch (error) {
       if (!(error instanceof DamagedFile)) throw error;
-      return 'is missing or fails its check';
+      return error.message;
     }
   });
 }

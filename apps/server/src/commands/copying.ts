@@ -65,7 +65,7 @@ export async function settleIn(store: Store, folder: string, ledgers: string[]) 
 export function conclude(lines: string[], damage: Damage[]): string {
   if (damage.length === 0) return lines.join('\n');
   const heading = `All else was copied, but these stored files are damaged (${damage.length}):`;
-  const faults = damage.map(({ storageKey, fault }) => `  files/${storageKey} ${fault}`);
+  const faults = damage.map(({ fault }) => `  ${fault}`);
   throw new Error([...lines, heading, ...faults].join('\n'));
 }
 

@@ -77,7 +77,8 @@ export async function openLedger(folders: [string, ...string[]], earlier: string
       // Holds and releases keep their order even if the clock was set back between them.
       const last = kind === 'hold' || kind === 'release' ? (await holds()).get(id) : undefined;
       const time = Math.max(Date.parse(at), (last?.time ?? 0) + 1);
-      for (const folder of copies()) await add(folder, kind, [`${id}_${time}`]);
+      // The first folder comes last: were another to fail after it, a start would replay the entry.
+      for (const folder of copies().reverse()) await add(folder, kind, [`${id}_${time}`]);
     },
   };
 }

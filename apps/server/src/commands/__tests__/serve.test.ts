@@ -6,11 +6,11 @@ import { join } from 'node:path';
 
 import { expect, test, vi } from 'vitest';
 
-import { caller, connect } from '../test-utils/client';
-import { storedFiles, tempFolder } from '../test-utils/folders';
-import { runCli, serverProcess } from '../test-utils/processes';
-import { realServer, realSettings, smsGateway, standIn } from '../test-utils/servers';
-import { beginUpload } from '../test-utils/slowUpload';
+import { caller, connect } from '../../test-utils/client';
+import { storedFiles, tempFolder } from '../../test-utils/folders';
+import { runCli, serverProcess } from '../../test-utils/processes';
+import { realServer, realSettings, smsGateway, standIn } from '../../test-utils/servers';
+import { beginUpload } from '../../test-utils/slowUpload';
 
 function selfSigned() {
   const [TLS_CERT, TLS_KEY] = ['cert.pem', 'key.pem'].map((name) => join(tempFolder(), name));

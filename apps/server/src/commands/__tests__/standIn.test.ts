@@ -3,13 +3,13 @@ import { join } from 'node:path';
 
 import { expect, test } from 'vitest';
 
-import { readStandInSettings } from '../commands/standIn';
-import { endpoints } from '../http/routes';
-import { citizen, ok, refusal, reviewer } from '../test-utils/client';
-import { tempFolder } from '../test-utils/folders';
-import { serverProcess } from '../test-utils/processes';
-import { DAYS } from '../test-utils/samples';
-import { CODE, standIn } from '../test-utils/servers';
+import { readStandInSettings } from '../standIn';
+import { endpoints } from '../../http/routes';
+import { citizen, ok, refusal, reviewer } from '../../test-utils/client';
+import { tempFolder } from '../../test-utils/folders';
+import { serverProcess } from '../../test-utils/processes';
+import { DAYS } from '../../test-utils/samples';
+import { CODE, standIn } from '../../test-utils/servers';
 
 test('it prints its address, its code and an admin token that works', async () => {
   const { url, printed, nobody } = await serverProcess('stand-in', { PORT: '0' });

@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
+import { readdirSync, rmSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
-import { backUp } from '../commands/backup';
-import { restore } from '../commands/restore';
-import { citizen, ok, refusal } from '../test-utils/client';
-import { onEngine } from '../test-utils/engine';
-import { rawBytes, selectRows, storedFiles, tempFolder } from '../test-utils/folders';
-import { runCli } from '../test-utils/processes';
-import { forms, pdf } from '../test-utils/samples';
-import { realServer } from '../test-utils/servers';
+import { backUp } from '../backup';
+import { copyFiles } from '../copyFiles';
+import { restore } from '../restore';
+import { citizen, ok, refusal } from '../../test-utils/client';
+import { onEngine } from '../../test-utils/engine';
+import { expectEverything, storeEverything } from '../../test-utils/everything';
+import { rawBytes, selectRows, storedFiles, tempFolder } from '../../test-utils/folders';
+import { restoreBackup, takeBackup } from '../../test-utils/operator';
+import { runCli } from '../../test-utils/processes';
+import { forms, pdf } from '../../test-utils/samples';
+import { realServer } from '../../test-utils/servers';
+
+vi.mock('../copyFiles', { spy: true });
 
 async function serverWithCase() {
   const server = await realServer();
@@ -73,4 +78,53 @@ test('a restore needs an unused reference, an empty folder and a whole backup', 
   await expect(backUp(onEngine(settings), backup)).rejects.toThrow(/new or empty/);
   await expect(backUp(target, tempFolder())).rejects.toThrow(/no database/);
   expect(readdirSync(target.DATA_DIR)).toEqual([]);
+});
+
+test('every kind of data comes back from a backup', async () => {
+  const server = await realServer();
+  const stored = await storeEverything(server);
+
+  const { settings } = await restoreBackup(await takeBackup(server.settings), server.settings);
+
+  await expectEverything(await realServer(settings), stored, { restored: true });
+});
+
+test('a missing or cut file is named, exits non-zero, and stops neither backup nor restore', async () => {
+  const { owner, file, bytes, backup, settings } = await serverWithCase();
+  const [whole] = storedFiles(settings.DATA_DIR);
+  await Promise.all([1, 2].map(() => ok(owner.upload(randomUUID()))));
+  const [missing, cut] = storedFiles(settings.DATA_DIR).filter((name) => name !== whole);
+  rmSync(join(settings.DATA_DIR, 'files', missing));
+  truncateSync(join(settings.DATA_DIR, 'files', cut), 100);
+  const target = { DATA_DIR: tempFolder(), DATA_KEY: settings.DATA_KEY };
+
+  const backedUp = await runCli(['backup', backup], settings);
+  const restored = await runCli(['restore', backup, '--next-reference', '9'], target);
+
+  for (const { code, err } of [backedUp, restored]) {
+    expect(code).toBe(1);
+    expect(err).toContain(`files/${missing} is missing`);
+    expect(err).toContain(`files/${cut} is of the wrong length`);
+    expect(err).not.toContain(whole);
+  }
+  const back = await (await realServer(target)).logIn(owner.user.phone);
+  expect(bytes.equals(await ok(back.get(`/attachments/${file.id}`)))).toBe(true);
+});
+
+test('files that their owner removes during a backup are no damage', async () => {
+  const { owner, backup, settings } = await serverWithCase();
+  const drafts = await Promise.all(
+    Array.from({ length: 20 }, () => ok(owner.upload(randomUUID())))
+  );
+  const { copyFiles: realCopy } = await vi.importActual('../copyFiles');
+  vi.mocked(copyFiles).mockImplementationOnce(async (...given) => {
+    for (const { id } of drafts) await ok(owner.delete(`/attachments/${id}`));
+    return realCopy(...given);
+  });
+
+  await backUp(onEngine(settings), backup);
+  const { DATA_DIR } = (await restoreBackup(backup, settings)).settings;
+
+  expect(storedFiles(DATA_DIR)).toHaveLength(1);
+  expect(selectRows(DATA_DIR, 'select id from attachments')).toHaveLength(1);
 });
