@@ -56,7 +56,8 @@ export async function transact<Value>(
   context: Context,
   work: (tx: Transaction) => Promise<Value>
 ): Promise<Value> {
-  const { value, held } = await context.store.write(async (db) => {
+  let noted = false;
+  const committing = context.store.write(async (db) => {
     const now = context.now();
     const held: Announcement[] = [];
     const notes: [LedgerKind, string][] = [];
@@ -67,8 +68,13 @@ export async function transact<Value>(
       noteInLedger: (kind, id) => void notes.push([kind, id]),
     });
     if (context.store.isShared) await context.store.tellPeers(db, held.flatMap(toPeerMessages));
+    noted ||= notes.length > 0;
     for (const [kind, id] of notes) await context.ledger.note(kind, id, now);
     return { value, held };
+  });
+  const { value, held } = await committing.catch((error) => {
+    context.ledger.needsReplay ||= noted;
+    throw error;
   });
   for (const announcement of held) emitAnnouncement(context, announcement);
   return value;

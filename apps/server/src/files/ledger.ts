@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { namesIn } from './namesIn';
@@ -65,6 +65,8 @@ export async function openLedger(folders: [string, ...string[]], earlier: string
   }
 
   return {
+    /** Set whenever the database may lack an entry, so that the next run of the jobs replays it. */
+    needsReplay: true,
     holds,
 
     /** When each account was deleted, or each reviewer revoked. */
@@ -72,13 +74,18 @@ export async function openLedger(folders: [string, ...string[]], earlier: string
       return new Map((await list(kind)).map(({ id, time }) => [id, new Date(time).toISOString()]));
     },
 
-    /** On disk when it resolves. */
+    /** On disk when it resolves; in no copy when it rejects. */
     async note(kind: LedgerKind, id: string, at: string) {
       // Holds and releases keep their order even if the clock was set back between them.
       const last = kind === 'hold' || kind === 'release' ? (await holds()).get(id) : undefined;
       const time = Math.max(Date.parse(at), (last?.time ?? 0) + 1);
-      // The first folder comes last: were another to fail after it, a start would replay the entry.
-      for (const folder of copies().reverse()) await add(folder, kind, [`${id}_${time}`]);
+      const name = `${id}_${time}`;
+      try {
+        for (const folder of copies()) await add(folder, kind, [name]);
+      } catch (error) {
+        await Promise.allSettled(copies().map((folder) => rm(join(folder, kind, name))));
+        throw error;
+      }
     },
   };
 }

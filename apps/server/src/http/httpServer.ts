@@ -1,4 +1,4 @@
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 
 import compress from '@fastify/compress';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
@@ -20,6 +20,13 @@ type Options = { tls?: Tls; strictTransport: boolean; log: Logger };
 function cutOffEndlessBody(request: IncomingMessage) {
   if (request.complete || Number(request.headers['content-length']) <= LARGEST_BODY_READ) return;
   setTimeout(() => request.complete || request.destroy(), 2 * SECOND).unref();
+}
+
+/** The idle limit is for silent callers. A write that waits for a rewrite is not one. */
+function waitWhileWorking(request: IncomingMessage, response: ServerResponse) {
+  response.on('timeout', () => {
+    if (!request.complete || response.headersSent) request.socket.destroy();
+  });
 }
 
 /** A server with the rules that hold for every route, and no route yet. */
@@ -44,8 +51,9 @@ export async function createHttpServer(
   }) as unknown as FastifyInstance;
 
   app.decorateRequest('session');
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.headers(headers);
+    if (request.method !== 'GET') waitWhileWorking(request.raw, reply.raw);
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {

@@ -16,7 +16,7 @@ export function relayPeers(context: Context, io: Sockets) {
   const { sockets, adapter } = io.of('/');
   let relayed = Promise.resolve();
 
-  store.peers.on('gap', () => io.engine.close());
+  store.peers.on('gap', () => sockets.forEach((socket) => socket.conn.close()));
   store.peers.on('message', (...message) => {
     const [name, audience = ''] = message;
     const room = name === 'message' ? rooms.request(audience) : rooms.user(audience);

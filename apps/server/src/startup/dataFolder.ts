@@ -23,8 +23,6 @@ import {
 } from './claim';
 import { pathsIn } from './folderRecord';
 
-export { pathsIn };
-
 export type Data = Pick<Context, 'store' | 'files' | 'strays' | 'ledger' | 'measureDisk'> & {
   close: () => Promise<void>;
 };

@@ -8,7 +8,7 @@ import { createBackground } from '../application/background';
 import { transact, type Context } from '../application/context';
 import { runDueJobs, runQuickJobs } from '../application/jobs';
 import type { MovableClock } from '../application/movableClock';
-import { replayLedger } from '../application/operations/replay';
+import { catchUpWithLedger } from '../application/operations/replay';
 import { sweepAtStart } from '../application/operations/sweep';
 import { MINUTE, SECOND } from '../application/time';
 import { addEndpoint } from '../http/api';
@@ -64,11 +64,9 @@ function createContext(options: ServerOptions): Context {
 
 /** Makes good whatever a crash, a long stop or an older database has left undone. */
 async function recover(context: Context) {
-  const { counts, endedSessions } = await replayLedger(context);
-  if (Object.values(counts).some(Boolean)) {
-    context.logWarning('the database was behind the ledger', counts);
-    await transact(context, async (tx) => tx.announce('sessionsEnded', endedSessions));
-  }
+  await catchUpWithLedger(context);
+  // A database that comes back may be a standby that was behind.
+  context.store.peers.on('gap', () => (context.ledger.needsReplay = true));
   await sweepAtStart(context);
   await runQuickJobs(context);
 }

@@ -19,7 +19,11 @@ export async function untilAnswered(call, signal) {
 export function stubbornPhone(url, owner, signal) {
   const options = { transports: ['websocket'], reconnection: false, forceNew: true };
   const socket = io(url, { auth: { token: owner.token }, ...options });
-  const reconnect = () => sleep(25, undefined, { signal }).then(() => socket.connect(), () => {});
+  const reconnect = () =>
+    sleep(25, undefined, { signal }).then(
+      () => socket.connect(),
+      () => {}
+    );
   onTestFinished(() => void socket.off().close());
 
   const copy = phoneCopy();
@@ -37,6 +41,9 @@ export function stubbornPhone(url, owner, signal) {
   return {
     rows: () => pulled.then(() => copy.rows),
     send: (message) =>
-      untilAnswered(async () => socket.connected && socket.timeout(20_000).emitWithAck('message:send', message), signal),
+      untilAnswered(
+        async () => socket.connected && socket.timeout(20_000).emitWithAck('message:send', message),
+        signal
+      ),
   };
 }

@@ -80,7 +80,10 @@ describe.runIf(onPostgres)('several servers', () => {
 
   test('go on answering when an upgraded one adds columns', async () => {
     const { here, owner, databaseUrl } = await twoServers();
-    const use = async () => [await ok(owner.patch('/account', { locale: 'ar' })), await ok(owner.get('/account'))];
+    const use = async () => [
+      await ok(owner.patch('/account', { locale: 'ar' })),
+      await ok(owner.get('/account')),
+    ];
     const before = await use();
 
     psql(databaseUrl, 'alter table users add column later text');

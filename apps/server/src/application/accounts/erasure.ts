@@ -1,6 +1,7 @@
 import { deleteLeavers, listLeavers } from '../../db/repositories/erasure';
 import { deleteMetadata, readMetadata, writeMetadata } from '../../db/repositories/metadata';
 import { transact, type Context } from '../context';
+import { catchUpWithLedger } from '../operations/replay';
 import { DAY, shift } from '../time';
 
 /** Leaves room for backups to age out within the 30 days that the citizen is promised. */
@@ -17,6 +18,8 @@ const SMALL_HOURS = [2, 3, 4];
 const REWRITE_OVERDUE = 21 * DAY;
 
 export async function eraseLeavers(context: Context) {
+  // So that no hold is overlooked.
+  await catchUpWithLedger(context);
   const leavers = await listLeavers(context.store.db, shift(context.now(), -ERASE_AFTER));
   while (leavers.length > 0) {
     const userIds = leavers.splice(0, ERASE_AT_ONCE);

@@ -3,7 +3,7 @@ import { setHeld } from '../../db/repositories/requests';
 import { revokeReviewer } from '../../db/repositories/reviewers';
 import { lockUser } from '../../db/repositories/users';
 import { closeAccount } from '../accounts/closing';
-import type { Context } from '../context';
+import { transact, type Context } from '../context';
 
 type Data = Pick<Context, 'store' | 'ledger'>;
 
@@ -49,4 +49,17 @@ export async function replayLedger(data: Data) {
     revocations: await replayRevocations(data),
   };
   return { counts, endedSessions };
+}
+
+export async function catchUpWithLedger(context: Context) {
+  const { ledger } = context;
+  if (!ledger.needsReplay) return;
+  ledger.needsReplay = false;
+  const { counts, endedSessions } = await replayLedger(context).catch((error) => {
+    ledger.needsReplay = true;
+    throw error;
+  });
+  if (!Object.values(counts).some(Boolean)) return;
+  context.logWarning('The database was behind the ledger', counts);
+  await transact(context, async (tx) => tx.announce('sessionsEnded', endedSessions));
 }

@@ -17,7 +17,7 @@ async function sweep({ strays, store, now, logWarning }: Context, spareFor: numb
     eraseSetAsideBy: shift(now(), -SET_ASIDE_FOR),
   });
   if (Object.values(counts).some(Boolean)) {
-    logWarning('files that no row names are set aside for 7 days', counts);
+    logWarning('Files that no row names are set aside for 7 days', counts);
   }
   return counts;
 }

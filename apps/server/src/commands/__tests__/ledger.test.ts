@@ -1,13 +1,15 @@
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { caller, citizen, ok, PASSWORD, refusal } from '../../test-utils/client';
+import { onPostgres } from '../../test-utils/engine';
 import { rawBytes, tempFolder } from '../../test-utils/folders';
 import { changeKey, restoreBackup, takeBackup } from '../../test-utils/operator';
 import { DAYS, HOURS } from '../../test-utils/samples';
-import { realServer } from '../../test-utils/servers';
+import { realServer, standIn } from '../../test-utils/servers';
 
 function moveClock(seconds) {
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + seconds * 1000 });
@@ -102,11 +104,35 @@ test('LEDGER_DIR outlives the data; without it a restore refuses until told wher
 
 test('what the ledger cannot take is not done', async () => {
   const LEDGER_DIR = tempFolder();
-  const { staff, underReview } = await realServer({ LEDGER_DIR });
+  const { settings, staff, underReview, stop } = await realServer({ LEDGER_DIR });
   const { id } = await underReview();
   writeFileSync(join(LEDGER_DIR, 'hold'), 'in the way');
 
   expect((await staff.hold(id, true)).status).toBe(500);
 
-  expect((await ok(staff.get(`/admin/requests/${id}`))).held).toBe(false);
+  await stop();
+  rmSync(join(LEDGER_DIR, 'hold'));
+  const after = await realServer(settings);
+  expect((await ok(after.staff.get(`/admin/requests/${id}`))).held).toBe(false);
 });
+
+test.skipIf(onPostgres)(
+  'a deletion that was noted but failed to commit is finished by the jobs',
+  async () => {
+    const DATA_DIR = tempFolder();
+    const server = await standIn({ DATA_DIR });
+    const leaver = await server.signUp();
+    const alter = (sql) => new Sqlite(join(DATA_DIR, 'database.sqlite')).exec(sql).close();
+    alter(`
+    create table trap (id text references users deferrable initially deferred);
+    create trigger spring after update of "deletionRequestedAt" on users
+      begin insert into trap values ('nobody'); end`);
+    await expect(server.deleteAccount(leaver)).rejects.toThrow('internal');
+    alter('drop trigger spring');
+    expect(await hasAccount(server, leaver)).toBe(true);
+
+    await server.staff.wait(0);
+
+    expect(await hasAccount(server, leaver)).toBe(false);
+  }
+);

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync, statSync } from 'node:fs';
+import { request } from 'node:http';
 import { get } from 'node:https';
 import { join } from 'node:path';
 
@@ -130,4 +131,25 @@ test('on SIGTERM it finishes its calls, lets phones reconnect, and exits cleanly
   expect(await server.exited).toBe(0);
   const lines = server.printed.out.trim().split('\n');
   expect(JSON.parse(lines.at(-1))).toMatchObject({ method: 'POST', status: 201 });
+});
+
+test('the idle limit cuts a silent caller, but not a write that is waiting on the server', async () => {
+  const { app, url, gateway, signUp } = await realServer();
+  const owner = await signUp();
+  app.server.setTimeout(300);
+  gateway.status = null;
+  const options = {
+    method: 'POST',
+    agent: false,
+    headers: { authorization: `Bearer ${owner.token}` },
+  };
+
+  const waiting = once(request(`${url}/account/deletion`, options).end(), 'response');
+  await vi.waitFor(() => expect(gateway.texts).toHaveLength(2), 10_000);
+  const silent = request(`${url}/requests`, options).setHeader('content-type', 'application/json');
+  silent.write('{');
+
+  await expect(once(silent, 'response')).rejects.toThrow('socket hang up');
+  gateway.close();
+  expect((await waiting)[0].resume().statusCode).toBe(503);
 });

@@ -31,7 +31,8 @@ export async function keepListening(url: string, { onMessage, onReconnect }: Han
       return client.end();
     });
     try {
-      await client.connect();
+      // A client that is ended while it connects never says so.
+      await Promise.race([client.connect(), ended]);
       await client.query(`select pg_advisory_lock_shared(${SERVING_LOCK}); listen ${CHANNEL}`);
       return { ended };
     } catch (error) {
