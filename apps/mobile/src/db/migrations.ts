@@ -12,7 +12,7 @@ const migrations = [
   `CREATE TABLE change_log (
      position INTEGER PRIMARY KEY,
      account_id TEXT NOT NULL,
-     sealed BLOB NOT NULL
+     sealed TEXT NOT NULL
    );
    CREATE TRIGGER restart_change_log BEFORE INSERT ON change_log WHEN NEW.position = 0
    BEGIN DELETE FROM change_log; END;`,

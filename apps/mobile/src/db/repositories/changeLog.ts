@@ -21,7 +21,8 @@ export function changeLog(accountId: string, cipher: Cipher, saves: SaveQueue) {
     // If this write fails, the next starts the log again: a cursor must never pass a lost entry.
     length = MOST_ENTRIES;
     const entry: Entry = { ...(position === 0 ? toRows(requests) : changed), cursor };
-    const sealed = await cipher.sealBytes(new TextEncoder().encode(JSON.stringify(entry)));
+    // As text: expo-sqlite's web build gives a BLOB as a view that its next row overwrites.
+    const sealed = await cipher.sealText(JSON.stringify(entry));
     const database = await connection();
     await database.runAsync('INSERT INTO change_log VALUES (?, ?, ?)', [
       position,
@@ -34,12 +35,12 @@ export function changeLog(accountId: string, cipher: Cipher, saves: SaveQueue) {
   return {
     async read(): Promise<ServerCopy> {
       const database = await connection();
-      const rows = await database.getAllAsync<{ sealed: Uint8Array }>(
+      const rows = await database.getAllAsync<{ sealed: string }>(
         'SELECT sealed FROM change_log WHERE account_id = ? ORDER BY position',
         [accountId]
       );
-      const opened = await Promise.all(rows.map(({ sealed }) => cipher.openBytes(sealed)));
-      const entries = opened.map((bytes): Entry => JSON.parse(new TextDecoder().decode(bytes)));
+      const opened = await Promise.all(rows.map(({ sealed }) => cipher.openText(sealed)));
+      const entries = opened.map((text): Entry => JSON.parse(text));
       length = entries.length;
       const requests = mergeRows([], {
         requests: entries.flatMap((entry) => entry.requests ?? []),
