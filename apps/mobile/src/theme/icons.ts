@@ -51,7 +51,6 @@ export const icons = {
   refresh: 0xf0450,
   send: 0xf048a,
   'shield-lock-outline': 0xf0ccc,
-  translate: 0xf05ca,
   'tray-arrow-down': 0xf0120,
   'tray-arrow-up': 0xf011d,
   web: 0xf059f,

@@ -21,16 +21,6 @@ export function FileSourceButtons({ onChoose }: Readonly<{ onChoose(source: Pick
   ));
 }
 
-export function FileAdder({
-  draftKey,
-  onChoose,
-}: Readonly<{ draftKey: string; onChoose?(): void }>) {
-  return (
-    <FileSourceButtons
-      onChoose={(source) => {
-        void addFiles(draftKey, source);
-        onChoose?.();
-      }}
-    />
-  );
+export function FileAdder({ draftKey }: Readonly<{ draftKey: string }>) {
+  return <FileSourceButtons onChoose={(source) => void addFiles(draftKey, source)} />;
 }
