@@ -12,8 +12,6 @@ import type { Announcement, Announcements } from './announcements';
 import type { Background } from './background';
 import { toPeerMessages } from './peerMessages';
 
-export type Content = PublicContent;
-
 export type Policy = {
   adminToken: string;
   smsPerHour: number;

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 
 import { createBackground } from '../application/background';
-import { transact, type Context } from '../application/context';
+import type { Context } from '../application/context';
 import { runDueJobs, runQuickJobs } from '../application/jobs';
 import type { MovableClock } from '../application/movableClock';
 import { catchUpWithLedger } from '../application/operations/replay';
