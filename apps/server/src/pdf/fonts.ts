@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import type { Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 export type Weight = '400Regular' | '700Bold';
 
@@ -14,9 +14,7 @@ const families = {
   'noto-emoji': 'NotoEmoji',
 };
 
-const installed = createRequire(import.meta.url);
-const { resolve } = installed;
-const { create } = installed('fontkit') as typeof import('fontkit');
+const { resolve } = createRequire(import.meta.url);
 
 function load(weight: Weight): Typeface[] {
   return Object.entries(families).map(([folder, family]) => {
