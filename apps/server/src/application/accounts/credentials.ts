@@ -21,24 +21,17 @@ export async function provePassword(
   const { db } = context.store;
   const knownAs = await recognise(db, phone, origin);
   const quotas = wrongPasswordQuotas(phone, { knownAs, address: origin.address });
-  // Counted as wrong until proven right, so that parallel guesses cannot pass the limit.
-  const uses = await transact(context, (tx) => spend(tx, quotas));
-  const uncount = () => transact(context, (tx) => refund(tx, uses));
-
-  const passwordHash = (await findAccountByPhone(db, phone))?.passwordHash;
   const inTurn = knownAs ? hashingQueues.knownCallers : hashingQueues.unknownCallers;
-  const { verdict, renewedHash } = await inTurn(origin, async () => {
+  const { uses, passwordHash, renewedHash } = await inTurn(origin, async () => {
+    // Counted as wrong until proven right, so that parallel guesses cannot pass the limit.
+    const uses = await transact(context, (tx) => spend(tx, quotas));
+    const passwordHash = (await findAccountByPhone(db, phone))?.passwordHash;
     const verdict = await checkPassword(password, passwordHash);
-    return {
-      verdict,
-      renewedHash: verdict === 'outdated' ? await hashPassword(password) : undefined,
-    };
-  }).catch(async (error) => {
-    await uncount();
-    throw error;
+    if (verdict === 'wrong') throw new Refusal('wrongCredentials');
+    const renewedHash = verdict === 'outdated' ? await hashPassword(password) : undefined;
+    return { uses, passwordHash, renewedHash };
   });
-  if (verdict === 'wrong') throw new Refusal('wrongCredentials');
-  await uncount();
+  await transact(context, (tx) => refund(tx, uses));
 
   return {
     /** To replace an outdated hash with. */
