@@ -24,9 +24,10 @@ const mobileLayers = {
 const serverLayers = {
   http: ['application', 'db', 'files', 'sms'],
   realtime: ['application', 'db', 'files', 'sms'],
-  application: ['db', 'files', 'sms'],
+  application: ['db', 'files', 'pdf', 'sms'],
   db: [],
   files: [],
+  pdf: [],
   sms: [],
 };
 
