@@ -1,7 +1,7 @@
 import { hashToken } from '../crypto/secrets';
 import { isTokenOfDeletedAccount } from '../db/repositories/access/endedTokens';
 import { findNewsToken, type NewsGrant } from '../db/repositories/access/newsTokens';
-import { countCall } from '../db/repositories/quotas';
+import { countCall } from '../db/repositories/access/quotas';
 import { findSession, touchSession, type Session } from '../db/repositories/sessions';
 import type { Context } from './context';
 import { horizonOf } from './quotas';

@@ -6,7 +6,7 @@ import {
   deleteQuotaUsesBeyond,
   removeQuotaUse,
   selectQuotaUsage,
-} from '../db/repositories/quotas';
+} from '../db/repositories/access/quotas';
 import type { Db } from '../db/store';
 import type { Transaction } from './context';
 import { Refusal } from './refusal';

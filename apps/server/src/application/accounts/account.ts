@@ -1,6 +1,6 @@
 import { AccountBody, limits, PhoneAndPasswordBody, type User } from '@complaints/contracts';
 
-import type { Intent } from '../../db/repositories/challenges';
+import type { Intent } from '../../db/repositories/access/challenges';
 import type { Session } from '../../db/repositories/sessions';
 import { readAccount, reservePhone, saveAccount } from '../../db/repositories/users';
 import { transact, type Context, type Transaction } from '../context';

@@ -1,5 +1,5 @@
 import { findDevice, saveDevice } from '../../db/repositories/access/devices';
-import type { Intent } from '../../db/repositories/challenges';
+import type { Intent } from '../../db/repositories/access/challenges';
 import { findAccountByPhone } from '../../db/repositories/users';
 import type { Db } from '../../db/store';
 import type { Policy, Transaction } from '../context';

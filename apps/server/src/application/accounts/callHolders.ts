@@ -1,8 +1,8 @@
 import { toE164 } from '@complaints/contracts';
 
 import { hashToken } from '../../crypto/secrets';
-import { findChallenge } from '../../db/repositories/challenges';
-import { findResetToken } from '../../db/repositories/resetTokens';
+import { findChallenge } from '../../db/repositories/access/challenges';
+import { findResetToken } from '../../db/repositories/access/resetTokens';
 import type { Context } from '../context';
 import { recognise, type Origin } from './allowances';
 

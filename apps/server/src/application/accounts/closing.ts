@@ -1,8 +1,8 @@
 import { deleteUserDevices } from '../../db/repositories/access/devices';
 import { unlinkEndedTokens } from '../../db/repositories/access/endedTokens';
 import { deleteUserNewsTokens } from '../../db/repositories/access/newsTokens';
-import { deleteUserChallenges } from '../../db/repositories/challenges';
-import { deleteUserResetTokens } from '../../db/repositories/resetTokens';
+import { deleteUserChallenges } from '../../db/repositories/access/challenges';
+import { deleteUserResetTokens } from '../../db/repositories/access/resetTokens';
 import { deleteUserSessions } from '../../db/repositories/sessions';
 import { deleteUserAlerts } from '../../db/repositories/texts/alerts';
 import { markLeaving } from '../../db/repositories/users';

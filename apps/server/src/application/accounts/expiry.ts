@@ -2,9 +2,9 @@ import { limits } from '@complaints/contracts';
 
 import { deleteEndedTokens } from '../../db/repositories/access/endedTokens';
 import { deleteExpiredNewsTokens } from '../../db/repositories/access/newsTokens';
-import { deleteOldChallenges } from '../../db/repositories/challenges';
-import { deleteExpiredQuotas } from '../../db/repositories/quotas';
-import { deleteExpiredResetTokens } from '../../db/repositories/resetTokens';
+import { deleteOldChallenges } from '../../db/repositories/access/challenges';
+import { deleteExpiredQuotas } from '../../db/repositories/access/quotas';
+import { deleteExpiredResetTokens } from '../../db/repositories/access/resetTokens';
 import { deleteIdleSessions } from '../../db/repositories/sessions';
 import { SESSION_IDLE_LIMIT } from '../admission';
 import { transact, type Context } from '../context';

@@ -7,7 +7,7 @@ import {
 
 import { drawToken, hashPassword, hashToken } from '../../crypto/secrets';
 import { hasPhoneMoveAfter } from '../../db/repositories/access/phoneMoves';
-import { findResetToken, insertResetToken } from '../../db/repositories/resetTokens';
+import { findResetToken, insertResetToken } from '../../db/repositories/access/resetTokens';
 import type { Session } from '../../db/repositories/sessions';
 import {
   lockAccountByPhone,

@@ -11,7 +11,7 @@ import {
   saveChallenge,
   type Intent,
   type StoredChallenge,
-} from '../../db/repositories/challenges';
+} from '../../db/repositories/access/challenges';
 import type { Text } from '../../sms/gateway';
 import { codeText } from '../../sms/wording';
 import { transact, type Context, type Transaction } from '../context';

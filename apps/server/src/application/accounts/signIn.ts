@@ -9,7 +9,7 @@ import {
 
 import { drawToken, hashPassword, hashToken } from '../../crypto/secrets';
 import { deleteSessionNewsTokens } from '../../db/repositories/access/newsTokens';
-import type { Intent } from '../../db/repositories/challenges';
+import type { Intent } from '../../db/repositories/access/challenges';
 import { deleteSession, insertSession, type Session } from '../../db/repositories/sessions';
 import { insertAccount, readAccount, reservePhone, saveAccount } from '../../db/repositories/users';
 import { transact, type Context, type Transaction } from '../context';

@@ -7,7 +7,7 @@ import {
   saveChallenge,
   type Intent,
   type StoredChallenge,
-} from '../../db/repositories/challenges';
+} from '../../db/repositories/access/challenges';
 import { transact, type Context, type Transaction } from '../context';
 import { accept } from '../input';
 import { refusalIfSpent, spend, type Quota } from '../quotas';

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { ok } from '../../../test-utils/client';
+import { caller, ok } from '../../../test-utils/client';
+import { changeKey, restoreBackup, takeBackup } from '../../../test-utils/operator';
 import { newsReader } from '../../../test-utils/origins';
 import { DAYS } from '../../../test-utils/samples';
-import { standIn } from '../../../test-utils/servers';
+import { realServer, standIn } from '../../../test-utils/servers';
 
 test("the news is this account's unread notifications, newest first", async () => {
   const { url, underReview, staff } = await standIn();
@@ -46,4 +47,15 @@ test("logging out ends that session's news token alone", async () => {
 
   expect((await ended.get('/news')).status).toBe(401);
   await ok(kept.get('/news'));
+});
+
+test('a news token survives a change of key, and not a restore', async () => {
+  const { signUp, settings, stop } = await realServer();
+  const { token } = await ok((await signUp()).post('/account/news-token'));
+  await stop();
+  const statusOn = async (data) =>
+    (await caller((await realServer(data.settings)).url, token).get('/news')).status;
+
+  expect(await statusOn(await changeKey(settings))).toBe(200);
+  expect(await statusOn(await restoreBackup(await takeBackup(settings), settings))).toBe(401);
 });

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { hash } from '@node-rs/argon2';
 import pLimit from 'p-limit';
@@ -38,6 +39,25 @@ test('a full line refuses at once, saying when to return, and another line still
   expect(refusals[0]).toEqual({ code: 'rateLimited', retryAfterSeconds: 8 });
   expect(served.length + refusals.length).toBe(4001);
   expect(served.slice(0, 3)).toContain('calm');
+});
+
+test('a burst is let in before any of it is served, but an endless one stops nothing', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const line = createQueue(pLimit(1));
+  const work = vi.fn(async () => {});
+  async function arriveEachTurn(count) {
+    for (let n = 0; n < count; n++) {
+      void line({ hasGone: () => false }, work);
+      await nextTurn();
+    }
+  }
+
+  await arriveEachTurn(50);
+  expect(work).not.toHaveBeenCalled();
+  vi.advanceTimersByTime(500);
+  await arriveEachTurn(50);
+  expect(work).toHaveBeenCalled();
 });
 
 test('whoever has waited too long for a code to reach them in time is refused', async () => {

@@ -1,6 +1,6 @@
-import { compileOnce } from '../compileOnce';
-import type { Db } from '../store';
-import type { Tables } from '../tables';
+import { compileOnce } from '../../compileOnce';
+import type { Db } from '../../store';
+import type { Tables } from '../../tables';
 
 /** How much of a quota is used, and when the oldest of those uses lapses. */
 export const selectQuotaUsage = compileOnce(

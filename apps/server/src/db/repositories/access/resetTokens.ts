@@ -1,5 +1,5 @@
-import { compileInsert } from '../compileOnce';
-import type { Db } from '../store';
+import { compileInsert } from '../../compileOnce';
+import type { Db } from '../../store';
 
 export const insertResetToken = compileInsert('resetTokens');
 

@@ -1,8 +1,8 @@
 import type { Locale } from '@complaints/contracts';
 
-import type { Db } from '../store';
-import type { Tables } from '../tables';
-import { lockUser } from './users';
+import type { Db } from '../../store';
+import type { Tables } from '../../tables';
+import { lockUser } from '../users';
 
 /** What a right code will do, and where the code goes. */
 export type Intent = {
