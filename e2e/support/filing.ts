@@ -56,7 +56,10 @@ export async function submit(citizen: Citizen): Promise<string> {
   const { filing, tracking } = citizen.words;
   await citizen.press(filing.submit);
   await citizen.sees(filing.received);
-  const shown = await citizen.text(/R-\d{4}-\d{6}/).innerText();
+  const shown = await citizen
+    .text(/R-\d{4}-\d{6}/)
+    .first()
+    .innerText();
   await citizen.check('confirmation');
   await citizen.press(filing.track);
   await citizen.sees(tracking.timeline);
