@@ -1,5 +1,6 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import { InsertQueryNode, UpdateQueryNode, type Compilable, type CompiledQuery } from 'kysely';
 
+import type { HintedQuery } from './engines/engine';
 import type { Db } from './store';
 import type { Tables } from './tables';
 
@@ -9,8 +10,14 @@ class Blank {
 
 const blanks = new Proxy({}, { get: (_, name) => new Blank(name) });
 
+function withHints<Row>(compiled: CompiledQuery<Row>): HintedQuery<Row> {
+  const { query } = compiled;
+  const isWrite = InsertQueryNode.is(query) || UpdateQueryNode.is(query);
+  return { ...compiled, isBrief: true, givesNothing: isWrite && !query.returning };
+}
+
 /**
- * For the queries on every call's path, where building the SQL costs more than running it.
+ * For the brief queries on every call's path, where building the SQL costs more than running it.
  * `build` runs once, on blanks, so it may only place its values, never look at them.
  */
 export function compileOnce<Values extends object, Row>(
@@ -18,7 +25,7 @@ export function compileOnce<Values extends object, Row>(
 ) {
   const byEngine: Partial<Record<Db['engine'], CompiledQuery<Row>>> = {};
   return async ({ query, engine }: Db, values: Values): Promise<Row[]> => {
-    const compiled = (byEngine[engine] ??= build(query, blanks as Values).compile());
+    const compiled = (byEngine[engine] ??= withHints(build(query, blanks as Values).compile()));
     const parameters = compiled.parameters.map((parameter) =>
       parameter instanceof Blank ? values[parameter.name as keyof Values] : parameter
     );

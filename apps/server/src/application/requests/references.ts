@@ -1,11 +1,15 @@
 import { compact } from '@complaints/contracts';
 
-import { skipToReferenceNumber, takeReferenceNumber } from '../../db/repositories/references';
+import {
+  formatReference,
+  nextReferenceNumber,
+  skipToReferenceNumber,
+} from '../../db/repositories/references';
 import type { Db } from '../../db/store';
 
 const yearFormats = new Map<string, Intl.DateTimeFormat>();
 
-function yearIn(timeZone: string, instant: string): number {
+export function yearIn(timeZone: string, instant: string): number {
   let format = yearFormats.get(timeZone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric' });
@@ -14,24 +18,16 @@ function yearIn(timeZone: string, instant: string): number {
   return Number(format.format(Date.parse(instant)));
 }
 
-const formatReference = (year: number, number: number) =>
-  `R-${year}-${String(number).padStart(6, '0')}`;
-
 /** Takes a reference as a clerk types it: in either case, with any dashes, with no leading zeros. */
 export function tidyReference(typed: string): string | null {
   const [, year, number] = /^R?\p{Pd}?(\d{4})\p{Pd}?(\d{1,9})$/iu.exec(compact(typed)) ?? [];
   return year ? formatReference(Number(year), Number(number)) : null;
 }
 
-export async function takeReference(db: Db, timeZone: string, now: string): Promise<string> {
-  const year = yearIn(timeZone, now);
-  return formatReference(year, await takeReferenceNumber(db, year));
-}
-
 /** Makes `wanted`, a whole reference or its number alone, the next one given out. */
 export async function skipToReference(db: Db, timeZone: string, now: string, wanted: string) {
   const year = yearIn(timeZone, now);
-  const lowest = await takeReferenceNumber(db, year);
+  const lowest = await nextReferenceNumber(db, year);
   const number = Number(new RegExp(`^(?:R-${year}-)?(\\d{1,9})$`).exec(wanted)?.[1]);
   if (!(number >= lowest)) {
     const example = formatReference(year, lowest);

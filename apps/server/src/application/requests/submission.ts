@@ -1,25 +1,29 @@
 import { checkSubmission, limits, type RequestDetail } from '@complaints/contracts';
 
+import { giveReference, pendingReference } from '../../db/repositories/references';
 import { findRequestDetail } from '../../db/repositories/requestDetails';
 import {
   countOpenRequests,
+  findRequest,
   insertRequest,
   type StoredRequest,
 } from '../../db/repositories/requests';
 import { lockLiveUser } from '../accounts/lock';
 import { transact, type Context } from '../context';
 import { rulesOf } from '../input';
-import { owned, Refusal } from '../refusal';
+import { found, owned, Refusal } from '../refusal';
 import { acceptWithFiles } from './attachments';
-import { takeReference } from './references';
+import { yearIn } from './references';
 import { recordChange, recordEvent } from './updates';
 
+type Submitted = { created: boolean; answer: RequestDetail };
+
 /** Exactly once per client id: a repeat is answered with what the first call stored. */
-export function submitRequest(context: Context, userId: string, input: unknown) {
+export async function submitRequest(context: Context, userId: string, input: unknown) {
   const checked = checkSubmission(input, rulesOf(context));
   const clientId = checked.value.id;
 
-  return transact(context, async (tx): Promise<{ created: boolean; answer: RequestDetail }> => {
+  const { created, answer } = await transact(context, async (tx): Promise<Submitted> => {
     await lockLiveUser(tx, userId);
     const earlier = clientId && (await findRequestDetail(tx, clientId));
     if (earlier) return { created: false, answer: owned(userId, earlier) };
@@ -34,12 +38,9 @@ export function submitRequest(context: Context, userId: string, input: unknown) 
       throw new Refusal('openLimit');
     }
 
-    await recordChange(tx, { id, userId, updatedAt: tx.now });
-    tx.announce('changed', userId);
-    // Every submission waits for the reference counter, so it is taken as late as can be.
     const request: StoredRequest = {
       id,
-      refNo: await takeReference(tx, context.policy.timeZone, tx.now),
+      refNo: pendingReference(id),
       userId,
       type,
       status: 'submitted',
@@ -52,6 +53,11 @@ export function submitRequest(context: Context, userId: string, input: unknown) 
     };
     await insertRequest(tx, request, fields);
     const events = [await recordEvent(tx, request, null)];
+    await recordChange(tx, request);
+    tx.announce('changed', userId);
+    await giveReference(tx, id, yearIn(context.policy.timeZone, tx.now));
     return { created: true, answer: { ...request, fields, events, attachments } };
   });
+  const { refNo } = found(await findRequest(context.store.db, answer.id));
+  return { created, answer: { ...answer, refNo } };
 }

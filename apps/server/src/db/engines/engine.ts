@@ -1,12 +1,20 @@
 import type { EventEmitter } from 'node:events';
 
-import type { Kysely } from 'kysely';
+import type { CompiledQuery, Kysely } from 'kysely';
 
 import type { Tables } from '../tables';
 
 export type EngineName = 'sqlite' | 'postgres';
 
 export type Query = Kysely<Tables>;
+
+/** With what an engine may use to save round trips. */
+export type HintedQuery<Row = unknown> = CompiledQuery<Row> & {
+  /** Other calls' statements may wait behind it. */
+  isBrief?: boolean;
+  /** Its caller reads neither rows nor a count, so a transaction can go on without its answer. */
+  givesNothing?: boolean;
+};
 
 /** The database cannot be reached or is not answering, which may pass. */
 export class DatabaseDown extends Error {

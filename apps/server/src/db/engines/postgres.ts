@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely } from 'kysely';
 
 import { migrate } from '../migrations';
-import type { Engine, PeerMessage, Query } from './engine';
+import type { Engine, HintedQuery, PeerMessage, Query } from './engine';
+import { pipeliningDialect } from './postgresDriver';
 import { CHANNEL, keepListening } from './postgresListener';
 import { createPool, STALE_STATEMENT } from './postgresPool';
 
@@ -30,7 +31,7 @@ const run = (query: Query, text: string, ...values: unknown[]) =>
   query.executeQuery(CompiledQuery.raw(text, values));
 
 const connect = (url: string, serving: boolean): Query =>
-  new Kysely({ dialect: new PostgresDialect({ pool: createPool(url, serving) }) });
+  new Kysely({ dialect: pipeliningDialect(createPool(url, serving)) });
 
 export function openPostgres(url: string, serving: boolean): Engine {
   const query = connect(url, serving);
@@ -86,7 +87,11 @@ export function openPostgres(url: string, serving: boolean): Engine {
 
       async tell(transaction, messages) {
         const payloads = messages.map((message) => [self, ...message].join(' '));
-        if (payloads.length > 0) await run(transaction, NOTIFY, payloads);
+        const notify: HintedQuery = {
+          ...CompiledQuery.raw(NOTIFY, [payloads]),
+          givesNothing: true,
+        };
+        if (payloads.length > 0) await transaction.executeQuery(notify);
       },
 
       async listen(peers) {

@@ -1,4 +1,4 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import type { CompiledQuery } from 'kysely';
 import pg from 'pg';
 
 import { DatabaseDown } from './engine';
@@ -43,11 +43,24 @@ function asDown(cause: unknown): Error {
 const withoutNul = (value: unknown) =>
   typeof value === 'string' ? value.replaceAll('\0', '\uFFFD') : value;
 
+export type Client = {
+  /** Statements run in the order sent, and one need not wait for the answer to another. */
+  send: (statement: CompiledQuery, inTransaction?: boolean) => Promise<pg.QueryResult>;
+  release: (discard?: boolean) => void;
+};
+
+export type Pool = ReturnType<typeof createPool>;
+
 /** A pool that prepares each statement once, and fails with `DatabaseDown` when that is why. */
-export function createPool(url: string, serving: boolean): PostgresPool {
+export function createPool(url: string, serving: boolean) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ ...connectionSettings(url, serving), types, max: CONNECTIONS });
+  const pool = new pg.Pool({
+    ...connectionSettings(url, serving),
+    types,
+    max: CONNECTIONS,
+    pipeline: true,
+  });
   // Unheard, a cut connection would end the process. Whoever is using it gets the error too.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
 
@@ -58,25 +71,37 @@ export function createPool(url: string, serving: boolean): PostgresPool {
     return names.get(text);
   }
 
-  function adapt(client: pg.PoolClient): PostgresPoolClient {
+  function adapt(client: pg.PoolClient): Client {
     let down: Error | undefined;
-    let inTransaction = false;
-    async function query(text: string, parameters: unknown[]): Promise<pg.QueryResult> {
+
+    async function run(text: string, values: unknown[], name?: string) {
       if (down) throw down;
-      inTransaction ||= text === 'begin';
-      const name = parameters.length > 0 ? nameOf(text) : undefined;
+      // All that is sent before anything is waited for leaves in one write.
+      const { stream } = client.connection;
+      stream.cork();
+      process.nextTick(() => stream.uncork());
       try {
-        return await client.query({ text, name, values: parameters.map(withoutNul) });
+        return await client.query({ text, name }, values);
       } catch (error) {
-        if (isDown(error)) throw (down = asDown(error));
-        if (!name || (error as pg.DatabaseError).code !== STALE_STATEMENT) throw error;
-        names.clear();
-        if (inTransaction) throw error;
-        return client.query(text, parameters.map(withoutNul));
+        throw isDown(error) ? (down ??= asDown(error)) : error;
       }
     }
-    const release = (discard?: boolean) => client.release(down ?? discard);
-    return { query, release } as unknown as PostgresPoolClient;
+
+    return {
+      async send({ sql, parameters }, inTransaction) {
+        const values = parameters.map(withoutNul);
+        const name = values.length > 0 ? nameOf(sql) : undefined;
+        try {
+          return await run(sql, values, name);
+        } catch (error) {
+          if (!name || (error as pg.DatabaseError).code !== STALE_STATEMENT) throw error;
+          names.clear();
+          if (inTransaction) throw error;
+          return run(sql, values);
+        }
+      },
+      release: (discard) => client.release(down ?? discard),
+    };
   }
 
   return {

@@ -56,13 +56,12 @@ const lockApplicant = compileOnce((query, { id }: ById) =>
     .updateTable('users')
     .set((row) => ({ passwordHash: row.ref('passwordHash') }))
     .where('id', '=', query.selectFrom('requests').select('userId').where('id', '=', id))
-    .returning('id')
 );
 
 /** Its account's row is the one lock on a request, its files and its place in the change feed. */
 export async function lockRequest(db: Db, id: string): Promise<StoredRequest | undefined> {
-  const [locked] = await lockApplicant(db, { id });
-  return locked && findRequest(db, id);
+  await lockApplicant(db, { id });
+  return findRequest(db, id);
 }
 
 export const updateRequest = compileOnce((query, request: StoredRequest) => {
