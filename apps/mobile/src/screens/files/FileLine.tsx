@@ -15,7 +15,7 @@ type Props = Readonly<{ file: Viewable; children?: ReactNode }>;
 function Thumbnail({ file }: Props) {
   const { uri } = useImage(file, true);
   return uri ? (
-    <Image source={{ uri }} resizeMethod="resize" style={styles.picture} />
+    <Image source={{ uri }} resizeMethod="resize" style={[styles.picture, styles.paper]} />
   ) : (
     <AppIcon name="image-outline" tone="action" />
   );
@@ -50,6 +50,8 @@ export function FileLine({ file, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // Black text on a transparent scan would vanish in the dark theme.
+  paper: { backgroundColor: 'white' },
   picture: {
     width: 48,
     height: 48,
