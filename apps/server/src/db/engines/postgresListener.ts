@@ -15,6 +15,14 @@ const RECONNECT_MS = 500;
 
 type Handlers = { onMessage: (payload: string) => void; onReconnect: () => void };
 
+/** Rejects once the database stops answering, which an idle connection would never notice. */
+async function keepAsking(client: pg.Client, signal: AbortSignal) {
+  for (;;) {
+    await sleep(HEARTBEAT_MS, undefined, { signal });
+    await client.query('select');
+  }
+}
+
 /** Listens on a connection of its own, which it makes again when lost. Gives the way to stop. */
 export async function keepListening(url: string, { onMessage, onReconnect }: Handlers) {
   const stopping = new AbortController();
@@ -25,15 +33,12 @@ export async function keepListening(url: string, { onMessage, onReconnect }: Han
     const drop = () => lost.abort();
     client.on('error', drop).on('notification', ({ payload }) => onMessage(payload!));
     stopping.signal.addEventListener('abort', drop, { signal: lost.signal });
-    const heartbeat = setInterval(() => client.query('select').catch(drop), HEARTBEAT_MS);
-    const ended = once(lost.signal, 'abort').then(() => {
-      clearInterval(heartbeat);
-      return client.end();
-    });
+    const ended = once(lost.signal, 'abort').then(() => client.end());
     try {
       // A client that is ended while it connects never says so.
       await Promise.race([client.connect(), ended]);
       await client.query(`select pg_advisory_lock_shared(${SERVING_LOCK}); listen ${CHANNEL}`);
+      keepAsking(client, lost.signal).catch(drop);
       return { ended };
     } catch (error) {
       drop();
