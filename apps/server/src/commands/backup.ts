@@ -3,7 +3,7 @@ import { chmod } from 'node:fs/promises';
 import type { Progress } from '../db/copyRows';
 import { dump } from '../db/engines/postgresTools';
 import { snapshot } from '../db/engines/sqlite';
-import { listStoredFiles } from '../db/repositories/wholeTables';
+import { listStoredFiles } from '../db/repositories/operations/wholeTables';
 import { withStore } from '../db/store';
 import { syncToDisk } from '../files/syncToDisk';
 import { checkPair } from '../startup/claim';

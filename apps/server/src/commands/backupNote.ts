@@ -31,13 +31,16 @@ export async function describeLedger(dataDir: string): Promise<BackupNote['ledge
 
 /** The ledger folders that restored data must take up. Refuses if the ledger is in none of them. */
 export async function findLedger({ ledger }: BackupNote, ledgerDir: string | undefined) {
-  if (!ledger) return [];
-  for (const folder of [ledger.folders, ledgerDir ?? []].flat()) {
+  const named = [ledger?.folders ?? [], ledgerDir ?? []].flat();
+  const found: string[] = [];
+  let isWhole = false;
+  for (const folder of [...named, ...(ledger?.copies ?? [])]) {
     const origins = await ledgerOrigins(folder);
-    if (ledger.origins.every((origin) => origins.includes(origin))) {
-      return [...ledger.folders, ...ledger.copies];
-    }
+    if (origins.length > 0) found.push(folder);
+    if (named.includes(folder) && ledger?.origins.every((one) => origins.includes(one)))
+      isWhole = true;
   }
+  if (!ledger || isWhole) return found;
   throw new Error(
     [
       `This backup's ledger is gone from ${ledger.folders.join(' and ')}.`,

@@ -2,7 +2,7 @@ import { copyFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Progress } from '../db/copyRows';
-import type { StoredFile } from '../db/repositories/wholeTables';
+import type { StoredFile } from '../db/repositories/operations/wholeTables';
 import { DamagedFile, isWholeLength, type FileStore } from '../files/fileStore';
 import { syncToDisk } from '../files/syncToDisk';
 import { pathsIn } from '../startup/folderRecord';

@@ -6,7 +6,7 @@ import { createVault, type Vault } from '../crypto/vault';
 import { copyRows, type Progress } from '../db/copyRows';
 import { whileStopped } from '../db/engines/postgresTools';
 import { writeMetadata } from '../db/repositories/metadata';
-import { listStoredFiles } from '../db/repositories/wholeTables';
+import { listStoredFiles } from '../db/repositories/operations/wholeTables';
 import { withStore, type Store } from '../db/store';
 import { openFileStore } from '../files/fileStore';
 import { checkKey, checkPair, keyCheckOf, lockFolder } from '../startup/claim';

@@ -10,7 +10,7 @@ import {
   deleteFileRows,
   deleteUnrestorable,
   listStoredFiles,
-} from '../db/repositories/wholeTables';
+} from '../db/repositories/operations/wholeTables';
 import { withStore } from '../db/store';
 import { syncToDisk } from '../files/syncToDisk';
 import { pathsIn } from '../startup/folderRecord';
@@ -44,7 +44,7 @@ export async function restore(
   const { dataDir, databaseUrl, ledgerDir } = read.finish(readPlaces(read));
   const note = await readBackupNote(folder);
   checkEngine(folder, databaseUrl);
-  const ledgers = withoutLedger ? [] : [await findLedger(note, ledgerDir), ledgerDir ?? []].flat();
+  const ledgers = withoutLedger ? [] : await findLedger(note, ledgerDir);
   const { database } = pathsIn(dataDir);
 
   const { next, counts, damage } = await fillEmptyFolder(dataDir, async () => {

@@ -1,6 +1,6 @@
 import type { Vault } from '../crypto/vault';
 import { allTables, untyped, type AnyRow, type AnyTable } from './catalog';
-import { countRows, pagesOf } from './repositories/wholeTables';
+import { countRows, pagesOf } from './repositories/operations/wholeTables';
 import type { Db } from './store';
 
 export type Progress = (what: string, done: number, total: number) => void;

@@ -1,4 +1,4 @@
-import { deleteLeavers, listLeavers } from '../../db/repositories/erasure';
+import { deleteLeavers, listLeavers } from '../../db/repositories/operations/erasure';
 import { deleteMetadata, readMetadata, writeMetadata } from '../../db/repositories/metadata';
 import { transact, type Context } from '../context';
 import { catchUpWithLedger } from '../operations/replay';

@@ -1,4 +1,4 @@
-import { listHoldStates, listLiveAmong } from '../../db/repositories/ledgerSubjects';
+import { listHoldStates, listLiveAmong } from '../../db/repositories/operations/ledgerSubjects';
 import { setHeld } from '../../db/repositories/requests';
 import { revokeReviewer } from '../../db/repositories/reviewers';
 import { lockUser } from '../../db/repositories/users';

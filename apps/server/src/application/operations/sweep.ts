@@ -1,5 +1,5 @@
 import { readMetadata, writeMetadata } from '../../db/repositories/metadata';
-import { listStorageKeys } from '../../db/repositories/wholeTables';
+import { listStorageKeys } from '../../db/repositories/operations/wholeTables';
 import { transact, type Context } from '../context';
 import { dropAbandonedFiles } from '../requests/jobs';
 import { DAY, HOUR, shift } from '../time';

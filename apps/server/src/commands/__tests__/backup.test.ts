@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, rmSync, truncateSync } from 'node:fs';
+import { cpSync, readdirSync, rmSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { expect, test, vi } from 'vitest';
@@ -8,7 +8,7 @@ import { backUp } from '../backup';
 import { copyFiles } from '../copyFiles';
 import { restore } from '../restore';
 import { citizen, ok, refusal } from '../../test-utils/client';
-import { onEngine } from '../../test-utils/engine';
+import { onEngine, onPostgres } from '../../test-utils/engine';
 import { expectEverything, storeEverything } from '../../test-utils/everything';
 import { rawBytes, selectRows, storedFiles, tempFolder } from '../../test-utils/folders';
 import { restoreBackup, takeBackup } from '../../test-utils/operator';
@@ -128,3 +128,28 @@ test('files that their owner removes during a backup are no damage', async () =>
   expect(storedFiles(DATA_DIR)).toHaveLength(1);
   expect(selectRows(DATA_DIR, 'select id from attachments')).toHaveLength(1);
 });
+
+test('a restore that was killed leaves a folder that no server opens', async () => {
+  const { settings } = await serverWithCase();
+  const [backup, target, leftBehind] = [await takeBackup(settings), tempFolder(), tempFolder()];
+  const asIfKilledNow = () => cpSync(target, leftBehind, { recursive: true });
+
+  await restore(onEngine({ DATA_DIR: target }), backup, { nextReference: '9' }, asIfKilledNow);
+
+  await expect(realServer({ ...settings, DATA_DIR: leftBehind })).rejects.toThrow(/cut short/);
+});
+
+test.runIf(onPostgres)(
+  'a backup of one engine is refused by the other, with the way on',
+  async () => {
+    const [sqlite, postgres] = [await realServer({ DATABASE_URL: undefined }), await realServer()];
+    const toSqlite = { settings: { DATABASE_URL: undefined } };
+
+    await expect(restoreBackup(await takeBackup(sqlite.settings), {})).rejects.toThrow(
+      /move-to-postgres/
+    );
+    await expect(restoreBackup(await takeBackup(postgres.settings), {}, toSqlite)).rejects.toThrow(
+      /DATABASE_URL/
+    );
+  }
+);

@@ -48,7 +48,7 @@ export function loadDump(url: string, file: string) {
 async function isEmpty(query: Query) {
   const tables = await query.introspection.getTables({ withInternalKyselyTables: true });
   const has = (wanted: string) => tables.some(({ name }) => name === wanted);
-  if (!has('referenceCounters') || !has('metadata')) return tables.length === 0;
+  if (!has('referenceCounters') || !has('metadata')) return tables.every(({ isView }) => isView);
   return !(await query.selectFrom('metadata').select('name').executeTakeFirst());
 }
 

@@ -1,4 +1,4 @@
-import type { Db } from '../store';
+import type { Db } from '../../store';
 
 // What the database holds about the ids that the ledger names, of which there may be very many.
 

@@ -2,8 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
-import { allTables, untyped, type AnyRow, type AnyTable } from '../catalog';
-import type { Db } from '../store';
+import { allTables, untyped, type AnyRow, type AnyTable } from '../../catalog';
+import type { Db } from '../../store';
 
 // What is done to every table of the catalog alike.
 

@@ -1,7 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
-import { allTables, untyped, type AnyTable } from '../catalog';
-import type { Db } from '../store';
+import { allTables, untyped, type AnyTable } from '../../catalog';
+import type { Db } from '../../store';
 
 export async function listLeavers({ query }: Db, askedBy: string): Promise<string[]> {
   const leavers = query
