@@ -1,5 +1,6 @@
 import { PASSWORD } from './support/citizen';
 import { continueTo, fillForm, startForm } from './support/filing';
+import { enlargeText } from './support/largeText';
 import { CODE } from './support/standIn';
 import { tap } from './support/tap';
 import { expect, test } from './support/test';
@@ -143,10 +144,13 @@ test('Log out first says that an unsent request will go at the next log-in', asy
   await page.route('**/requests', (route) => route.abort());
   await Promise.all([page.waitForRequest('**/requests'), citizen.press(filing.submit)]);
 
+  await page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(citizen);
   await page.reload();
   await citizen.openTab('Account');
   await citizen.press(account.logOut);
   await citizen.sees(account.logOutUnsent);
+  await citizen.check('log-out-unsent');
   await citizen.press(app.cancel);
   await citizen.press(account.logOut);
   await tap(page.getByRole('dialog').getByRole('button', { name: account.logOut }));

@@ -12,12 +12,3 @@ export function searchKey(text: string): string {
     .replace(MARKS, '')
     .replace(/[ةىیکٱ’]/g, (letter) => VARIANTS[letter] ?? letter);
 }
-
-/** Gives a search that keeps the items whose text holds every word of the query. */
-export function searchOver<Item>(items: readonly Item[], textOf: (item: Item) => string) {
-  const keys = items.map((item) => searchKey(textOf(item)));
-  return (query: string): Item[] => {
-    const words = searchKey(query).split(/\s+/);
-    return items.filter((_, index) => words.every((word) => keys[index]?.includes(word)));
-  };
-}

@@ -89,3 +89,12 @@ test('a phone whose clock is in 2015 takes a date in 2024, also offline after a 
   expect(problemsWith('2999')).toEqual({ incidentDate: { code: 'future' } });
   clock.mockRestore();
 });
+
+test('an awaited code outlives a restart during which the clock was set a year on', async () => {
+  await app.logIn(citizen);
+  const { now } = Date;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 365 * 86_400_000);
+  await app.restart();
+  expect(await app.resumeChallenge()).toEqual({ purpose: 'login', phone: citizen.phone });
+  clock.mockRestore();
+});

@@ -10,7 +10,7 @@ import { canUseBiometrics } from '../../device/security/biometrics';
 import { asFailure, Failure } from '../../domain/failure';
 import { serverNow } from '../../domain/serverClock';
 import { renewNewsToken } from '../tracking/backgroundCheck';
-import { publicApi, requireOnline } from '../session/connection';
+import { probe, publicApi, requireOnline } from '../session/connection';
 import { openAccount } from '../session/openAccount';
 import { noteUser, refreshProfile, useProfile } from '../session/profile';
 import { beginSession, endSession, useSession } from '../session/session';
@@ -69,8 +69,12 @@ export async function startChallenge(
 
 /** Takes up a code that was awaited when the app ended, if it is this account's, or nobody's. */
 export async function resumeChallenge(accountId?: string): Promise<SentCode | null> {
+  const before = useChallenge.getState();
   const stored = await readStoredChallenge();
   if (!stored) return null;
+  // The phone's clock may have been set forward, and any reply tells the server's time.
+  if (stored.expiresAt <= serverNow()) await probe();
+  if (useChallenge.getState() !== before) return null;
   const usable = stored.accountId === accountId && stored.expiresAt > serverNow();
   await setAwaited(usable ? stored : null);
   return usable ? { purpose: stored.purpose, phone: stored.phone } : null;

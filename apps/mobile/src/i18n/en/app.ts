@@ -16,8 +16,7 @@ export const app = {
     noMatches: 'Nothing matches. Try fewer letters.',
     offline: 'You are offline.',
     notSaved: 'Your latest changes could not be saved on this phone. Free some space.',
-    rooted:
-      'This phone appears to be rooted or jailbroken. Other apps may be able to read your data.',
+    rooted: 'This phone seems rooted or jailbroken. Other apps may read your data.',
     unreadable: 'What is saved on this phone could not be opened. Nothing has been erased.',
     otherTab: 'The app is open in another tab. Close that tab, then retry.',
     eraseSaved: 'Erase saved drafts',

@@ -57,4 +57,4 @@ export function AuthorityContact() {
   );
 }
 
-const styles = StyleSheet.create({ contact: { gap: 0, paddingBottom: 6 } });
+const styles = StyleSheet.create({ contact: { gap: 6, paddingBottom: 8 } });

@@ -31,6 +31,8 @@ export function FaqEntry({ item, startsOpen }: Props) {
   const look = StyleSheet.create({
     body: { ...typeScale.body, color: palette.ink },
     textgroup: { textAlign: textStartAlign(rtl), writingDirection: rtl ? 'rtl' : 'ltr' },
+    ordered_list_icon: { writingDirection: rtl ? 'rtl' : 'ltr' },
+    list_item: { marginBottom: 6 },
     strong: { ...typeScale.strong, fontWeight: 'normal' },
     link: { color: palette.action },
     code_inline: { backgroundColor: palette.divider, borderWidth: 0, padding: 0 },

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { changePreferences } from '../../application/preferences';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { Grow, Row } from '../../components/layout';
 import { Page } from '../../components/Page';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { announce } from '../../device/ui/screenReader';
@@ -28,11 +29,28 @@ export function TutorialScreen() {
     announce(either(next.titleAr, next.titleEn));
   }
 
+  const buttons = (
+    <Row>
+      {next && (
+        <Grow>
+          <ActionButton look="plain" label={t('signIn.skip')} onPress={finish} />
+        </Grow>
+      )}
+      <Grow>
+        <ActionButton
+          label={t(next ? 'signIn.next' : 'signIn.done')}
+          repeatable={!!next}
+          onPress={advance}
+        />
+      </Grow>
+    </Row>
+  );
   return (
     <Page
       title={t('help.tutorials')}
       onBack={reopened ? finish : undefined}
       actions={!reopened && <LanguageSwitch />}
+      footer={buttons}
       readOnly
     >
       {slide && (
@@ -45,12 +63,6 @@ export function TutorialScreen() {
       <AppText size="detail" tone="mutedInk" centred>
         {t('help.slide', { slide: index + 1, slides: slides.length })}
       </AppText>
-      <ActionButton
-        label={t(next ? 'signIn.next' : 'signIn.done')}
-        repeatable={!!next}
-        onPress={advance}
-      />
-      {next && <ActionButton look="plain" label={t('signIn.skip')} onPress={finish} />}
     </Page>
   );
 }
