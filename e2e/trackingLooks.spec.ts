@@ -26,6 +26,11 @@ for (const [language, colorScheme, width, text] of [
     const { app, chat, tracking } = citizen.words;
     if (text === 'doubled') await enlargeText(citizen);
     citizen.audited = true;
+    async function backToTopOfList() {
+      await citizen.goBack();
+      await page.mouse.move(width / 2, width);
+      await page.mouse.wheel(0, -4000);
+    }
     const check = (screen) => citizen.check(`tracking-${screen}`);
     await citizen.openTab('New');
     await check('services');
@@ -36,24 +41,14 @@ for (const [language, colorScheme, width, text] of [
     const inquire = (...names) =>
       file('detainee', { ...INQUIRY, fullName: citizen.either(names[0], names[1]) });
     const submitted = await inquire('هادي حداد', 'Hadi Haddad');
-    const answered = await inquire('سامر حداد', 'Samer Haddad');
-    const asked = await inquire('عمر حداد', 'Omar Haddad');
-    const lifted = await file('travelBan', {
-      fullName: citizen.either('ليلى حداد', 'Layla Haddad'),
-      motherName: citizen.either('مريم', 'Maryam'),
-      dateOfBirth: '1970-01-01',
-      nationalId: '01020304050',
-      passportNumber: 'N1234567',
-      countryOfResidence: 'DE',
-      reason: story(citizen),
-    });
     await tap(rowOf(citizen, submitted));
     await check('submitted');
     await citizen.press(tracking.openChat);
     await check('unassigned-chat');
     await citizen.goBack();
-    await citizen.goBack();
+    await backToTopOfList();
 
+    const answered = await inquire('سامر حداد', 'Samer Haddad');
     await tap(rowOf(citizen, answered));
     await reviewer.assign(answered, 'prisons');
     const notice = citizen.either(
@@ -63,8 +58,17 @@ for (const [language, colorScheme, width, text] of [
     await reviewer.move(answered, 'resolved', notice, [pdf('record.pdf')]);
     await citizen.sees(notice);
     await check('neutral-answer');
-    await citizen.goBack();
+    await backToTopOfList();
 
+    const lifted = await file('travelBan', {
+      fullName: citizen.either('ليلى حداد', 'Layla Haddad'),
+      motherName: citizen.either('مريم', 'Maryam'),
+      dateOfBirth: '1970-01-01',
+      nationalId: '01020304050',
+      passportNumber: 'N1234567',
+      countryOfResidence: 'DE',
+      reason: story(citizen),
+    });
     await tap(rowOf(citizen, lifted));
     await reviewer.assign(lifted, 'legalAffairs');
     const answer = citizen.either(
@@ -78,8 +82,9 @@ for (const [language, colorScheme, width, text] of [
     await check('answer');
     await citizen.text(citizen.words.step.closing).scrollIntoViewIfNeeded();
     await check('timeline');
-    await citizen.goBack();
+    await backToTopOfList();
 
+    const asked = await inquire('عمر حداد', 'Omar Haddad');
     await tap(rowOf(citizen, asked));
     await reviewer.assign(asked, 'prisons');
     const question = citizen.either('عند أي حاجز أُوقف؟', 'At which checkpoint was he stopped?');
@@ -90,10 +95,8 @@ for (const [language, colorScheme, width, text] of [
     );
     await citizen.sees(`${tracking.openChat} (1)`);
     await check('question');
-    await citizen.goBack();
+    await backToTopOfList();
 
-    await page.mouse.move(width / 2, width);
-    await page.mouse.wheel(0, -4000);
     await reviewer.assign(submitted, 'police');
     await expect(bannerOf(citizen, submitted)).toBeVisible();
     await check('list');

@@ -11,6 +11,16 @@ jest.mock('react-native-screens', () => ({
 }));
 jest.mock('expo/src/launch/registerRootComponent', () => () => {});
 
+// An iPhone with a home bar of 34 points, and its keyboard open at 336.
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  useReanimatedKeyboardAnimation: () => ({ height: { value: -336 } }),
+}));
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  useSafeAreaInsets: () => ({ top: 59, bottom: 34, left: 0, right: 0 }),
+}));
+
 // Each launch also loads every screen.
 jest.setTimeout(240_000);
 
@@ -138,10 +148,6 @@ test('a tap while signed out leads to Log in, and then to the message', async ()
 
 test("the chat's box stays above the keyboard, and one tap opens the file sources", async () => {
   const { id } = await askAboutHerSon();
-  const keyboard = require('react-native-keyboard-controller');
-  keyboard.useReanimatedKeyboardAnimation.mockReturnValue({ height: { value: -336 } });
-  const { useSafeAreaInsets } = require('react-native-safe-area-context');
-  useSafeAreaInsets.mockReturnValue({ top: 59, bottom: 34, left: 0, right: 0 });
   await press(ar.filing.track);
   await standIn.reviewer.assign(id, 'prisons');
   await sees(ar.meaning.underReview);
