@@ -95,6 +95,9 @@ for (const [language, colorScheme, width, text] of [
     );
     await citizen.sees(`${tracking.openChat} (1)`);
     await check('question');
+    await reviewer.assign(submitted, 'prisons');
+    await expect(bannerOf(citizen, submitted)).toBeVisible();
+    await check('banner');
     await backToTopOfList();
 
     await reviewer.assign(submitted, 'police');

@@ -5,7 +5,7 @@ import { registerForPush, releaseTapOnceSynced, usePushes } from '../application
 import { useTracking } from '../application/tracking/requests';
 import { ignoreFailure } from '../domain/failure';
 import { useTranslation } from '../i18n/translation';
-import { screenOf } from '../screens/news/NewsBanner';
+import { openPush } from '../screens/news/NewsBanner';
 import type { StackRoutes } from './routes';
 
 /**
@@ -26,7 +26,7 @@ export function usePushNavigation(container: NavigationContainerRef<StackRoutes>
     if (tapped && home && container.getCurrentRoute()?.name === 'Welcome')
       container.navigate('LogIn');
     if (!tapped || !isHeld || home !== 'Tabs') return;
-    container.navigate(screenOf(tapped), { requestId: tapped.requestId });
+    openPush(container, tapped);
     return releaseTapOnceSynced();
   }, [container, home, isHeld, tapped]);
 }

@@ -40,8 +40,8 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
       {request && (
         <Animated.View testID="chat" style={[styles.chat, aboveKeyboard]}>
           <Row wrap style={[styles.about, edge.divider]}>
-            <AppText size="tag" numberOfLines={2}>
-              {subject ? `${name} · \u2068${subject}\u2069` : name}
+            <AppText size="tag" typed numberOfLines={1}>
+              {subject ?? name}
             </AppText>
             <ReferenceNumber size="detail" tone="mutedInk">
               {request.refNo}

@@ -12,7 +12,7 @@ import { IconButton } from '../../components/ActionButton';
 import { InputBox } from '../../components/InputBox';
 import { Row } from '../../components/layout';
 import { LengthCounter } from '../../components/LengthCounter';
-import { Notice } from '../../components/Notice';
+import { Footnote, Notice } from '../../components/Notice';
 import { moveFocusTo } from '../../device/ui/screenReader';
 import { isPreparing } from '../../domain/drafts';
 import { asFailure, type Failure } from '../../domain/failure';
@@ -65,7 +65,7 @@ export function Composer({ request }: Readonly<{ request: TrackedRequest }>) {
         style={styles.tray}
         contentContainerStyle={styles.files}
       >
-        {block && <Notice text={t(`failure.${block}`)} />}
+        {block && <Footnote icon="lock-outline" text={t(`failure.${block}`)} />}
         <NotQueuedNotice failure={failure} />
         {tooMany && (
           <Notice tone="alarm" text={t('outbox.tooManyFiles', { limit: limits.filesPerMessage })} />
@@ -87,7 +87,7 @@ export function Composer({ request }: Readonly<{ request: TrackedRequest }>) {
           ref={box}
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
-          multiline
+          multiline={!block || length > 0}
           readOnly={!!block}
           aria-disabled={!!block}
           value={draft.text}
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   // Where room is short the tray gives way, never the message box.
   composer: { padding: 8, gap: 6, flexShrink: 1 },
   tray: { maxHeight: 280, flexGrow: 0, flexShrink: 1 },
-  files: { gap: 8 },
+  files: { gap: 8, paddingHorizontal: 8 },
   row: { columnGap: 4 },
   box: { flex: 1, maxHeight: 140 },
 });

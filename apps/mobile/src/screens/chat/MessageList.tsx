@@ -1,5 +1,6 @@
+import { useRoute } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useUnsentMessages } from '../../application/outbox/messages';
@@ -63,6 +64,12 @@ export function MessageList({ request }: Readonly<{ request: TrackedRequest }>) 
   const [firstUnread] = useState(unseen[0]);
   const [opensAt] = useState(firstUnread ? entries.indexOf(firstUnread) : entries.length - 1);
   const end = useFollowedEnd(list, entries, !firstUnread);
+  const goToUnseen = () => unseen[0] && list.current?.scrollToItem({ item: unseen[0] });
+  // A tapped push gives new params to a chat that is already open.
+  const { params } = useRoute();
+  const onTapped = useEffectEvent(() => void (loaded && goToUnseen()));
+  useEffect(() => onTapped(), [params]);
+
   const renderEntry = useCallback(
     ({ item }: { item: ChatEntry }) => (
       <>
@@ -102,10 +109,7 @@ export function MessageList({ request }: Readonly<{ request: TrackedRequest }>) 
           }
         />
         {unseen[0] && (
-          <UnreadPrompt
-            label={t('chat.unread', { count: unseen.length })}
-            onPress={() => list.current?.scrollToItem({ item: unseen[0]! })}
-          />
+          <UnreadPrompt label={t('chat.unread', { count: unseen.length })} onPress={goToUnseen} />
         )}
       </Grow>
       <SyncBar />

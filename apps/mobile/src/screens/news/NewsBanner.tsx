@@ -1,15 +1,19 @@
-import { useNavigation, type NavigationRoute } from '@react-navigation/native';
+import {
+  useNavigation,
+  type NavigationContainerRef,
+  type NavigationRoute,
+} from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { onPushReceived, type Push } from '../../application/tracking/pushes';
 import { dismissJustFiled, useJustFiled } from '../../application/outbox/status';
 import { useRequest } from '../../application/tracking/requests';
-import { AppIcon, type IconName } from '../../components/AppIcon';
+import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { Row, Touchable } from '../../components/layout';
+import { ReferenceNumber } from '../../components/ReferenceNumber';
 import { announce } from '../../device/ui/screenReader';
-import { referenceOnOwnLine } from '../../domain/textDirection';
 import { useTranslation } from '../../i18n/translation';
 import type { StackRoutes } from '../../navigation/routes';
 import { GAP, radii, TOUCH } from '../../theme/metrics';
@@ -19,20 +23,25 @@ const SHOWN_FOR_MS = 8000;
 
 export type FrontRoute = NavigationRoute<StackRoutes, keyof StackRoutes>;
 
-export const screenOf = ({ kind }: Pick<Push, 'kind'>) =>
-  kind === 'message' ? 'Chat' : 'RequestDetail';
+export function openPush(
+  navigation: Pick<NavigationContainerRef<StackRoutes>, 'navigate'>,
+  { kind, requestId }: Push
+) {
+  navigation.navigate(kind === 'message' ? 'Chat' : 'RequestDetail', { requestId }, { pop: true });
+}
 
 type BannerProps = Readonly<{
   route: FrontRoute;
-  icon: IconName;
+  /** It ends in a reference. */
   text: string;
   onOpen(): void;
   onClose(): void;
 }>;
 
 /** Lies over the title, and leaves Back free. */
-function FloatingBanner({ route, icon, text, onOpen, onClose }: BannerProps) {
+function FloatingBanner({ route, text, onOpen, onClose }: BannerProps) {
   const { t } = useTranslation();
+  const [title = '', reference = ''] = text.split(/ (?=R-)/);
   return (
     <Row
       style={[
@@ -42,12 +51,12 @@ function FloatingBanner({ route, icon, text, onOpen, onClose }: BannerProps) {
       ]}
     >
       <Touchable aria-label={`${t('files.open')}: ${text}`} onPress={onOpen} style={styles.open}>
-        <Row>
-          <AppIcon name={icon} tone="onAction" />
-          <AppText size="tag" tone="onAction">
-            {text}
-          </AppText>
-        </Row>
+        <AppText size="tag" tone="onAction">
+          {title}
+        </AppText>
+        <ReferenceNumber size="detail" tone="onAction" pageAligned>
+          {reference}
+        </ReferenceNumber>
       </Touchable>
       <Touchable aria-label={t('app.close')} onPress={onClose} style={styles.close}>
         <AppIcon name="close" tone="onAction" />
@@ -83,20 +92,14 @@ export function NewsBanner({ route }: Readonly<{ route: FrontRoute }>) {
     filed &&
     !seenId &&
     filed.type !== shown.service &&
-    `${t('notifications.filed')}\n${filed.refNo}`;
+    `${t('notifications.filed')} ${filed.refNo}`;
   useEffect(() => void (seenId && dismissJustFiled(seenId)), [seenId]);
   useEffect(() => void (filedText && announce(filedText)), [filedText]);
 
   if (push) {
-    const open = () => navigation.navigate(screenOf(push), { requestId: push.requestId });
+    const open = () => openPush(navigation, push);
     return (
-      <FloatingBanner
-        route={route}
-        icon="bell-outline"
-        text={referenceOnOwnLine(push.text)}
-        onOpen={open}
-        onClose={() => setPush(null)}
-      />
+      <FloatingBanner route={route} text={push.text} onOpen={open} onClose={() => setPush(null)} />
     );
   }
   if (!filedText) return null;
@@ -104,7 +107,6 @@ export function NewsBanner({ route }: Readonly<{ route: FrontRoute }>) {
   return (
     <FloatingBanner
       route={route}
-      icon="tray-arrow-up"
       text={filedText}
       onOpen={open}
       onClose={() => dismissJustFiled(filed.id)}

@@ -38,7 +38,7 @@ function RequestDetail({ request, navigation, route }: Props & { request: Tracke
   const unsent = useUnsentNote(requestId);
   const messages = unreadOf(request, 'message').length;
   const updates = unreadOf(request).length - messages;
-  const openChat = () => navigation.navigate('Chat', { requestId });
+  const openChat = () => navigation.navigate('Chat', { requestId }, { pop: true });
 
   // News is at the top. A tapped push gives new params, also to a screen that is already open.
   const scroller = useRef<ScrollView>(null);
@@ -57,9 +57,9 @@ function RequestDetail({ request, navigation, route }: Props & { request: Tracke
           scrollEventThrottle={16}
           contentContainerStyle={styles.content}
         >
-          <Row wrap>
+          <Row>
             <ServiceDrawing service={type} />
-            <View style={styles.names}>
+            <Grow>
               {subject && (
                 <AppText size="header" typed pageAligned>
                   {subject}
@@ -68,7 +68,7 @@ function RequestDetail({ request, navigation, route }: Props & { request: Tracke
               <ReferenceNumber size="compact" tone="mutedInk" pageAligned selectable>
                 {request.refNo}
               </ReferenceNumber>
-            </View>
+            </Grow>
           </Row>
           <Row wrap>
             {decision && <StatusChip type={type} status={decision} />}
@@ -112,6 +112,5 @@ export function RequestDetailScreen(props: Props) {
 
 const styles = StyleSheet.create({
   content: { padding: GUTTER, paddingTop: 4, gap: GUTTER },
-  names: { maxWidth: '100%' },
   footer: { paddingHorizontal: GUTTER, paddingVertical: 8, gap: 4, borderTopWidth: 1 },
 });
