@@ -19,7 +19,7 @@ test('focus and speech follow a request from its form to its chat', async ({
   await continueTo(citizen, 'review');
   await citizen.press(filing.submit);
   await isAt(filing.received);
-  const reference = await citizen.text(/R-\d{4}-\d{6}/).innerText();
+  const reference = await citizen.text(/^R-\d{4}-\d{6}/).innerText();
   await citizen.hears(reference);
 
   await citizen.press(filing.track);

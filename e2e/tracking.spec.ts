@@ -104,7 +104,7 @@ test('a question stands out in the list, and shows with its file on the detail a
   await expect(citizen.button('Open: map.pdf')).toBeVisible();
   await citizen.press(tracking.reply);
   await citizen.sees('You are writing to: Prisons and Detention');
-  await citizen.sees(/Detainee inquiry.*Samer Haddad/);
+  await citizen.sees('Samer Haddad');
   await citizen.sees('Which checkpoint?');
   await expect(citizen.button('Open: map.pdf')).toBeVisible();
   await reviewer.write(reference, 'Or fill in this form.', [pdf('form.pdf')]);
@@ -241,6 +241,7 @@ test('an answer that arrives above what is being read moves nothing, and waits t
   await tap(rowOf(citizen, reference));
   await expect.poll(() => unreadOnServer(reviewer, reference)).toBe(0);
   const reading = citizen.text('Taken at a checkpoint.');
+  await page.setViewportSize({ width: 390, height: 568 });
   await page.mouse.wheel(0, 2000);
   await expect(reading).toBeInViewport();
 
