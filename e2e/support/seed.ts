@@ -37,7 +37,7 @@ export async function seed(url: string, token: string, requests: number, message
   }
   for (let left = messages; left > 0; left--) {
     await post(`/admin/requests/${newest.id}/messages`, {
-      body: left > 1 ? `Note ${left}` : 'The last word',
+      body: `Note ${left}`,
     });
   }
   return newest.refNo;
