@@ -25,7 +25,9 @@ export function InputBox({ wrong, digits, style, onFocus, onBlur, ...rest }: Inp
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const ring = wrong ? palette.alarm : palette.action;
-  const readsRtl = !digits && (readsRightToLeft(rest.value ?? '') ?? rtl);
+  // A box has one direction. Its first paragraph sets it, so that a later one does not flip it.
+  const [opening = ''] = (rest.value ?? '').trimStart().split('\n', 1);
+  const readsRtl = !digits && (readsRightToLeft(opening) ?? rtl);
   return (
     <TextInput
       aria-invalid={wrong}

@@ -9,7 +9,6 @@ import { CANVAS, type Layers, type Pen } from './shapes';
 const sizes = {
   small: { side: 48, strokeWidth: 2.8 },
   medium: { side: 76, strokeWidth: 2.3 },
-  large: { side: 104, strokeWidth: 2 },
   hero: { side: 184, strokeWidth: 1.5 },
 };
 

@@ -7,7 +7,7 @@ import { useRequest } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
-import { Panel, Row } from '../../components/layout';
+import { Divider, Panel, Row } from '../../components/layout';
 import { FailureNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ReferenceNumber } from '../../components/ReferenceNumber';
@@ -15,7 +15,7 @@ import { announce } from '../../device/ui/screenReader';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
 import { NotificationOffer, TextOffer } from '../news/UpdateOffers';
-import { ServiceDrawing } from '../services/ServiceDrawing';
+import { BesideDrawing } from '../services/BesideDrawing';
 import { useRequestTitle } from '../services/useRequestTitle';
 import { useAction } from '../shared/useAction';
 import { SaveCopyButton } from '../tracking/SaveCopyButton';
@@ -54,31 +54,34 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
       footer={<ActionButton label={t('filing.track')} onPress={track} />}
     >
       <Panel style={styles.receipt}>
-        {request && <ServiceDrawing service={request.type} size="large" />}
-        <View>
-          <AppText size="strong" centred>
-            {name}
-          </AppText>
-          {subject && (
-            <AppText typed centred>
-              {subject}
+        {request && (
+          <BesideDrawing service={request.type}>
+            <AppText size="header">{name}</AppText>
+            {subject && (
+              <AppText typed pageAligned>
+                {subject}
+              </AppText>
+            )}
+          </BesideDrawing>
+        )}
+        <Divider />
+        <Row wrap>
+          <View style={styles.reference}>
+            <AppText size="detail" tone="mutedInk">
+              {t('tracking.reference')}
             </AppText>
-          )}
-        </View>
-        <View style={styles.reference}>
-          <AppText size="detail" tone="mutedInk" centred>
-            {t('tracking.reference')}
-          </AppText>
-          <ReferenceNumber size="header" centred selectable>
-            {refNo}
-          </ReferenceNumber>
-        </View>
-        <ActionButton
-          look="outlined"
-          icon={copied ? 'check' : 'content-copy'}
-          label={t(copied ? 'filing.copied' : 'filing.copy')}
-          onPress={copying.run}
-        />
+            <ReferenceNumber size="header" selectable>
+              {refNo}
+            </ReferenceNumber>
+          </View>
+          <ActionButton
+            look="outlined"
+            icon={copied ? 'check' : 'content-copy'}
+            label={t(copied ? 'filing.copied' : 'filing.copy')}
+            onPress={copying.run}
+          />
+        </Row>
+        {request && <SaveCopyButton request={request} />}
       </Panel>
       <FailureNotice {...copying} />
       <NotificationOffer />
@@ -94,13 +97,12 @@ export function ConfirmationScreen({ navigation, route }: ScreenProps<'Confirmat
           </Row>
         ))}
       </View>
-      {request && <SaveCopyButton request={request} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  receipt: { alignItems: 'center', paddingHorizontal: 8, gap: 8 },
-  reference: { alignSelf: 'stretch' },
+  receipt: { padding: 10 },
+  reference: { flexGrow: 1, maxWidth: '100%' },
   next: { gap: 8 },
 });
