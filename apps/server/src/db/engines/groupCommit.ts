@@ -6,8 +6,8 @@ type Waiting<Tables> = {
   reject: (reason: unknown) => void;
 };
 
-/** Small enough that reads are answered between the groups of a backlog. */
-const LARGEST_GROUP = 128;
+/** A group takes no more writes after this, so that reads are answered during a backlog. */
+const LONGEST_GROUP_MS = 10;
 
 const SAVE = CompiledQuery.raw('savepoint one_write');
 const UNDO = CompiledQuery.raw('rollback to savepoint one_write');
@@ -35,6 +35,7 @@ async function runAlone<Tables>(transaction: Kysely<Tables>, waiting: Waiting<Ta
  */
 export function groupCommits<Tables>(db: Kysely<Tables>) {
   const queue: Waiting<Tables>[] = [];
+  let isScheduled = false;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   /** Writes wait while `work` runs, and reads do not. */
@@ -44,25 +45,35 @@ export function groupCommits<Tables>(db: Kysely<Tables>) {
     return turn;
   }
 
-  const commitSoon = () => setImmediate(betweenCommits, commitQueue);
+  function commitSoon() {
+    if (isScheduled || queue.length === 0) return;
+    isScheduled = true;
+    setImmediate(betweenCommits, commitQueue);
+  }
 
   async function commitQueue() {
-    const group = queue.splice(0, LARGEST_GROUP);
-    if (queue.length > 0) commitSoon();
+    const group = queue.splice(0, 1);
+    const closesAt = performance.now() + LONGEST_GROUP_MS;
     const outcomes: (() => void)[] = [];
     try {
       await db.transaction().execute(async (transaction) => {
-        for (const waiting of group) outcomes.push(await runAlone(transaction, waiting));
+        for (const waiting of group) {
+          outcomes.push(await runAlone(transaction, waiting));
+          if (queue.length > 0 && performance.now() < closesAt) group.push(queue.shift()!);
+        }
       });
       for (const settle of outcomes) settle();
     } catch (error) {
       for (const { reject } of group) reject(error);
     }
+    isScheduled = false;
+    commitSoon();
   }
 
   const commit = <Value>(work: (transaction: Kysely<Tables>) => Promise<Value>) =>
     new Promise<Value>((resolve, reject) => {
-      if (queue.push({ work, resolve, reject }) === 1) commitSoon();
+      queue.push({ work, resolve, reject });
+      commitSoon();
     });
 
   return { commit, betweenCommits };

@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
-import { Worker } from 'node:worker_threads';
 
 import Sqlite from 'better-sqlite3';
 import {
@@ -14,11 +12,11 @@ import {
 import { migrate } from '../migrations';
 import type { Engine, Query } from './engine';
 import { groupCommits } from './groupCommit';
+import { sqliteUpkeep } from './sqliteUpkeep';
 
 export const IN_MEMORY = ':memory:';
 
-// `temp_store` keeps savepoints in memory. Rarer checkpoints cost less in all, but each holds calls
-// up for longer: 3000 pages take about 50 ms.
+// `temp_store` keeps savepoints in memory. The worker copies the log long before SQLite itself would.
 const SET_UP = `
   pragma journal_mode = wal;
   pragma synchronous = full;
@@ -26,7 +24,7 @@ const SET_UP = `
   pragma secure_delete = on;
   pragma cache_size = -65536;
   pragma temp_store = memory;
-  pragma wal_autocheckpoint = 3000;
+  pragma wal_autocheckpoint = 30000;
   attach '${IN_MEMORY}' as unlogged;
   create table unlogged."callCounts" (
     caller text primary key, calls integer not null, "resetsAt" text not null
@@ -80,34 +78,29 @@ function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
   };
 }
 
-/** Gives whether the write-ahead log could be emptied afterwards. */
-async function runInWorker(path: string, task: 'emptyLog' | 'rewrite'): Promise<boolean> {
-  if (path === IN_MEMORY) return true;
-  const file = new URL('sqliteWorker.mjs', import.meta.url);
-  const worker = new Worker(file, { workerData: { path, task }, execArgv: [] });
-  const [{ logEmptied, fault }] = await once(worker, 'message');
-  if (fault) throw Object.assign(new Error(), fault);
-  return logEmptied;
-}
-
 export function openSqlite(path: string): Engine {
   // SQLite gives its side files the mode of this one.
   if (path !== IN_MEMORY && !existsSync(path)) writeFileSync(path, '', { mode: 0o600 });
   const database = keepingStatements(new Sqlite(path).exec(SET_UP));
   const query: Query = new Kysely({ dialect: new AtomicMigrationDialect({ database }) });
   const { commit, betweenCommits } = groupCommits(query);
+  const upkeep = path === IN_MEMORY ? undefined : sqliteUpkeep(path, betweenCommits);
 
   return {
     name: 'sqlite',
     query,
     migrate: () => migrate(query),
-    write: commit,
-    emptyLog: () => betweenCommits(() => runInWorker(path, 'emptyLog')),
+    write(work) {
+      upkeep?.countWrite();
+      return commit(work);
+    },
+    emptyLog: async () => upkeep?.emptyLog() ?? true,
     // `secure_delete` misses the stale copies that moving rows between pages can leave.
-    rewrite: async () => void (await betweenCommits(() => runInWorker(path, 'rewrite'))),
+    rewrite: async () => void (await upkeep?.rewrite()),
     async close() {
       // Writes commit in order, so this one is the last.
       await commit(async () => {});
+      await upkeep?.close();
       await query.destroy();
     },
   };
