@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
+import { utimesSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -53,6 +53,9 @@ async function prepare(workers) {
 }
 
 async function expectNothingLost({ DATA_DIR, DATA_KEY }, acknowledged) {
+  // On PostgreSQL a start spares fresh files, which another process may be uploading.
+  for (const name of onPostgres ? storedFiles(DATA_DIR) : [])
+    utimesSync(join(DATA_DIR, 'files', name), 0, 0);
   const { url, staff } = await realServer({ DATA_DIR, DATA_KEY });
   const { items } = await allPages(staff, '/admin/requests');
   const cases = new Map();
