@@ -23,6 +23,11 @@ for (const language of ['ar', 'en'] as const) {
       await citizen.goBack();
     }
     await citizen.check('cards');
+    const { app, filing, service } = citizen.words;
+    await citizen.press(`${filing.startOver}: ${service.detainee.name}`);
+    await expect(citizen.text(filing.startOverBody)).toBeFocused();
+    await citizen.check('dialog');
+    await citizen.press(app.cancel);
     await fileRequest(citizen, 'complaint', [pdf('جواز السفر (١).PDF')]);
   });
 }

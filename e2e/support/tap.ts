@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { DOUBLE_TAP } from '../../apps/mobile/src/theme/metrics';
+import { DOUBLE_TAP } from '../../apps/mobile/src/device/ui/doubleTap';
 
 const lastTaps = new WeakMap<Page, { x: number; y: number }>();
 

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import type { GestureResponderEvent, Text } from 'react-native';
+import { ScrollView, StyleSheet, type GestureResponderEvent, type Text } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { moveFocusTo } from '../device/ui/screenReader';
@@ -7,7 +7,7 @@ import { useTranslation } from '../i18n/translation';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Panel } from './layout';
-import { isSecondTap } from './singleTap';
+import { isSecondTap } from '../device/ui/doubleTap';
 
 type Props = Readonly<{
   action: string;
@@ -35,11 +35,19 @@ export function ConfirmDialog({ action, body, danger, onConfirm, onClose }: Prop
       onBackdropPress={(event?: GestureResponderEvent) => isSecondTap(event) || onClose()}
       onBackButtonPress={onClose}
     >
-      <Panel>
-        <AppText ref={question}>{body}</AppText>
-        <ActionButton label={action} danger={danger} onPress={confirm} />
-        <ActionButton look="outlined" label={t('app.cancel')} onPress={onClose} />
-      </Panel>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="always"
+        style={styles.fitted}
+      >
+        <Panel>
+          <AppText ref={question}>{body}</AppText>
+          <ActionButton label={action} danger={danger} onPress={confirm} />
+          <ActionButton look="outlined" label={t('app.cancel')} onPress={onClose} />
+        </Panel>
+      </ScrollView>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ fitted: { flexGrow: 0 } });

@@ -11,7 +11,7 @@ import {
 
 import { GAP, GUTTER, PRESSED, radii, TOUCH } from '../theme/metrics';
 import { usePaletteStyles } from '../theme/paletteStyles';
-import { isSecondTap } from './singleTap';
+import { isSecondTap } from '../device/ui/doubleTap';
 
 export function Panel({ style, ...rest }: ViewProps & Readonly<{ ref?: Ref<View> }>) {
   return <View {...rest} style={[styles.panel, usePaletteStyles().fill.panel, style]} />;

@@ -3,9 +3,6 @@ export const GAP = 12;
 export const TOUCH = 48;
 export const PRESSED = { opacity: 0.6 };
 
-/** Two taps this close in time and place are one gesture. A slow screen stretches the time. */
-export const DOUBLE_TAP = { ms: 300, distance: 32, longestLagMs: 700 };
-
 /** Bars that do not scroll grow no further with the system's text size, to leave room. */
 export const FIXED_TEXT_SCALE = 2;
 

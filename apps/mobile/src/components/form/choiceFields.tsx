@@ -7,7 +7,7 @@ import { diallingOptions, type Option } from '../../i18n/options';
 import { useTranslation } from '../../i18n/translation';
 import { ChoiceChips } from '../ChoiceChips';
 import { InputBox } from '../InputBox';
-import { OptionPicker } from '../OptionPicker';
+import { OptionPicker } from './OptionPicker';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 export function ChipsField({

@@ -1,6 +1,7 @@
 import type { GestureResponderEvent } from 'react-native';
 
-import { DOUBLE_TAP } from '../theme/metrics';
+/** Two taps this close in time and place are one gesture. A slow screen stretches the time. */
+export const DOUBLE_TAP = { ms: 300, distance: 32, longestLagMs: 700 };
 
 type Tap = {
   x: number;

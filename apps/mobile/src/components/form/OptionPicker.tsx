@@ -2,18 +2,18 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, Modal, StyleSheet, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { announce, moveFocusTo } from '../device/ui/screenReader';
-import { searchByName } from '../domain/optionSearch';
-import type { Option } from '../i18n/options';
-import { useTranslation } from '../i18n/translation';
-import { GUTTER } from '../theme/metrics';
-import { usePaletteStyles } from '../theme/paletteStyles';
-import { usePalette } from '../theme/palette';
-import { AppText } from './AppText';
-import { AppIcon } from './AppIcon';
-import { InputBox, useBoxStyle } from './InputBox';
-import { Grow, Row, Touchable } from './layout';
-import { Page } from './Page';
+import { announce, moveFocusTo } from '../../device/ui/screenReader';
+import { searchByName } from '../../domain/optionSearch';
+import type { Option } from '../../i18n/options';
+import { useTranslation } from '../../i18n/translation';
+import { GUTTER } from '../../theme/metrics';
+import { usePaletteStyles } from '../../theme/paletteStyles';
+import { usePalette } from '../../theme/palette';
+import { AppText } from '../AppText';
+import { AppIcon } from '../AppIcon';
+import { InputBox, useBoxStyle } from '../InputBox';
+import { Grow, Row, Touchable } from '../layout';
+import { Page } from '../Page';
 
 type Props = Readonly<{
   label: string;
