@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -56,6 +57,23 @@ test('of many reads at once, each gets its own answer, and one that fails spoils
   );
 
   expect(answers).toEqual(names.map((value) => ['failed', [{ value }]]));
+});
+
+test.runIf(onPostgres)('peers hear of a transaction only if it commits', async () => {
+  const url = emptyDatabase();
+  const [store, peer] = [await emptyStore(url), await emptyStore(url)];
+  await peer.listenToPeers();
+  const heard = once(peer.peers, 'message');
+  const write = (name, value) =>
+    store.write(async (db) => {
+      await store.tellPeers(db, [[name]]);
+      await insert(db, { name, value });
+    });
+
+  await expect(write('failed', null)).rejects.toThrow();
+  await write("it's\\stored", 'x');
+
+  expect(await heard).toEqual(["it's\\stored"]);
 });
 
 test("SQLite's log is copied into its file while writes go on", async () => {

@@ -8,12 +8,14 @@ export type EngineName = 'sqlite' | 'postgres';
 
 export type Query = Kysely<Tables>;
 
-/** With what an engine may use to save round trips. */
+/** With what an engine may use to save waiting. */
 export type HintedQuery<Row = unknown> = CompiledQuery<Row> & {
   /** Other calls' statements may wait behind it. */
   isBrief?: boolean;
   /** Its caller reads neither rows nor a count, so a transaction can go on without its answer. */
   givesNothing?: boolean;
+  /** It has no parameters, and runs just after its transaction commits, or not at all. */
+  followsCommit?: boolean;
 };
 
 /** The database cannot be reached or is not answering, which may pass. */

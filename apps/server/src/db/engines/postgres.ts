@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { CompiledQuery, Kysely } from 'kysely';
+import pg from 'pg';
 
 import { migrate } from '../migrations';
 import type { Engine, HintedQuery, PeerMessage, Query } from './engine';
@@ -21,7 +22,6 @@ const SET_UP = `
 const LOCK = 'select pg_advisory_xact_lock(hashtextextended($1, 0))';
 const TRY_LOCK = 'select where pg_try_advisory_lock(hashtextextended($1, 0))';
 const UNLOCK = 'select pg_advisory_unlock(hashtextextended($1, 0))';
-const NOTIFY = `select pg_notify('${CHANNEL}', payload) from unnest($1::text[]) as payload`;
 
 /** The loser of a deadlock, or of a race for one key, sees the winner's rows on its next try. */
 const WORTH_RETRYING = ['40P01', '23505', STALE_STATEMENT];
@@ -85,13 +85,14 @@ export function openPostgres(url: string, serving: boolean): Engine {
           return true;
         }),
 
+      // Inside the transaction, NOTIFY would hold one lock of the whole database through the disk
+      // sync, so that no two commits could share a sync.
       async tell(transaction, messages) {
-        const payloads = messages.map((message) => [self, ...message].join(' '));
-        const notify: HintedQuery = {
-          ...CompiledQuery.raw(NOTIFY, [payloads]),
-          givesNothing: true,
-        };
-        if (payloads.length > 0) await transaction.executeQuery(notify);
+        for (const message of messages) {
+          const payload = pg.escapeLiteral([self, ...message].join(' '));
+          const notify = CompiledQuery.raw(`notify ${CHANNEL}, ${payload}`);
+          await transaction.executeQuery({ ...notify, followsCommit: true } as HintedQuery);
+        }
       },
 
       async listen(peers) {

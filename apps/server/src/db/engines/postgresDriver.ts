@@ -52,6 +52,7 @@ function createConnection(pool: Pool, sendInBatch: Client['send']) {
   let client: Client | undefined;
   let inTransaction = false;
   const unanswered: Promise<pg.QueryResult>[] = [];
+  const afterCommit: string[] = [];
 
   const connect = async () => (client ??= await pool.connect());
 
@@ -71,8 +72,9 @@ function createConnection(pool: Pool, sendInBatch: Client['send']) {
   return {
     async executeQuery<Row>(statement: HintedQuery): Promise<QueryResult<Row>> {
       if (statement.isBrief && !client) return toResult(await sendInBatch(statement));
-      if (!statement.givesNothing || !inTransaction) return toResult(await send(statement));
-      await sendAhead(statement);
+      if (inTransaction && statement.followsCommit) afterCommit.push(statement.sql);
+      else if (inTransaction && statement.givesNothing) await sendAhead(statement);
+      else return toResult(await send(statement));
       return { rows: [] };
     },
 
@@ -82,14 +84,21 @@ function createConnection(pool: Pool, sendInBatch: Client['send']) {
 
     begin(modes: string) {
       inTransaction = true;
+      afterCommit.length = 0;
       return sendAhead(CompiledQuery.raw(`begin ${modes}`));
     },
 
-    async end(how: 'COMMIT' | 'ROLLBACK') {
-      if (how === 'ROLLBACK') unanswered.length = 0;
-      const { command } = await send(CompiledQuery.raw(how));
+    async commit() {
+      // As one message, it runs to its end even if this process dies. In a transaction that has
+      // failed, `commit` would quietly roll back, but `select` fails and stops the rest.
+      await send(CompiledQuery.raw(['select', 'commit', ...afterCommit].join('; ')));
       inTransaction = false;
-      if (command !== how) throw new Error('The transaction had failed, and was rolled back.');
+    },
+
+    async rollBack() {
+      unanswered.length = 0;
+      await send(CompiledQuery.raw('rollback'));
+      inTransaction = false;
     },
 
     /** A client whose transaction could not be ended is not used again. */
@@ -108,8 +117,8 @@ export function pipeliningDialect(pool: Pool): Dialect {
       connection.begin(
         isolationLevel ? `isolation level ${isolationLevel} ${accessMode}` : accessMode
       ),
-    commitTransaction: (connection: Connection) => connection.end('COMMIT'),
-    rollbackTransaction: (connection: Connection) => connection.end('ROLLBACK'),
+    commitTransaction: (connection: Connection) => connection.commit(),
+    rollbackTransaction: (connection: Connection) => connection.rollBack(),
     releaseConnection: async (connection: Connection) => connection.release(),
     destroy: pool.end,
   };
