@@ -75,6 +75,8 @@ export async function createHttpServer(
     globalDecompression: false,
     customTypes: /^application\/json/,
     syncThreshold: 16 * 1024,
+    // For a usual answer of 2 KB, making zlib's default buffers costs as much as compressing.
+    zlibOptions: { windowBits: 13, memLevel: 5, chunkSize: 2048 },
   });
   return app;
 }
