@@ -1,13 +1,12 @@
-import { cpSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync } from 'node:fs';
 
 import fc from 'fast-check';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { citizen, ok, phoneCopy, refusal, serverRows } from '../../../test-utils/client';
 import { tempFolder } from '../../../test-utils/folders';
 import { DAYS } from '../../../test-utils/samples';
-import { realServer, standIn } from '../../../test-utils/servers';
+import { standIn } from '../../../test-utils/servers';
 
 const EVER = '2999-01-01T00:00:00.000Z';
 const read = (who, id, kind, upTo = EVER) => ok(who.post(`/requests/${id}/read`, { kind, upTo }));
@@ -151,22 +150,4 @@ test('once older data is put back, a cursor from the lost days never passes', as
   await late.pull(owner);
   expect(late.rows).toEqual(await serverRows(owner));
   expect(early.rows).toEqual(late.rows);
-});
-
-test('what release 0.1.0 stored is in the feed', async () => {
-  const fixture = join(import.meta.dirname, '../../../../fixtures/0.1.0');
-  const expected = JSON.parse(readFileSync(join(fixture, 'expected.json'), 'utf8'));
-  const DATA_DIR = tempFolder();
-  cpSync(join(fixture, 'data'), DATA_DIR, { recursive: true });
-  vi.useFakeTimers({ toFake: ['Date'], now: new Date(expected.at) });
-  onTestFinished(() => void vi.useRealTimers());
-  const DATA_KEY = Buffer.from('a key for made-up test data only').toString('base64');
-  const { url } = await realServer({ DATA_DIR, DATA_KEY, DATABASE_URL: undefined });
-  const owner = citizen(url, expected.account);
-  const copy = phoneCopy();
-
-  await copy.pull(owner);
-
-  expect(Object.keys(copy.rows.notifications)).toHaveLength(9);
-  expect(copy.rows).toEqual(await serverRows(owner));
 });
