@@ -70,5 +70,6 @@ export async function exchange<Answer>(
   const failure = attempt.signal.aborted ? new Failure('timeout') : refusalIn(reply?.answer);
   caller.onReach(!failure.unanswered);
   if (failure.code === 'unauthorized') caller.onUnauthorized?.(failure.details);
-  throw failure;
+  // The end of a session is no verdict on what was asked, which waits for the next one.
+  throw stopped() ? new Failure('cancelled') : failure;
 }

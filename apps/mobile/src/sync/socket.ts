@@ -106,7 +106,7 @@ export function connectLive(caller: Caller, onChange: () => void) {
       }
       if (!('error' in answer)) return answer;
       if (answer.error.code === 'unauthorized') caller.onUnauthorized?.(answer.error);
-      throw new Failure(answer.error.code, answer.error);
+      throw new Failure(caller.ended?.aborted ? 'cancelled' : answer.error.code, answer.error);
     },
   };
 }

@@ -111,8 +111,9 @@ async function fileRestlessly({ link, random, citizen, number }) {
     await picking;
     await app.requireOnline();
     if (!draft() || draft().pendingFiles.some(({ refusal }) => refusal)) return;
-    submitted = { id: draft().id, text };
+    const { id } = draft();
     await app.submitFiling(service);
+    submitted = { id, text };
     await interrupt();
   }
 
@@ -133,6 +134,9 @@ async function fileRestlessly({ link, random, citizen, number }) {
       const sent = files.map(({ name, bytes }) => describeFile(name, bytes));
       return { ...submitted, type: service, files: sent };
     } else {
+      // What was submitted finishes by itself, unless it names a file that a kill took.
+      if (draft()?.pendingFiles.some(({ refusal }) => refusal === 'lost')) submitted = null;
+      expect(submitted).toBeNull();
       await writeAndSubmit(turn).catch(
         (error) => app.phase() === 'signedOut' || Promise.reject(error)
       );

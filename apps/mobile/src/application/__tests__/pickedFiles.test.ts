@@ -84,3 +84,10 @@ test('Submit waits for what was picked before it, and stops once if a file is re
   expect(await app.prepared('detainee')).toEqual([['a.txt', 'wrongType']]);
   expect(app.request(await app.file('detainee')).attachments).toHaveLength(1);
 });
+
+test('a picker that fails after Submit stops the request', async () => {
+  const picker = jest.spyOn(require('expo-document-picker'), 'getDocumentAsync');
+  picker.mockRejectedValueOnce(new Error('The cloud file could not be read.'));
+  void app.addFiles('detainee', 'documents');
+  await expect(app.file('detainee')).rejects.toMatchObject({ code: 'fileLeftOut' });
+});

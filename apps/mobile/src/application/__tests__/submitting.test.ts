@@ -38,6 +38,20 @@ test.each([
   expect(await filed()).toMatchObject([{ id }]);
 });
 
+test('a session that expires on an upload leaves the request submitted', async () => {
+  const uploads = intercept(UPLOAD, async () => {
+    uploads.stop();
+    await app.submitFiling('detainee');
+    return Response.json({ code: 'unauthorized' }, { status: 401 });
+  });
+  phone.willPick(PAPERS);
+  await app.addFiles('detainee', 'documents');
+  await eventually(() => expect(app.phase()).toBe('signedOut'));
+  await app.signIn(citizen);
+  await outboxEmpties();
+  expect(await filed()).toHaveLength(1);
+});
+
 test('once its body has left, a draft cannot be edited, cancelled or discarded', async () => {
   const submits = intercept(SUBMIT, silence);
   await app.submitFiling('detainee');
@@ -87,6 +101,14 @@ describe('while its file is stalled', () => {
     await app.uploaded('detainee');
     await app.synced();
     expect(await filed()).toEqual([]);
+  });
+
+  test('a Cancel that cannot be saved holds after a restart too', async () => {
+    await app.saveAllDrafts();
+    phone.state.failing.storageWrites = 1;
+    await app.cancelFiling('detainee');
+    await app.restart();
+    expect(app.allDrafts().filter(({ queuedAt }) => queuedAt)).toEqual([]);
   });
 
   test('it outlives a logout, and goes only when its own account is back', async () => {

@@ -31,6 +31,30 @@ describe('a nearly full disk', () => {
     expect(await filed()).toEqual([]);
   });
 
+  test('gets back the room of a file that is removed', async () => {
+    await app.attach('detainee', PAPERS);
+    await app.uploaded('detainee');
+    const [{ id }] = app.draftAt('detainee').files;
+    phone.state.failing.storageWrites = Infinity;
+    await app.removeFile(id);
+    expect([...phone.state.files.keys()].join()).not.toContain(id);
+  });
+
+  test('still shows a submitted request after a restart, if it could not store the answer', async () => {
+    await app.synced();
+    const { syncedAt } = app.useTracking.getState();
+    const [database] = phone.state.databases.values();
+    database.exec(
+      "CREATE TRIGGER full BEFORE INSERT ON change_log BEGIN SELECT RAISE(ABORT, 'full'); END"
+    );
+    const id = await app.file('detainee');
+    await app.synced();
+    phone.goOffline();
+    await app.restart();
+    expect(app.allDrafts()).toMatchObject([{ id, dispatched: true }]);
+    expect(app.useTracking.getState().syncedAt).toBe(syncedAt);
+  });
+
   test('is reported until the draft that it refused is saved', async () => {
     phone.state.failing.storageWrites = 1;
     app.editFiling('detainee', { step: 'details' });
@@ -49,6 +73,7 @@ test('a file that both the phone and the server have lost can be removed', async
   await expect(submitted()).rejects.toMatchObject({ code: 'fileLost' });
 
   await app.removeFile(id);
+  expect(app.draftAt('detainee').refusal).toBeNull();
   expect((await submitted()).attachments).toEqual([]);
 });
 

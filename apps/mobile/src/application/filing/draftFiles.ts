@@ -1,9 +1,15 @@
 import { pickFiles, type PickedFile, type PickSource } from '../../device/media/pickers';
 import { newId } from '../../device/storage/cipher';
-import { withFileRefused, type DraftFile, type PendingFile } from '../../domain/drafts';
+import {
+  refused,
+  withFileRefused,
+  type Draft,
+  type DraftFile,
+  type PendingFile,
+} from '../../domain/drafts';
 import { ignoreFailure } from '../../domain/failure';
 import { openAccount, type Account } from '../session/openAccount';
-import { changeDraft, draftAt, draftsOf, dropDraft, editDraft, findDraft } from './drafts';
+import { draftAt, draftsOf, dropDraft, editDraft, findDraft } from './drafts';
 import { readPick } from './prepareFile';
 
 export { openSystemSettings, type PickSource } from '../../device/media/pickers';
@@ -51,21 +57,23 @@ async function attach(account: Account, draftId: string, files: PickedFile[], so
 
 async function pickAndAttach(account: Account, draftId: string, source: PickSource) {
   const { outbox } = account.stores;
-  const awaitCamera = async (awaitsCamera: boolean) =>
-    source === 'camera' && editDraft(account, draftId, (draft) => ({ ...draft, awaitsCamera }));
-
+  const edit = (change: (draft: Draft) => Draft) => editDraft(account, draftId, change);
   outbox.setState({ picker: { draftId, state: 'open' } });
-  if (source === 'camera') await awaitCamera(true);
+  if (source === 'camera') await edit((draft) => ({ ...draft, awaitsCamera: true }));
   const result = await pickFiles(source).catch(() => ({ outcome: 'failed' as const }));
-  const attaching =
-    result.outcome === 'picked'
-      ? attach(account, draftId, result.files, source)
-      : awaitCamera(false);
+
+  // The draft learns the outcome first, since the outbox waits only while the picker is open.
   const { outcome } = result;
-  outbox.setState({
-    picker: outcome === 'denied' || outcome === 'failed' ? { draftId, state: outcome } : null,
-  });
-  await attaching;
+  const trouble = outcome === 'denied' || outcome === 'failed' ? outcome : null;
+  const noting = Promise.all([
+    source === 'camera' && edit((draft) => ({ ...draft, awaitsCamera: false })),
+    result.outcome === 'picked' && attach(account, draftId, result.files, source),
+    trouble &&
+      findDraft(account, draftId)?.queuedAt &&
+      edit((draft) => refused(draft, { code: 'fileLeftOut' })),
+  ]);
+  outbox.setState({ picker: trouble && { draftId, state: trouble } });
+  await noting;
 }
 
 /** Resolves once the picked files are stored. The outbox then prepares and uploads them. */
@@ -92,13 +100,18 @@ export async function removeFile(fileId: string): Promise<void> {
   const before = findDraft(account, fileId);
   if (!before || before.queuedAt) return;
   const isOther = ({ id }: { id: string }) => id !== fileId;
-  await changeDraft(account, fileId, (draft) => ({
+  const withoutFile = (draft: Draft) => ({
     ...draft,
+    refusal: null,
     files: draft.files.filter(isOther),
     pendingFiles: draft.pendingFiles.filter(isOther),
-  }));
+  });
+  // The bytes go first, which on a full disk makes the room to save the draft.
+  await Promise.all([
+    account.storage.drafts.deleteFile(fileId),
+    editDraft(account, fileId, withoutFile),
+  ]);
   for (const file of before.files) if (!isOther(file)) withdraw(account, file);
-  await account.storage.drafts.deleteFile(fileId);
 }
 
 /** Erases a draft, unless its body has left the phone. */

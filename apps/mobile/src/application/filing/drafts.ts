@@ -55,12 +55,16 @@ export async function saveAllDrafts(): Promise<void> {
   await Promise.all(touched.map(({ id }) => changeDraft(account, id, (draft) => draft)));
 }
 
-export async function dropDraft(account: Account, draft: Draft): Promise<void> {
+export function hideDraft(account: Account, draft: Draft): void {
   const { outbox } = account.stores;
   const { [keyOf(draft)]: current, ...drafts } = outbox.getState().drafts;
   if (current?.id !== draft.id) return;
   outbox.setState({ drafts });
   noteSaved(account, draft.id, true);
+}
+
+export async function dropDraft(account: Account, draft: Draft): Promise<void> {
+  hideDraft(account, draft);
   const { remove, deleteFile } = account.storage.drafts;
   // Files go last: a draft that comes back after a kill must still have them.
   await remove(draft)

@@ -5,7 +5,7 @@ import { blankDraft, type FilingDraft } from '../../domain/drafts';
 import { Failure } from '../../domain/failure';
 import { readServiceForm } from '../../validation/serviceForm';
 import { useContent } from '../content';
-import { enqueue } from '../outbox/queue';
+import { dequeue, enqueue } from '../outbox/queue';
 import { openAccount } from '../session/openAccount';
 import { draftAt, editDraft, showDraft, useDrafts } from './drafts';
 
@@ -61,9 +61,7 @@ export async function submitFiling(service: Service): Promise<void> {
   throw new Failure('validation', { fields });
 }
 
-/** Returns to the draft, unless its body has left the phone. */
 export async function cancelFiling(service: Service): Promise<void> {
   const draft = filingDraft(service);
-  if (!draft?.queuedAt || draft.dispatched) return;
-  await editDraft(openAccount(), draft.id, () => ({ ...draft, queuedAt: null }));
+  if (draft) await dequeue(openAccount(), draft);
 }

@@ -2,18 +2,9 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { newId } from '../../device/storage/cipher';
 import { blankDraft, queued, type Draft, type MessageDraft } from '../../domain/drafts';
-import { ignoreFailure } from '../../domain/failure';
-import {
-  changeDraft,
-  draftAt,
-  draftsOf,
-  dropDraft,
-  editDraft,
-  showDraft,
-  useDrafts,
-} from '../filing/drafts';
+import { draftAt, draftsOf, dropDraft, editDraft, showDraft, useDrafts } from '../filing/drafts';
 import { openAccount } from '../session/openAccount';
-import { enqueue } from './queue';
+import { dequeue, enqueue } from './queue';
 
 const messagesIn = (drafts: readonly Draft[], requestId: string) =>
   drafts.filter(
@@ -57,14 +48,12 @@ export async function cancelMessage(id: string): Promise<void> {
   const later = composedIn(draftsOf(account), message.requestId);
   const isNew = ({ pickedHash }: { pickedHash: string | null }) =>
     !pickedHash || message.files.every((file) => file.pickedHash !== pickedHash);
-  const saving = changeDraft(account, id, () => ({
+  const saving = dequeue(account, {
     ...message,
-    queuedAt: null,
-    refusal: null,
     text: [message.text, later?.text].filter(Boolean).join('\n'),
     files: [...message.files, ...(later?.files.filter(isNew) ?? [])],
     pendingFiles: [...message.pendingFiles, ...(later?.pendingFiles ?? [])],
-  }));
+  });
   if (later) void dropDraft(account, { ...later, files: [], pendingFiles: [] });
-  await saving.catch(ignoreFailure);
+  await saving;
 }

@@ -33,6 +33,15 @@ export async function enqueue(account: Account, draft: Draft): Promise<void> {
   });
 }
 
+/** Takes a draft out of the outbox, unless its body has left the phone. */
+export async function dequeue(account: Account, draft: Draft): Promise<void> {
+  if (!draft.queuedAt || draft.dispatched) return;
+  await changeDraft(account, draft.id, () => ({ ...draft, queuedAt: null, refusal: null }))
+    // The next launch would send what is on disk. A banner says that the draft is not saved.
+    .catch(() => account.storage.drafts.remove(draft))
+    .catch(ignoreFailure);
+}
+
 /** Tries these jobs again now, after a fresh look at the link. */
 export function retryJobs(ids: readonly string[]): void {
   requireOnline().catch(ignoreFailure);

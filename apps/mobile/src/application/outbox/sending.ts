@@ -8,10 +8,10 @@ import {
   withUploadState,
   type Draft,
 } from '../../domain/drafts';
-import { asFailure } from '../../domain/failure';
+import { asFailure, Failure } from '../../domain/failure';
 import type { Rows } from '../../domain/trackedRequests';
 import { uploadProgress } from '../../sync/upload';
-import { changeDraft, draftsOf, dropDraft, editDraft } from '../filing/drafts';
+import { changeDraft, draftsOf, dropDraft, editDraft, hideDraft } from '../filing/drafts';
 import type { Account } from '../session/openAccount';
 import { findRequest, saveRows } from '../tracking/requests';
 import type { Attempt, Job } from '../worker';
@@ -48,6 +48,7 @@ async function send(account: Account, draft: Draft, { signal }: Attempt): Promis
 
   try {
     await saveRows(account, await dispatch(account, draft));
+    if (!hasArrived(account, draft)) throw new Failure('unexpected');
   } catch (error) {
     const { code, status, details } = asFailure(error);
     // Only these prove that the server does not hold it.
@@ -83,7 +84,10 @@ async function finish(account: Account, draft: Draft): Promise<void> {
   if (draft.kind === 'filing') {
     account.stores.outbox.setState(({ justFiled }) => ({ justFiled: [...justFiled, draft.id] }));
   }
-  await Promise.all([keeping, dropDraft(account, { ...draft, files: [] })]);
+  hideDraft(account, draft);
+  await keeping;
+  // Until the copy has it on disk, the record is all that a restart would show of it.
+  if (await account.storage.changes.isSaved()) await dropDraft(account, draft);
 }
 
 /** Each request has a lane of its own, in which its messages go in order. */

@@ -18,9 +18,11 @@ const GATHERING_MS = 20;
 /** However many events come, pulls take a small share of the calls that a session may make. */
 const GAP_MS = 400;
 
-function noteSynced({ stores, storage }: Account, syncedAt: string | null): void {
+async function noteSynced({ stores, storage }: Account, syncedAt: string | null) {
   stores.tracking.setState({ syncedAt });
-  void storage.copies.keep('syncedAt', syncedAt);
+  // On disk, the time speaks of the copy that is on disk.
+  if (!syncedAt || (await storage.changes.isSaved()))
+    await storage.copies.keep('syncedAt', syncedAt);
 }
 
 async function pullPage(account: Account): Promise<{ more: boolean }> {
@@ -34,7 +36,7 @@ async function pullPage(account: Account): Promise<{ more: boolean }> {
       return account.api.changes(null);
     });
   const updates = notifications.map(({ titleAr, titleEn, ...update }) => update);
-  if (replace) noteSynced(account, null);
+  if (replace) await noteSynced(account, null);
   else if (since) tellOfNews(account, notifications);
   await saveRows(account, { requests, messages, notifications: updates }, { cursor, replace });
   // The names that these requests show are then at hand offline too.
@@ -56,7 +58,7 @@ async function pull(account: Account, { onProgress }: Attempt): Promise<void> {
     tracking.setState({ stale: true, pulling: false });
     throw error;
   }
-  noteSynced(account, new Date(serverNow()).toISOString());
+  await noteSynced(account, new Date(serverNow()).toISOString());
   tracking.setState({ pulling: false });
 }
 

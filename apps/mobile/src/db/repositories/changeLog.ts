@@ -15,11 +15,12 @@ type Entry = Rows & Pick<ServerCopy, 'cursor'>;
 export function changeLog(accountId: string, cipher: Cipher, saves: SaveQueue) {
   let length = 0;
   let writes = 0;
+  let behind = false;
 
   async function write({ requests, cursor }: ServerCopy, changed?: Rows): Promise<void> {
-    const position = changed && length < MOST_ENTRIES ? length : 0;
+    const position = changed && !behind && length < MOST_ENTRIES ? length : 0;
     // If this write fails, the next starts the log again: a cursor must never pass a lost entry.
-    length = MOST_ENTRIES;
+    behind = true;
     const entry: Entry = { ...(position === 0 ? toRows(requests) : changed), cursor };
     // As text: expo-sqlite's web build gives a BLOB as a view that its next row overwrites.
     const sealed = await cipher.sealText(JSON.stringify(entry));
@@ -29,7 +30,7 @@ export function changeLog(accountId: string, cipher: Cipher, saves: SaveQueue) {
       accountId,
       sealed,
     ]);
-    length = position + 1;
+    [length, behind] = [position + 1, false];
   }
 
   return {
@@ -53,5 +54,8 @@ export function changeLog(accountId: string, cipher: Cipher, saves: SaveQueue) {
     /** Stores the copy. `changed` is all that differs from the last one saved, where that is known. */
     save: (copy: ServerCopy, changed?: Rows) =>
       saves.add(`entry ${writes++}`, () => write(copy, changed)),
+
+    /** Whether the last copy given to `save` reached the disk. */
+    isSaved: () => saves.add('check', async () => !behind).then(Boolean, () => false),
   };
 }

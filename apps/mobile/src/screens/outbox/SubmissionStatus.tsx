@@ -2,6 +2,7 @@ import type { Service } from '@complaints/contracts';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { cancelFiling, useFilingDraft } from '../../application/filing/filing';
+import { useOpenLimitReached } from '../../application/tracking/requests';
 import { AppText } from '../../components/AppText';
 import { useTranslation } from '../../i18n/translation';
 import { RefusalCause } from './RefusalCause';
@@ -14,7 +15,8 @@ export function SubmissionStatus({ service, style }: Props) {
   const { t } = useTranslation();
   // Typing in an ordinary draft redraws nothing here.
   const draft = useFilingDraft(service, (each) => (each?.queuedAt || each?.refusal ? each : null));
-  if (!draft) return null;
+  const atLimit = useOpenLimitReached(service);
+  if (!draft || (draft.refusal?.code === 'openLimit' && !atLimit)) return null;
   return (
     <View style={[styles.status, style]}>
       {draft.refusal ? (
