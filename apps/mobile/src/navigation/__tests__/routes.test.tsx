@@ -105,7 +105,9 @@ async function signInAndFile(...files) {
   await reach('Requests');
   await app.type('complaint', filledForm('complaint', 'Nobody answered at the counter.'));
   if (files.length > 0) await app.attach('complaint', ...files);
-  return app.file('complaint');
+  const requestId = await app.file('complaint');
+  app.dismissJustFiled(requestId);
+  return requestId;
 }
 
 test('acceptance check 10: before sign-in, every screen with a phone, ID or password is blocked', async () => {
