@@ -82,6 +82,7 @@ test('the review, the card and the list show the same stalled upload, which Canc
     await citizen.check(`stalled-${place}`);
   }
   await citizen.press(outbox.cancel);
+  await citizen.press(outbox.stop);
   await citizen.sees(filing.draft);
 });
 

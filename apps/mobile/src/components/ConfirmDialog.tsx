@@ -13,12 +13,14 @@ type Props = Readonly<{
   action: string;
   body: string;
   danger?: boolean;
+  /** For where "Cancel" would read as the action itself. */
+  dismissal?: string;
   onConfirm(): void;
   onClose(): void;
 }>;
 
 /** Render it only while open. It may escape the capture block, so it holds nothing personal. */
-export function ConfirmDialog({ action, body, danger, onConfirm, onClose }: Props) {
+export function ConfirmDialog({ action, body, danger, dismissal, onConfirm, onClose }: Props) {
   const { t } = useTranslation();
   const question = useRef<Text>(null);
   const confirm = () => {
@@ -43,7 +45,7 @@ export function ConfirmDialog({ action, body, danger, onConfirm, onClose }: Prop
         <Panel>
           <AppText ref={question}>{body}</AppText>
           <ActionButton label={action} danger={danger} onPress={confirm} />
-          <ActionButton look="outlined" label={t('app.cancel')} onPress={onClose} />
+          <ActionButton look="outlined" label={dismissal ?? t('app.cancel')} onPress={onClose} />
         </Panel>
       </ScrollView>
     </Modal>

@@ -3,8 +3,9 @@ import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets
 import { ignoreFailure } from '../domain/failure';
 import { createSaveQueue } from '../domain/saveQueue';
 import { sleep } from '../domain/timing';
+import type { TrackedRequest } from '../domain/trackedRequests';
 import { connection } from './connection';
-import { draftStorage, eraseDrafts, hasDrafts } from './draftStorage';
+import { draftStorage, eraseDamagedDrafts, eraseDrafts, hasDrafts } from './draftStorage';
 import { eraseKeptFiles, keptFiles } from './keptFiles';
 import { accountCopies, hasAccountCopies } from './repositories/accountCopies';
 import { changeLog } from './repositories/changeLog';
@@ -27,19 +28,23 @@ async function keyFor(accountId: string): Promise<string> {
   return key;
 }
 
-/** Reads all that one account keeps on this phone, before anything may write over it. */
-export async function openAccountStorage(accountId: string) {
+/**
+ * Reads all that one account keeps on this phone, before anything may write over it. A large copy
+ * takes a while, so `onFirstRows` is given the top of its list meanwhile.
+ */
+export async function openAccountStorage(
+  accountId: string,
+  onFirstRows: (requests: readonly TrackedRequest[]) => void
+) {
   const cipher = await loadCipher(await keyFor(accountId));
   const [draftSaves, copySaves] = [createSaveQueue(), createSaveQueue()];
   const drafts = draftStorage(accountId, cipher, draftSaves);
   const copies = accountCopies(accountId, cipher, copySaves);
   const changes = changeLog(accountId, cipher, copySaves);
-  const [unsent, values, copy] = await Promise.all([
-    drafts.readAll(),
-    copies.readAll(),
-    changes.read(),
-  ]);
-  const { user = null, syncedAt = null, keptFiles: kept = [] } = values;
+  const [unsent, values] = await Promise.all([drafts.readAll(), copies.readAll()]);
+  const { user = null, syncedAt = null, keptFiles: kept = [], firstRows } = values;
+  if (firstRows) onFirstRows(firstRows);
+  const copy = await changes.read();
 
   const upgraded = copy.cursor === null ? upgradeCopies(values) : null;
   if (upgraded) {
@@ -77,6 +82,14 @@ export async function dropServerCopy(): Promise<void> {
   const dropRows = async () =>
     (await connection()).execAsync('DELETE FROM change_log; DELETE FROM account_copies;');
   await Promise.all([eraseKeptFiles(), dropRows()]);
+}
+
+/** Erases the copy and each draft that cannot be opened, which with the key lost is all of them. */
+export async function eraseUnreadable(accountId: string): Promise<void> {
+  const key = await readSecret(keyName(accountId)).catch(() => null);
+  if (!key) return eraseAccountStorage(accountId);
+  await dropServerCopy();
+  await eraseDamagedDrafts(accountId, await loadCipher(key));
 }
 
 export async function eraseAccountStorage(accountId: string): Promise<void> {

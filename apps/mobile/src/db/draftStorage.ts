@@ -87,6 +87,12 @@ export async function hasDrafts(accountId: string): Promise<boolean> {
   return (await storedNames(accountId)).length > 0;
 }
 
+export async function eraseDamagedDrafts(accountId: string, cipher: Cipher): Promise<void> {
+  for (const [name, sealed] of await AsyncStorage.multiGet(await storedNames(accountId))) {
+    await cipher.openText(sealed ?? '').catch(() => AsyncStorage.removeItem(name));
+  }
+}
+
 export async function eraseDrafts(accountId: string): Promise<void> {
   await AsyncStorage.multiRemove(await storedNames(accountId));
   await eraseVault(accountId);

@@ -14,6 +14,7 @@ import { FilingScreen } from '../screens/filing/FilingScreen';
 import { SignInHelpScreen } from '../screens/help/HelpScreen';
 import { TutorialScreen } from '../screens/help/TutorialScreen';
 import { withErrorBoundary } from '../screens/shared/ErrorBoundary';
+import { OnceOpen } from '../screens/shared/OnceOpen';
 import { BiometricOfferScreen, UnlockScreen } from '../screens/signIn/biometricScreens';
 import { ForgotPasswordScreen } from '../screens/signIn/ForgotPasswordScreen';
 import { LanguageScreen } from '../screens/signIn/LanguageScreen';
@@ -30,6 +31,10 @@ import { useAwaitedCode } from './useAwaitedCode';
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const byRequest = ({ params }: { params: { requestId: string } }) => params.requestId;
+
+const onceOpen: typeof withErrorBoundary = (layout) => (
+  <OnceOpen>{withErrorBoundary(layout)}</OnceOpen>
+);
 
 /** The key closes these when a session begins or ends. */
 const onBothSides = (side: string) => (
@@ -59,7 +64,12 @@ const stages = {
       <Stack.Screen name="Tabs" component={SectionTabs} />
       <Stack.Screen name="Filing" component={FilingScreen} />
       <Stack.Screen name="Confirmation" component={ConfirmationScreen} />
-      <Stack.Screen name="RequestDetail" component={RequestDetailScreen} getId={byRequest} />
+      <Stack.Screen
+        name="RequestDetail"
+        component={RequestDetailScreen}
+        getId={byRequest}
+        layout={onceOpen}
+      />
       <Stack.Screen name="Chat" component={ChatScreen} getId={byRequest} />
       <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
       <Stack.Screen name="MyDetails" component={MyDetailsScreen} />

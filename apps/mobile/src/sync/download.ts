@@ -36,9 +36,10 @@ export function download(caller: Caller, { path, mime, part }: Download) {
     }
     const bytes = joinBytes(chunks);
     const partial = status === 206;
-    if (part && bytes.length !== (partial ? end - start : part.sizeBytes)) {
-      throw new Error('Wrong length.');
-    }
+    // On Android, Expo's fetch can end a body that was cut as if it were whole.
+    const stated = Number(response.headers.get('content-length') ?? bytes.length);
+    const wanted = partial ? end - start : (part?.sizeBytes ?? stated);
+    if (bytes.length !== wanted) throw new Error('Wrong length.');
     return { status, answer: { start: partial ? start : 0, bytes } };
   });
 }

@@ -29,7 +29,7 @@ const LINK_FAULTS = {
   killedAfterReply: 0.003,
 };
 
-/** The chance of each, a random moment after the files are picked and after Submit. */
+/** The chance of each, a random moment after the files are picked, after Submit and after the body has left. */
 const INTERRUPTIONS = { kill: 0.02, startOver: 0.05, cancel: 0.06, logOut: 0.02 };
 
 const met = new Set();
@@ -84,6 +84,7 @@ async function fileRestlessly({ link, random, citizen, number }) {
   });
   const draft = () => app.draftAt(service);
   let submitted = null;
+  let late = false;
 
   async function interrupt() {
     const [what, wait] = [draw(random, INTERRUPTIONS), random() * 12];
@@ -130,6 +131,7 @@ async function fileRestlessly({ link, random, citizen, number }) {
       // Stands for the time that the app would wait by itself.
       app.openAccount().worker.hurry();
       await pause(2);
+      if (draft()?.dispatched && !late) late = await interrupt().then(() => true);
     } else if (submitted && !draft()) {
       const sent = files.map(({ name, bytes }) => describeFile(name, bytes));
       return { ...submitted, type: service, files: sent };

@@ -90,6 +90,16 @@ test('getting past a damaged stored copy keeps the drafts', async () => {
   expect(app.draftAt('detainee').values.description).toBe('Taken in June.');
 });
 
+test('getting past one damaged draft keeps the others', async () => {
+  await app.type('complaint', { description: 'Half a' });
+  const { id } = app.draftAt('complaint');
+  await app.kill();
+  phone.state.asyncStorage.set(`draft/${citizen.user.id}/${id}`, 'A'.repeat(80));
+  await app.open();
+  await app.eraseUnreadableData();
+  expect(app.allDrafts()).toMatchObject([{ service: 'detainee' }]);
+});
+
 test('a page that could not be stored is not skipped by the next', async () => {
   const requestId = await app.file('detainee');
   await standIn.reviewer.assign(requestId, 'prisons');

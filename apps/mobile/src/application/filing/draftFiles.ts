@@ -14,8 +14,6 @@ import { readPick } from './prepareFile';
 
 export { openSystemSettings, type PickSource } from '../../device/media/pickers';
 
-const withoutRefused = (files: readonly PendingFile[]) => files.filter(({ refusal }) => !refusal);
-
 async function copyIntoStorage(account: Account, { id, source }: PendingFile, picked: PickedFile) {
   if (!findDraft(account, id)) return;
   const bytes = await readPick(picked, source);
@@ -43,10 +41,13 @@ async function attach(account: Account, draftId: string, files: PickedFile[], so
     copying: true,
     refusal: null,
   }));
+  // The name of a lost file stays until that file is picked again.
+  const stillMatters = ({ name, refusal }: PendingFile) =>
+    !refusal || (refusal === 'lost' && files.every((file) => file.name !== name));
   await editDraft(account, draftId, (draft) => ({
     ...draft,
     awaitsCamera: false,
-    pendingFiles: [...withoutRefused(draft.pendingFiles), ...added],
+    pendingFiles: [...draft.pendingFiles.filter(stillMatters), ...added],
   }));
   // One at a time, for the memory of a cheap phone.
   for (const [index, picked] of files.entries()) {

@@ -2,7 +2,15 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { newId } from '../../device/storage/cipher';
 import { blankDraft, queued, type Draft, type MessageDraft } from '../../domain/drafts';
-import { draftAt, draftsOf, dropDraft, editDraft, showDraft, useDrafts } from '../filing/drafts';
+import {
+  draftAt,
+  draftsOf,
+  dropDraft,
+  editDraft,
+  hideDraft,
+  showDraft,
+  useDrafts,
+} from '../filing/drafts';
 import { openAccount } from '../session/openAccount';
 import { dequeue, enqueue } from './queue';
 
@@ -46,14 +54,16 @@ export async function cancelMessage(id: string): Promise<void> {
   const message = draftAt(id);
   if (message?.kind !== 'message' || !message.queuedAt || message.dispatched) return;
   const later = composedIn(draftsOf(account), message.requestId);
+  if (!later) return dequeue(account, message);
   const isNew = ({ pickedHash }: { pickedHash: string | null }) =>
     !pickedHash || message.files.every((file) => file.pickedHash !== pickedHash);
-  const saving = dequeue(account, {
-    ...message,
-    text: [message.text, later?.text].filter(Boolean).join('\n'),
-    files: [...message.files, ...(later?.files.filter(isNew) ?? [])],
-    pendingFiles: [...message.pendingFiles, ...(later?.pendingFiles ?? [])],
-  });
-  if (later) void dropDraft(account, { ...later, files: [], pendingFiles: [] });
-  await saving;
+  const merged = {
+    ...later,
+    text: [message.text, later.text].filter(Boolean).join('\n'),
+    files: [...message.files, ...later.files.filter(isNew)],
+    pendingFiles: [...message.pendingFiles, ...later.pendingFiles],
+  };
+  hideDraft(account, message);
+  await editDraft(account, later.id, () => merged);
+  await dropDraft(account, { ...message, files: [], pendingFiles: [] });
 }

@@ -1,4 +1,4 @@
-import { dropServerCopy, eraseAccountStorage } from '../../db/accountStorage';
+import { dropServerCopy, eraseUnreadable } from '../../db/accountStorage';
 import { loadServerClock } from '../../db/storedClock';
 import { readStoredSession } from '../../db/storedSession';
 import { watchForeground, watchNetwork } from '../../device/network/network';
@@ -58,11 +58,7 @@ export async function launch(): Promise<void> {
 
 /** The way on when a key is lost for good. Filed requests come back from the server. */
 export async function eraseUnreadableData(): Promise<void> {
-  // If only the stored copy is damaged, the drafts need not go.
-  await dropServerCopy().catch(ignoreFailure);
-  await launch();
   const { unopened } = useSession.getState();
-  if (!unopened) return;
-  await eraseAccountStorage(unopened.id);
+  await (unopened ? eraseUnreadable(unopened.id) : dropServerCopy()).catch(ignoreFailure);
   await launch();
 }

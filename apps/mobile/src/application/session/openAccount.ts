@@ -3,6 +3,7 @@ import { create, type ExtractState, type StoreApi } from 'zustand';
 
 import type { AccountStorage } from '../../db/accountStorage';
 import { Failure } from '../../domain/failure';
+import type { TrackedRequest } from '../../domain/trackedRequests';
 import type { Api } from '../../sync/api';
 import type { Caller } from '../../sync/exchange';
 import type { LiveLink } from '../../sync/socket';
@@ -34,13 +35,17 @@ export function openAccount(): Account {
   return account;
 }
 
-const emptyStores = createAccountStores();
+const noAccountStores = createAccountStores();
+
+export function showWhileOpening(requests: readonly TrackedRequest[]): void {
+  noAccountStores.tracking.setState({ requests });
+}
 
 /** The hook for one of the open account's stores, which is empty while none is open. */
 export function accountStoreHook<Name extends keyof AccountStores>(name: Name) {
   type State = ExtractState<AccountStores[Name]>;
   const storeOf = ({ account }: { account: Account | null }) =>
-    (account?.stores ?? emptyStores)[name] as unknown as StoreApi<State>;
+    (account?.stores ?? noAccountStores)[name] as unknown as StoreApi<State>;
 
   function useAccountStore<Part = State>(select = (state: State) => state as Part): Part {
     const store = useOpenAccount(storeOf);

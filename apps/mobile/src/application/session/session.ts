@@ -13,7 +13,7 @@ import { adoptRecoveredFiles } from '../filing/draftFiles';
 import { forgetNews } from '../tracking/backgroundCheck';
 import { queueLogout } from '../outbox/logouts';
 import { leaveNotice, type AccountNotice } from '../signIn/notice';
-import { useOpenAccount, type Account } from './openAccount';
+import { showWhileOpening, useOpenAccount, type Account } from './openAccount';
 import { startAccount } from './startAccount';
 
 /** While `opening`, the tabs are drawn empty, as the account's data is read. */
@@ -55,6 +55,7 @@ export async function enterAccount(id: string, token: string, user?: User): Prom
   } catch (error) {
     useSession.setState({ phase: troubleFrom(error), unopened: { id, token } });
   }
+  showWhileOpening([]);
 }
 
 export async function beginSession(token: string, user: User): Promise<void> {

@@ -14,7 +14,7 @@ import { askForPull, pullJobs } from '../tracking/pull';
 import { createWorker } from '../worker';
 import { createAccountStores } from './accountStores';
 import { noteReach } from './connection';
-import type { Account } from './openAccount';
+import { showWhileOpening, type Account } from './openAccount';
 import { languageJobs, noteUser } from './profile';
 
 const jobLists = [
@@ -31,7 +31,7 @@ type Setup = Readonly<{ id: string; token: string; user?: User } & Pick<Caller, 
 
 /** Opens what the phone holds of an account, and sets its worker going. */
 export async function startAccount({ id, token, user, onUnauthorized }: Setup): Promise<Account> {
-  const { storage, stored } = await openAccountStorage(id);
+  const { storage, stored } = await openAccountStorage(id, showWhileOpening);
   const stores = createAccountStores();
   stores.outbox.setState(stored.unsent);
   stores.profile.setState({ user: stored.user });

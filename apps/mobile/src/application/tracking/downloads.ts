@@ -9,7 +9,8 @@ import type { SentFile } from '../session/accountStores';
 import type { Account } from '../session/openAccount';
 import type { Attempt, Job } from '../worker';
 
-const FETCHED_AHEAD_BYTES = 2 * 1024 * 1024;
+/** The most that is downloaded for one thing without a tap. */
+export const FETCHED_AHEAD_BYTES = 2 * 1024 * 1024;
 /** Few enough that their files never push each other out of the kept ones. */
 const REQUESTS_FETCHED_AHEAD = 20;
 

@@ -6,7 +6,7 @@ import { sleep } from '../../domain/timing';
 import { learnDepartments, refreshIfStale } from '../content';
 import { retryJobs } from '../outbox/queue';
 import { useJob } from '../outbox/status';
-import { openAccount, type Account } from '../session/openAccount';
+import { useOpenAccount, type Account } from '../session/openAccount';
 import type { Attempt, Job } from '../worker';
 import { tellOfNews } from './pushes';
 import { saveRows, useTracking } from './requests';
@@ -74,7 +74,10 @@ export function askForPull({ stores }: Pick<Account, 'stores'>): void {
 
 /** Pull to refresh, and Retry. */
 export function refresh(): void {
-  askForPull(openAccount());
+  const { account } = useOpenAccount.getState();
+  // An account that is still opening is about to pull anyway.
+  if (!account) return;
+  askForPull(account);
   retryJobs([PULL]);
 }
 

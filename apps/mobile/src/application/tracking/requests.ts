@@ -4,6 +4,9 @@ import { ignoreFailure } from '../../domain/failure';
 import { mergeRows, type Rows } from '../../domain/trackedRequests';
 import { accountStoreHook, openAccount, type Account } from '../session/openAccount';
 
+/** A screenful, which a longer list stores apart to paint at once. */
+const FIRST_ROWS = 8;
+
 export const useTracking = accountStoreHook('tracking');
 
 export const useRequests = () => useTracking(({ requests }) => requests);
@@ -36,6 +39,13 @@ export async function saveRows(
   const copy = { requests: mergeRows(replace ? [] : before.requests, rows), cursor };
   // After a failed write, the stored cursor still matches the stored rows.
   const saving = storage.changes.save(copy, replace ? undefined : rows).catch(ignoreFailure);
+  if (Math.max(before.requests.length, copy.requests.length) > FIRST_ROWS) {
+    const top = copy.requests.slice(0, FIRST_ROWS);
+    void storage.copies.keep(
+      'firstRows',
+      top.map((request) => ({ ...request, messages: [], notifications: [] }))
+    );
+  }
   stores.tracking.setState(copy);
   await saving;
 }

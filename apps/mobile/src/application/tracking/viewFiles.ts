@@ -3,6 +3,7 @@ import { Failure } from '../../domain/failure';
 import { findDraft } from '../filing/drafts';
 import type { SentFile } from '../session/accountStores';
 import { openAccount, type Account } from '../session/openAccount';
+import { FETCHED_AHEAD_BYTES } from './downloads';
 
 export type Viewable = SentFile;
 
@@ -30,6 +31,8 @@ async function bytesOf(file: SentFile, wish: Wish): Promise<Uint8Array> {
   const signal = AbortSignal.any([account.signal, wish.signal]);
   const unsent = findDraft(account, file.id) && (await drafts.readFile(file.id).catch(() => null));
   let bytes = unsent ?? (await files.read(file.id));
+  if (!bytes && wish.thumbnail && file.sizeBytes > FETCHED_AHEAD_BYTES)
+    throw new Failure('cancelled');
   if (!bytes && !signal.aborted) {
     await whenKept(account, file, { ...wish, signal });
     bytes = await files.read(file.id);

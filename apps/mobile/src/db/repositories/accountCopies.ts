@@ -3,11 +3,17 @@ import type { User } from '@complaints/contracts';
 import type { Cipher } from '../../device/storage/cipher';
 import { ignoreFailure } from '../../domain/failure';
 import type { SaveQueue } from '../../domain/saveQueue';
+import type { TrackedRequest } from '../../domain/trackedRequests';
 import { connection } from '../connection';
 
 export type KeptFile = Readonly<{ name: string; sizeBytes: number }>;
 
-type Copies = { user: User; syncedAt: string | null; keptFiles: readonly KeptFile[] };
+type Copies = {
+  user: User;
+  syncedAt: string | null;
+  keptFiles: readonly KeptFile[];
+  firstRows: readonly TrackedRequest[];
+};
 
 /** An account's single values, each one encrypted row. */
 export function accountCopies(accountId: string, cipher: Cipher, saves: SaveQueue) {

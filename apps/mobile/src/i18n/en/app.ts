@@ -20,7 +20,8 @@ export const app = {
     unreadable: 'What is saved on this phone could not be opened. Nothing has been erased.',
     otherTab: 'The app is open in another tab. Close that tab, then retry.',
     eraseSaved: 'Erase saved drafts',
-    eraseSavedBody: 'Drafts on this phone will be lost. Requests that you submitted are safe.',
+    eraseSavedBody:
+      'Drafts that cannot be opened will be lost. Requests that have a reference number are safe.',
   },
   tabs: {
     Requests: 'Requests',

@@ -50,7 +50,12 @@ export function DraftFileRow({ file, locked }: Props) {
           {t('files.uploaded')}
         </AppText>
       )}
-      {!uploaded && !locked && <TransferProgress file={file} label="files.uploading" />}
+      {!uploaded && !locked && (
+        <TransferProgress
+          file={file}
+          label={file.uploadState === 'pending' ? 'outbox.inLine' : 'files.uploading'}
+        />
+      )}
     </Panel>
   );
 }

@@ -1,7 +1,10 @@
+import { useState } from 'react';
+
 import { retrySending } from '../../application/outbox/queue';
 import { useSendingStatus } from '../../application/outbox/status';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Row } from '../../components/layout';
 import { ProgressBar } from '../../components/ProgressBar';
 import { isPreparing, unsentFiles, type Draft } from '../../domain/drafts';
@@ -16,6 +19,8 @@ export function SendingProgress({ draft, onCancel }: Props) {
   const translation = useTranslation();
   const { t } = translation;
   const { failure, progress } = useSendingStatus(draft);
+  // Cancel stands where Submit or Retry just stood, so an impatient tap must not act at once.
+  const [asking, setAsking] = useState(false);
   const percent = Math.floor((progress ?? 0) * 100);
   const heldUp = failure && holdUpText(translation, failure);
   const moving =
@@ -30,11 +35,6 @@ export function SendingProgress({ draft, onCancel }: Props) {
         {heldUp ?? moving}
       </AppText>
       {progress !== null && <ProgressBar label={t('outbox.sending')} percent={percent} />}
-      {failure?.retryable && (
-        <AppText size="detail" tone="mutedInk">
-          {t('outbox.carriesOn')}
-        </AppText>
-      )}
       {(failure || !draft.dispatched) && (
         <Row wrap>
           {failure && (
@@ -45,9 +45,23 @@ export function SendingProgress({ draft, onCancel }: Props) {
             />
           )}
           {!draft.dispatched && (
-            <ActionButton look="plain" label={t('outbox.cancel')} onPress={onCancel} />
+            <ActionButton look="plain" label={t('outbox.cancel')} onPress={() => setAsking(true)} />
           )}
         </Row>
+      )}
+      {failure?.retryable && (
+        <AppText size="detail" tone="mutedInk">
+          {t('outbox.carriesOn')}
+        </AppText>
+      )}
+      {asking && !draft.dispatched && (
+        <ConfirmDialog
+          action={t('outbox.stop')}
+          body={t('outbox.stopBody')}
+          dismissal={t('outbox.keepSending')}
+          onConfirm={onCancel}
+          onClose={() => setAsking(false)}
+        />
       )}
     </>
   );

@@ -4,11 +4,11 @@ import type { Viewable } from '../../application/tracking/viewFiles';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useTranslation } from '../../i18n/translation';
+import { useTranslation, type TranslationKey } from '../../i18n/translation';
 import { useSpoken } from '../shared/useSpoken';
 import { holdUpText } from './holdUpText';
 
-type Props = Readonly<{ file: Viewable; label: 'files.uploading' | 'outbox.downloading' }>;
+type Props = Readonly<{ file: Viewable; label: TranslationKey }>;
 
 /** One file on its way up or down. */
 export function TransferProgress({ file, label }: Props) {
