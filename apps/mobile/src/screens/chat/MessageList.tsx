@@ -1,6 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useUnsentMessages } from '../../application/outbox/messages';
@@ -12,6 +20,7 @@ import { unreadOf, type TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import { GUTTER } from '../../theme/metrics';
 import { useDepartmentName } from '../shared/useDepartmentName';
+import { quickStart } from '../tracking/NewestFirstList';
 import { OnceSynced, SyncBar } from '../tracking/SyncBar';
 import { UnreadPrompt } from '../tracking/UnreadPrompt';
 import { useIsOnScreen, useMarkRead } from '../tracking/useMarkRead';
@@ -89,7 +98,8 @@ export function MessageList({ request }: Readonly<{ request: TrackedRequest }>) 
           keyExtractor={({ id }) => id}
           renderItem={renderEntry}
           initialScrollIndex={opensAt > 0 ? opensAt : undefined}
-          onLoad={() => setLoaded(true)}
+          {...quickStart(loaded)}
+          onLoad={() => startTransition(() => setLoaded(true))}
           onCommitLayoutEffect={noteSeen}
           onContentSizeChange={end.onContentSizeChange}
           onScroll={({ nativeEvent }) => {

@@ -7,16 +7,19 @@ import { GAP, GUTTER } from '../../theme/metrics';
 import { OnceSynced, SyncBar } from './SyncBar';
 
 const SCREENFUL = 8;
-const DRAWN_AHEAD = 250;
 const SETTLING_MS = 300;
 
-const inOneBatch = { initialDrawBatchSize: SCREENFUL };
+/** A list's props for a quick start: the first screenful in one pass, and only later any more. */
+export const quickStart = (settled: boolean) => ({
+  overrideProps: { initialDrawBatchSize: SCREENFUL },
+  drawDistance: settled ? 250 : 0,
+});
+
 // Position keeping would hide a new first row, and follow a row that moves to the top.
 const noPositionKeeping = { disabled: true };
 
 const Gap = () => <View style={styles.gap} />;
 
-/** A list first draws only the rows on screen, and takes in the rest a moment later. */
 function useSettled(hasRows: boolean): boolean {
   const [settled, setSettled] = useState(false);
   useEffect(() => {
@@ -56,8 +59,7 @@ export function NewestFirstList<Item extends { id: string }>({
         data={rows}
         keyExtractor={({ id }) => id}
         tabIndex={0}
-        drawDistance={settled ? DRAWN_AHEAD : 0}
-        overrideProps={inOneBatch}
+        {...quickStart(settled)}
         maintainVisibleContentPosition={noPositionKeeping}
         onScroll={({ nativeEvent }) =>
           setHeld(nativeEvent.contentOffset.y > GUTTER ? (held ?? items) : null)

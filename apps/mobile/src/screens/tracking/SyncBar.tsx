@@ -16,6 +16,7 @@ import { useOwnOfflineNotice } from '../shared/AppBanners';
 import { useSpoken } from '../shared/useSpoken';
 
 const SLOW_SYNC_MS = 2500;
+const fixedScale = { maxFontSizeMultiplier: FIXED_TEXT_SCALE };
 
 /** Says when the copy may be behind. It sits under the content, which so stays where it is. */
 export function SyncBar() {
@@ -32,14 +33,10 @@ export function SyncBar() {
   const bar = (
     <Row style={[styles.bar, fill.panel, edge.divider]}>
       <Grow>
-        <AppText
-          size="tag"
-          tone={failure ? 'attention' : 'ink'}
-          maxFontSizeMultiplier={FIXED_TEXT_SCALE}
-        >
+        <AppText size="tag" tone={failure ? 'attention' : 'ink'} {...fixedScale}>
           {title}
         </AppText>
-        <AppText size="detail" tone="mutedInk" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
+        <AppText size="detail" tone="mutedInk" {...fixedScale}>
           {syncedAt ? t('sync.lastUpdated', { time: moment(syncedAt) }) : t('sync.never')}
         </AppText>
       </Grow>
