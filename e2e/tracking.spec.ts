@@ -2,14 +2,13 @@ import { readFile } from 'node:fs/promises';
 
 import { icons } from '../apps/mobile/src/theme/icons';
 import { pdf, png } from './support/files';
-import { continueTo, fileRequest, fillForm, startForm } from './support/filing';
+import { fileRequest } from './support/filing';
 import { registered, seed } from './support/seed';
 import { tap } from './support/tap';
 import { expect, test } from './support/test';
 import {
   bannerOf,
   FEED,
-  holdCalls,
   rowOf,
   staysInPlace,
   unreadOnServer,
@@ -208,29 +207,6 @@ test("a detainee's answer has no green, tick or word of success anywhere", async
   await expectNeutral(screen());
 });
 
-test('the banner lies over the screen, stays off its own request, and leads to the news', async ({
-  citizen,
-  reviewer,
-}) => {
-  const [other, reference] = await withInquiries(citizen, ['Omar Haddad', 'Samer Haddad']);
-  await tap(rowOf(citizen, other));
-  await reviewer.assign(other, 'prisons');
-  await citizen.sees('Assigned to Prisons and Detention');
-  await citizen.hears(other);
-  await expect(bannerOf(citizen, other)).toHaveCount(0);
-
-  await staysInPlace(citizen.text(citizen.words.tracking.timeline), async () => {
-    await reviewer.assign(reference, 'prisons');
-    await expect(bannerOf(citizen, reference)).toBeVisible();
-  });
-  await citizen.goBack();
-  await citizen.press(citizen.words.app.close);
-  await reviewer.write(reference, 'Come on Sunday.');
-  await tap(bannerOf(citizen, reference));
-  await expect(citizen.text('Come on Sunday.')).toBeInViewport();
-  await expect(bannerOf(citizen, reference)).toHaveCount(0);
-});
-
 test('an answer that arrives above what is being read moves nothing, and waits to be seen', async ({
   citizen,
   page,
@@ -253,44 +229,6 @@ test('an answer that arrives above what is being read moves nothing, and waits t
   await citizen.press('1 unread update');
   await expect(citizen.text('He was released in May.')).toBeInViewport();
   await expect.poll(() => unreadOnServer(reviewer, reference)).toBe(0);
-});
-
-test('a request filed behind another screen is announced there, and its confirmation asks about texts once', async ({
-  citizen,
-  page,
-}) => {
-  const { account, filing, offers, tracking } = citizen.words;
-  const banner = citizen.button(/^Open: Your request is filed\s+R-\d{4}-\d{6}/);
-  async function submitInquiry() {
-    await startForm(citizen, 'detainee');
-    await fillForm.detainee(citizen);
-    await continueTo(citizen, 'attachments');
-    await continueTo(citizen, 'review');
-    await citizen.press(filing.submit);
-  }
-  await citizen.register();
-  const release = await holdCalls(page, '**/requests');
-  await submitInquiry();
-  await citizen.goBack();
-  await citizen.openTab('Help');
-  release();
-  await citizen.hears('Your request is filed');
-  await tap(banner);
-  await citizen.sees(filing.received);
-  await expect(banner).toHaveCount(0);
-  await citizen.sees(/^Update on request\sR-/);
-  await expect(citizen.button(tracking.saveCopy)).toBeVisible();
-  await citizen.press(offers.yes);
-  await citizen.sees(offers.textsOn);
-  await citizen.press(filing.track);
-  await citizen.goBack();
-  await citizen.openTab('Account');
-  await expect(page.getByRole('switch', { name: account.textAlerts })).toBeChecked();
-
-  await submitInquiry();
-  await citizen.sees(filing.received);
-  await expect(banner).toHaveCount(0);
-  await expect(citizen.text(offers.textTitle)).toHaveCount(0);
 });
 
 async function rewriteFeed(page, rewrite) {

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
+import { useIsOpen } from '../application/session/session';
 import { Grow } from '../components/layout';
 import { useTranslation } from '../i18n/translation';
 import { NewsBanner, type FrontRoute } from '../screens/news/NewsBanner';
@@ -25,6 +26,7 @@ function Navigation() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background]
   );
+  const open = useIsOpen();
   const [routes, setRoutes] = useState<readonly FrontRoute[]>([]);
   usePushNavigation(container, routes[0]?.name);
 
@@ -43,7 +45,7 @@ function Navigation() {
     >
       <Grow>
         {screens}
-        {routes[0]?.name === 'Tabs' && <NewsBanner route={routes.at(-1)!} />}
+        {open && routes[0]?.name === 'Tabs' && <NewsBanner route={routes.at(-1)!} />}
       </Grow>
     </NavigationContainer>
   );

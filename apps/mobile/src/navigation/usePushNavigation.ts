@@ -1,6 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { useIsOpen } from '../application/session/session';
 import { registerForPush, releaseTapOnceSynced, usePushes } from '../application/tracking/pushes';
 import { useTracking } from '../application/tracking/requests';
 import { ignoreFailure } from '../domain/failure';
@@ -16,17 +17,17 @@ export function usePushNavigation(container: NavigationContainerRef<StackRoutes>
   const { t } = useTranslation();
   const tapped = usePushes((pushes) => pushes.tapped);
   const isHeld = useTracking(({ requests }) => requests.some(({ id }) => id === tapped?.requestId));
-  const hasRequests = useTracking(({ requests }) => requests.length > 0);
+  const open = useIsOpen();
 
   useEffect(() => {
-    if (hasRequests) registerForPush(t('notifications.channel')).catch(ignoreFailure);
-  }, [hasRequests, t]);
+    if (open) registerForPush(t('notifications.channel')).catch(ignoreFailure);
+  }, [open, t]);
 
   useEffect(() => {
     if (tapped && home && container.getCurrentRoute()?.name === 'Welcome')
       container.navigate('LogIn');
-    if (!tapped || !isHeld || home !== 'Tabs') return;
+    if (!tapped || !open || !isHeld || home !== 'Tabs') return;
     openPush(container, tapped);
     return releaseTapOnceSynced();
-  }, [container, home, isHeld, tapped]);
+  }, [container, home, isHeld, open, tapped]);
 }

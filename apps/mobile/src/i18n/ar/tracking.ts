@@ -95,6 +95,7 @@ export const tracking: typeof english = {
     unread: 'غير مقروء',
     channel: 'تحديثات الطلبات',
     filed: 'تم تقديم طلبك',
+    refused: 'لم يُقدَّم طلبك. عرض السبب',
   },
   offers: {
     notifyTitle: 'لتصلك المستجدات',

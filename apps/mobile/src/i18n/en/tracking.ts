@@ -82,6 +82,7 @@ export const tracking = {
     unread: 'Unread',
     channel: 'Request updates',
     filed: 'Your request is filed',
+    refused: 'Your request was not filed. See why',
   },
   offers: {
     notifyTitle: 'Hear when there is news',
