@@ -108,7 +108,7 @@ describe('while its file is stalled', () => {
     phone.state.failing.storageWrites = 1;
     await app.cancelFiling('detainee');
     await app.restart();
-    expect(app.allDrafts().filter(({ queuedAt }) => queuedAt)).toEqual([]);
+    expect(app.allDrafts()).toMatchObject([{ queuedAt: null, values: { description: TEXT } }]);
   });
 
   test('it outlives a logout, and goes only when its own account is back', async () => {

@@ -54,7 +54,8 @@ export async function cancelMessage(id: string): Promise<void> {
   const message = draftAt(id);
   if (message?.kind !== 'message' || !message.queuedAt || message.dispatched) return;
   const later = composedIn(draftsOf(account), message.requestId);
-  if (!later) return dequeue(account, message);
+  const dequeuing = dequeue(account, message);
+  if (!later) return dequeuing;
   const isNew = ({ pickedHash }: { pickedHash: string | null }) =>
     !pickedHash || message.files.every((file) => file.pickedHash !== pickedHash);
   const merged = {
@@ -64,6 +65,6 @@ export async function cancelMessage(id: string): Promise<void> {
     pendingFiles: [...message.pendingFiles, ...later.pendingFiles],
   };
   hideDraft(account, message);
-  await editDraft(account, later.id, () => merged);
+  await Promise.all([dequeuing, editDraft(account, later.id, () => merged)]);
   await dropDraft(account, { ...message, files: [], pendingFiles: [] });
 }

@@ -36,10 +36,13 @@ export async function enqueue(account: Account, draft: Draft): Promise<void> {
 /** Takes a draft out of the outbox, unless its body has left the phone. */
 export async function dequeue(account: Account, draft: Draft): Promise<void> {
   if (!draft.queuedAt || draft.dispatched) return;
-  await changeDraft(account, draft.id, () => ({ ...draft, queuedAt: null, refusal: null }))
-    // The next launch would send what is on disk. A banner says that the draft is not saved.
-    .catch(() => account.storage.drafts.remove(draft))
-    .catch(ignoreFailure);
+  try {
+    await changeDraft(account, draft.id, () => ({ ...draft, queuedAt: null, refusal: null }));
+  } catch {
+    // The next launch would send what is on disk. Removing that also makes room to save again.
+    await account.storage.drafts.remove(draft).catch(ignoreFailure);
+    await editDraft(account, draft.id, (latest) => latest);
+  }
 }
 
 /** Tries these jobs again now, after a fresh look at the link. */

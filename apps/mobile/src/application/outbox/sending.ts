@@ -13,6 +13,7 @@ import type { Rows } from '../../domain/trackedRequests';
 import { uploadProgress } from '../../sync/upload';
 import { changeDraft, draftsOf, dropDraft, editDraft, hideDraft } from '../filing/drafts';
 import type { Account } from '../session/openAccount';
+import { askForPull } from '../tracking/pull';
 import { findRequest, saveRows } from '../tracking/requests';
 import type { Attempt, Job } from '../worker';
 
@@ -53,6 +54,8 @@ async function send(account: Account, draft: Draft, { signal }: Attempt): Promis
     const { code, status, details } = asFailure(error);
     // Only these prove that the server does not hold it.
     if (status !== 409 && status !== 422) throw error;
+    // A refusal often means that the copy is behind: the chat has closed, or the limit is reached.
+    askForPull(account);
     const { fields } = details;
     const dropped = fields?.attachmentIds ? await droppedFileIds(account, draft) : [];
     await edit((latest) =>

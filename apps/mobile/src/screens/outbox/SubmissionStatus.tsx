@@ -2,6 +2,7 @@ import type { Service } from '@complaints/contracts';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { cancelFiling, useFilingDraft } from '../../application/filing/filing';
+import { useSyncState } from '../../application/tracking/pull';
 import { useOpenLimitReached } from '../../application/tracking/requests';
 import { AppText } from '../../components/AppText';
 import { useTranslation } from '../../i18n/translation';
@@ -16,7 +17,8 @@ export function SubmissionStatus({ service, style }: Props) {
   // Typing in an ordinary draft redraws nothing here.
   const draft = useFilingDraft(service, (each) => (each?.queuedAt || each?.refusal ? each : null));
   const atLimit = useOpenLimitReached(service);
-  if (!draft || (draft.refusal?.code === 'openLimit' && !atLimit)) return null;
+  const hasRoomAgain = useSyncState().state === 'current' && !atLimit;
+  if (!draft || (draft.refusal?.code === 'openLimit' && hasRoomAgain)) return null;
   return (
     <View style={[styles.status, style]}>
       {draft.refusal ? (
