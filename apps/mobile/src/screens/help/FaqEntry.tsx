@@ -1,7 +1,7 @@
 import type { FaqItem } from '@complaints/contracts';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import Markdown from 'react-native-markdown-display';
+import { StyleSheet, Text } from 'react-native';
+import Markdown, { type RenderRules } from 'react-native-markdown-display';
 
 import { openLink } from '../../application/deviceActions';
 import { AppText } from '../../components/AppText';
@@ -9,12 +9,20 @@ import { AppIcon } from '../../components/AppIcon';
 import { Grow, Panel, Row, Touchable } from '../../components/layout';
 import { textStartAlign } from '../../device/ui/direction';
 import { ignoreFailure } from '../../domain/failure';
+import { withOrderedNumbers } from '../../domain/textDirection';
 import { useTranslation } from '../../i18n/translation';
 import { typeScale } from '../../theme/metrics';
 import { usePalette } from '../../theme/palette';
 
-// An image would be fetched from another host.
-const rules = { image: () => null };
+const rulesFor = (rtl: boolean): RenderRules => ({
+  // An image would be fetched from another host.
+  image: () => null,
+  text: ({ key, content }, _children, _parents, _styles, inherited) => (
+    <Text key={key} style={inherited}>
+      {withOrderedNumbers(content, rtl)}
+    </Text>
+  ),
+});
 
 /** Returns false, or the library would also open the link itself, whatever its scheme. */
 function followLink(url: string): boolean {
@@ -52,7 +60,7 @@ export function FaqEntry({ item, startsOpen }: Props) {
         </Row>
       </Touchable>
       {open && (
-        <Markdown style={look} rules={rules} onLinkPress={followLink}>
+        <Markdown style={look} rules={rulesFor(rtl)} onLinkPress={followLink}>
           {either(item.answerAr, item.answerEn)}
         </Markdown>
       )}
