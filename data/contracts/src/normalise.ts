@@ -23,7 +23,11 @@ export function tidyText(text: string): string {
 
 /** The E.164 form, or null. A number without `+` or `00` needs the country that it is local to. */
 export function toE164(typed: string, localTo?: string): string | null {
-  const dialled = compact(typed).replace(SEPARATORS, '').replace(/^00/, '+');
+  const dialled = compact(typed)
+    .replace(SEPARATORS, '')
+    // In Arabic text people put the + last, so that it shows on the left.
+    .replace(/^(\d+)\+$/, '+$1')
+    .replace(/^\+?00/, '+');
   return /^\+?\d{1,20}$/.test(dialled) ? parseDialled(dialled, localTo) : null;
 }
 
