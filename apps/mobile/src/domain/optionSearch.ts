@@ -1,9 +1,5 @@
 import { searchKey } from './search';
 
-/** Most countries' official names are one of these and the everyday name: State of Qatar, سلطنة عمان. */
-const STATE_TITLE =
-  /^\s*(?:the )?(?:(?:republic|kingdom|state|sultanate|commonwealth) of (?:the )?|(?:جمهوري|مملك|دول|سلطن)[ةه] )?(?=\S)/i;
-
 const wordsOf = (text: string) =>
   searchKey(text)
     .replace(/[.']/g, '')
@@ -31,17 +27,33 @@ function ranked<Item>(entries: readonly Entry<Item>[], words: string[]): Item[] 
   return [...new Set(found)].map(({ item }) => item);
 }
 
+/** An official name holds the everyday one: Islamic Republic of Pakistan. The longest comes first. */
+function namedWithin<Item>(entries: readonly Entry<Item>[], words: string[]): Item[] {
+  const lengthWithin = (name: string[]) =>
+    name.every((word) => words.includes(word)) ? name.join('').length : 0;
+  return entries
+    .map(({ item, names }) => ({ item, length: Math.max(...names.map(lengthWithin)) }))
+    .filter(({ length }) => length > 0)
+    .sort((a, b) => b.length - a.length)
+    .map(({ item }) => item);
+}
+
+function matching<Item>(entries: readonly Entry<Item>[], words: string[]): Item[] {
+  const found = ranked(entries, words);
+  return found.length > 0 ? found : namedWithin(entries, words);
+}
+
 /** Gives a search over items that go by several names. Other spellings are its last resort. */
 export function searchByName<Item>(items: readonly Item[], namesOf: (item: Item) => string[]) {
   const spelled = items.map((item) => ({ item, names: namesOf(item).map(wordsOf) }));
   return (query: string): Item[] => {
-    const words = wordsOf(query.replace(STATE_TITLE, ''));
-    const found = ranked(spelled, words);
+    const words = wordsOf(query);
+    const found = matching(spelled, words);
     if (found.length > 0) return found;
     const sounded = spelled.map(({ item, names }) => ({
       item,
       names: names.map((name) => name.map(consonantsOf)),
     }));
-    return ranked(sounded, words.map(consonantsOf));
+    return matching(sounded, words.map(consonantsOf));
   };
 }

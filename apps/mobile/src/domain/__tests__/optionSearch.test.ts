@@ -20,6 +20,12 @@ test.each([
   ['QA', ['State of Qatar', 'دولة قطر']],
   ['TR', ['turkey', 'Turkiye', 'تركية']],
   ['DK', ['الدانمارك', 'دنمرك']],
+  ['PK', ['Islamic Republic of Pakistan', 'جمهورية باكستان الإسلامية']],
+  ['BR', ['Federative Republic of Brazil', 'جمهورية البرازيل الاتحادية']],
+  ['PT', ['Portuguese Republic', 'الجمهورية البرتغالية']],
+  ['SS', ['Republic of South Sudan', 'جمهورية جنوب السودان']],
+  ['SD', ['Republic of the Sudan', 'جمهورية السودان']],
+  ['PS', ['دولة فلسطين', 'غزة', 'West Bank']],
   ['CI', ['COTE', 'cote d’ivoire']],
 ])('%s comes first for %j', (code, queries) => {
   expect(queries.map((query) => countries(query)[0]?.value)).toEqual(queries.map(() => code));
