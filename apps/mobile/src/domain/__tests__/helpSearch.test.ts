@@ -29,6 +29,19 @@ test.each([
   ['notifications', 'notifications'],
   ['الاشعارات', 'notifications'],
   ['print', 'copy'],
+  ["I didn't get the code", 'code'],
+  ['login', 'forgotPassword'],
+  ['ممنوع من السفر', 'chooseService'],
+  ['بدي اشتكي', 'chooseService'],
+  ['وين ابني', 'unknownDates'],
+  ['رفضوا طلبي', 'disagree'],
+  ['قديش بدو وقت الجواب', 'howLong'],
+  ['كيف بحذف حسابي', 'deletion'],
+  ['مين بيشوف طلبي', 'privacy'],
+  ['is it safe', 'privacy'],
+  ['file too big', 'attachments'],
+  ['تغيير اللغة', 'language'],
+  ['screenshot', 'copy'],
 ])('"%s" finds the question on %s first', (query, id) => {
   expect(idsFor(query)[0]).toBe(id);
 });
