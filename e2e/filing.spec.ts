@@ -142,3 +142,18 @@ test('the review still reports a file that was refused', async ({ citizen }) => 
   await continueTo(citizen, 'review');
   await citizen.sees(new RegExp(citizen.words.refusal.tooLarge));
 });
+
+test('on a small screen, the refusal of an eleventh file comes into view', async ({
+  citizen,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await startForm(citizen, 'detainee');
+  await fillForm.detainee(citizen);
+  await continueTo(citizen, 'attachments');
+  await citizen.attach(
+    'documents',
+    Array.from({ length: 11 }, (_, n) => pdf(`${n}.pdf`, 2000 + n))
+  );
+  await expect(citizen.text(citizen.words.refusal.tooMany, false)).toBeInViewport({ ratio: 1 });
+});
