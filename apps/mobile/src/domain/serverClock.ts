@@ -1,4 +1,5 @@
 // The time by the server's clock, once a reply has told it: a phone's own may be years out.
+import { format } from 'date-fns/format';
 
 /** A `Date` header is cut to the second, and its reply may be slow, but is never early. */
 const LATEST_REPLY_MS = 30_000;
@@ -22,6 +23,9 @@ export function serverNow(): number {
   const passed = Math.max(Date.now() - known.phone, performance.now() - known.uptime);
   return known.server + Math.round(passed);
 }
+
+/** As YYYY-MM-DD, in the phone's time zone. */
+export const serverToday = () => format(serverNow(), 'yyyy-MM-dd');
 
 export function noteServerTime(dateHeader: string | null): void {
   const told = Date.parse(dateHeader ?? '');

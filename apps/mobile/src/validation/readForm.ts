@@ -7,10 +7,9 @@ import {
   type FieldReasons,
 } from '@complaints/contracts';
 import type { TObject, TSchema } from '@sinclair/typebox';
-import { format } from 'date-fns/format';
 
 import { emptyDate, type DateParts, type FormValues, type PhoneParts } from '../domain/formValues';
-import { serverNow } from '../domain/serverClock';
+import { serverToday } from '../domain/serverClock';
 import { problemFor, type Problem, type Problems, type Reading } from './problems';
 import { readTypedDate } from './typedDate';
 
@@ -49,7 +48,7 @@ export function readForm<Schema extends TObject>(
   }
 
   const checked = check(schema, input, {
-    today: format(serverNow(), 'yyyy-MM-dd'),
+    today: serverToday(),
     isDepartment: (id) => departments.some((department) => department.id === id),
   });
   if (checked.ok) return checked;

@@ -1,10 +1,9 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CalendarPicker, hasCalendar } from '../../device/ui/calendar';
 import { emptyDate, toDateParts, type DateParts } from '../../domain/formValues';
-import { serverNow } from '../../domain/serverClock';
+import { serverToday } from '../../domain/serverClock';
 import { useTranslation } from '../../i18n/translation';
 import { palettes, usePalette } from '../../theme/palette';
 import { readTypedDate } from '../../validation/typedDate';
@@ -20,7 +19,7 @@ function CalendarButton({ value, onChange }: CalendarProps) {
   const { t, language } = useTranslation();
   const palette = usePalette();
   const [open, setOpen] = useState(false);
-  const today = lightFormat(serverNow(), 'yyyy-MM-dd');
+  const today = serverToday();
   const typed = readTypedDate(value, false);
   const shown = typeof typed === 'string' && typed <= today ? typed : today;
 

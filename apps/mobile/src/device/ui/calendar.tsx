@@ -1,6 +1,6 @@
 import { limits, type Locale } from '@complaints/contracts';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
+import { format } from 'date-fns/format';
 import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
@@ -39,7 +39,7 @@ export function CalendarPicker({ value, today, language, dark, accent, onPick, o
   const pick = useCallback(
     (_event: unknown, date: Date) => {
       closeDialog();
-      latest.current.onPick(lightFormat(date, 'yyyy-MM-dd'));
+      latest.current.onPick(format(date, 'yyyy-MM-dd'));
     },
     [closeDialog]
   );
