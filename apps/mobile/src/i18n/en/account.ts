@@ -92,7 +92,7 @@ export const account = {
     dark: 'Dark',
     logOut: 'Log out',
     logOutUnsent:
-      'A request or message of yours has not been sent yet. It stays on this phone, and will go when you next log in here.',
+      'A request or message of yours has not gone through yet. It stays on this phone, and will go when you next log in here.',
     logOutAllSent: 'Nothing is waiting to be sent any more.',
     confirmDeletion: 'Confirm deletion',
     codeDeletes: 'This code deletes your account and your requests. That cannot be undone.',
