@@ -8,6 +8,7 @@ import { expect, test } from './support/test';
 test.use({ hasTouch: true });
 
 const BETWEEN_TAPS_MS = 175;
+const FINGER_RESTS_MS = 200;
 
 /** Taps where each control is now. The taps carry their own times, however slow the machine is. */
 async function tapQuickly(first: Locator, ...others: Locator[]) {
@@ -18,11 +19,12 @@ async function tapQuickly(first: Locator, ...others: Locator[]) {
   const devTools = await page.context().newCDPSession(page);
   const start = Date.now();
   for (const [index, spot] of spots.entries()) {
-    const timestamp = (start + index * BETWEEN_TAPS_MS) / 1000;
-    const touch = (type, touchPoints) =>
-      devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
-    await touch('touchStart', [spot]);
-    await touch('touchEnd', []);
+    const downAt = start + index * (FINGER_RESTS_MS + BETWEEN_TAPS_MS);
+    const touch = (type, touchPoints, at) =>
+      devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: at / 1000 });
+    await touch('touchStart', [spot], downAt);
+    await page.waitForTimeout(FINGER_RESTS_MS);
+    await touch('touchEnd', [], downAt + FINGER_RESTS_MS);
     await page.waitForTimeout(BETWEEN_TAPS_MS);
   }
 }

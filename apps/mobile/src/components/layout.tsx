@@ -1,17 +1,18 @@
-import { useId, type Ref } from 'react';
+import { useId, useRef, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   View,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
 
+import { isSecondTap, timeOf } from '../device/ui/doubleTap';
 import { GAP, GUTTER, PRESSED, radii, TOUCH } from '../theme/metrics';
 import { usePaletteStyles } from '../theme/paletteStyles';
-import { isSecondTap } from '../device/ui/doubleTap';
 
 export function Panel({ style, ...rest }: ViewProps & Readonly<{ ref?: Ref<View> }>) {
   return <View {...rest} style={[styles.panel, usePaletteStyles().fill.panel, style]} />;
@@ -41,11 +42,21 @@ type TouchableProps = Omit<PressableProps, 'style'> &
 /** Anything pressable: it is large enough for a thumb, shows the press, and takes a double tap as one. */
 export function Touchable({ style, onPress, repeatable, ...rest }: TouchableProps) {
   const id = useId();
+  const repeats = repeatable ? id : undefined;
+  const downAt = useRef<number>(undefined);
+
+  function press(event: GestureResponderEvent) {
+    const second = isSecondTap(event, { downAt: downAt.current, repeats });
+    downAt.current = undefined;
+    if (!second) onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={(event) => isSecondTap(event, repeatable ? id : undefined) || onPress?.(event)}
+      onPressIn={(event) => (downAt.current = timeOf(event))}
+      onPress={press}
       style={({ pressed }) => [styles.tap, style, (pressed || rest.disabled) && PRESSED]}
     />
   );

@@ -49,6 +49,14 @@ test('a slower second tap is dropped too, if the phone had not yet drawn its ans
   expect(pressed).toEqual(['Back']);
 });
 
+test('a second tap is dropped however long its finger rests', async () => {
+  await tap('Back', 0);
+  const nativeEvent = { timestamp: start + 200 };
+  await fireEvent(screen.getByRole('button', { name: 'Submit' }), 'pressIn', { nativeEvent });
+  await tap('Submit', 450);
+  expect(pressed).toEqual(['Back']);
+});
+
 test('a tap elsewhere, and a screen reader’s press, count at once', async () => {
   await tap('Back', 0);
   await tap('Submit', 100, 540);

@@ -1,6 +1,6 @@
 import type { GestureResponderEvent } from 'react-native';
 
-/** Two taps this close in time and place are one gesture. A slow screen stretches the time. */
+/** A finger that is back this soon, and this near, taps twice. A slow screen stretches the time. */
 export const DOUBLE_TAP = { ms: 300, distance: 32, longestLagMs: 700 };
 
 type Tap = {
@@ -16,19 +16,30 @@ type Tap = {
 // One for the whole app, since the second tap lands on whatever the first put under the finger.
 let lastTap: Tap | undefined;
 
-/**
- * Notes a press, and tells whether it is the rest of a double tap. `repeats` identifies a control
- * that is meant to be tapped several times running.
- */
-export function isSecondTap(event?: GestureResponderEvent, repeats?: string): boolean {
+/** The event's own time, since a busy phone handles it late. Browsers spell it differently. */
+export const timeOf = (event: GestureResponderEvent) =>
+  event.nativeEvent.timestamp ?? event.timeStamp;
+
+type Press = Readonly<{
+  /** When the finger came down, however long it then stayed. */
+  downAt?: number;
+  /** Identifies a control that is meant to be tapped several times running. */
+  repeats?: string;
+}>;
+
+/** Notes a press, and tells whether it is the rest of a double tap. */
+export function isSecondTap(
+  event?: GestureResponderEvent,
+  { downAt, repeats }: Press = {}
+): boolean {
   // A keyboard or a screen reader presses at no position.
   if (!event?.nativeEvent?.pageX && !event?.nativeEvent?.pageY) return false;
 
-  // The event's own time, since a busy phone handles it late. Browsers spell it differently.
-  const { pageX: x, pageY: y, timestamp: at = event.timeStamp } = event.nativeEvent;
+  const { pageX: x, pageY: y } = event.nativeEvent;
+  const at = timeOf(event);
   const second =
     !!lastTap &&
-    at - lastTap.at < DOUBLE_TAP.ms + lastTap.lagMs &&
+    (downAt ?? at) - lastTap.at < DOUBLE_TAP.ms + lastTap.lagMs &&
     Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP.distance &&
     !(repeats && repeats === lastTap.repeats);
 
