@@ -57,8 +57,11 @@ test.describe('in a form', () => {
     await expect(citizen.button(change)).toBeVisible();
   });
 
-  test('two taps on Start over leave its question open, on every card', async ({ citizen }) => {
-    const { app, field, filing, service } = citizen.words;
+  test('two taps on Start over leave its question open, on every card', async ({
+    citizen,
+    page,
+  }) => {
+    const { field, filing, service } = citizen.words;
     for (const [type, label] of [
       ['complaint', field.complaint.incidentPlace],
       ['travelBan', field.travelBan.motherName],
@@ -69,7 +72,8 @@ test.describe('in a form', () => {
       await citizen.goBack();
       await tapTwice(citizen.button(`${filing.startOver}: ${service[type].name}`));
       await citizen.sees(filing.startOverBody);
-      await citizen.button(app.cancel).press('Enter');
+      await page.touchscreen.tap(5, 5);
+      await expect(citizen.text(filing.startOverBody)).toHaveCount(0);
     }
   });
 

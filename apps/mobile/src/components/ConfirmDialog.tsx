@@ -1,13 +1,12 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, type GestureResponderEvent, type Text } from 'react-native';
+import { ScrollView, StyleSheet, View, type Text } from 'react-native';
 import Modal from 'react-native-modal';
 
 import { moveFocusTo } from '../device/ui/screenReader';
 import { useTranslation } from '../i18n/translation';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Panel } from './layout';
-import { isSecondTap } from '../device/ui/doubleTap';
+import { Panel, Touchable } from './layout';
 
 type Props = Readonly<{
   action: string;
@@ -34,7 +33,18 @@ export function ConfirmDialog({ action, body, danger, dismissal, onConfirm, onCl
       onModalShow={() => moveFocusTo(question.current)}
       animationIn="fadeIn"
       animationInTiming={1}
-      onBackdropPress={(event?: GestureResponderEvent) => isSecondTap(event) || onClose()}
+      // The library's own would close at the second tap of the two that opened the dialog.
+      customBackdrop={
+        <View style={styles.backdrop}>
+          <Touchable
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      }
       onBackButtonPress={onClose}
     >
       <ScrollView
@@ -52,4 +62,7 @@ export function ConfirmDialog({ action, body, danger, dismissal, onConfirm, onCl
   );
 }
 
-const styles = StyleSheet.create({ fitted: { flexGrow: 0 } });
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
+  fitted: { flexGrow: 0 },
+});

@@ -29,8 +29,8 @@ type Press = Readonly<{
 
 /** Notes a press, and tells whether it is the rest of a double tap. */
 export function isSecondTap(
-  event?: GestureResponderEvent,
-  { downAt, repeats }: Press = {}
+  event: GestureResponderEvent | undefined,
+  { downAt, repeats }: Press
 ): boolean {
   // A keyboard or a screen reader presses at no position.
   if (!event?.nativeEvent?.pageX && !event?.nativeEvent?.pageY) return false;
