@@ -23,7 +23,7 @@ function wake(): void {
 
 export function watchDevice(): () => void {
   const stops = [
-    watchNetwork((connected) => (connected ? void probe() : setOnline(false))),
+    watchNetwork((mayBeConnected) => (mayBeConnected ? void probe() : setOnline(false))),
     watchForeground(wake),
     watchNews(),
     useConnection.subscribe(({ online }) => online && wake()),

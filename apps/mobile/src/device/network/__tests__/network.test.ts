@@ -31,6 +31,13 @@ test('Android calling the link unreachable, as where Google is blocked, changes 
   expect(onChange).not.toHaveBeenCalled();
 });
 
+test('a network of an unknown kind is not taken for none', () => {
+  const onChange = jest.fn();
+  network().watchNetwork(onChange);
+  emit('link', { type: 'unknown', isConnected: false });
+  expect(onChange.mock.calls).toEqual([[true]]);
+});
+
 test('coming to the foreground is told until stopped', () => {
   const onForeground = jest.fn();
   const stop = network().watchForeground(onForeground);
