@@ -65,9 +65,9 @@ export function keptFiles(
 
     /** A damaged file counts as one that is not here. */
     async read(name: string): Promise<Uint8Array | null> {
-      await saves.settled();
       const file = index.find((each) => each.name === name);
       if (!file) return null;
+      await saves.settled();
       const bytes = await readVaultFile(FOLDER, name)
         .then((sealed) => sealed && cipher.openBytes(sealed))
         .catch(() => null);
