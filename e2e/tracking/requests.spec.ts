@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 
-import { icons } from '../apps/mobile/src/theme/icons';
-import { pdf, png } from './support/files';
-import { fileRequest } from './support/filing';
-import { registered, seed } from './support/seed';
-import { tap } from './support/tap';
-import { expect, test } from './support/test';
+import { icons } from '../../apps/mobile/src/theme/icons';
+import { pdf, png } from '../support/files';
+import { fileRequest } from '../support/filing';
+import { registered, seed } from '../support/seed';
+import { tap } from '../support/tap';
+import { expect, test } from '../support/test';
 import {
   bannerOf,
   FEED,
@@ -13,7 +13,7 @@ import {
   staysInPlace,
   unreadOnServer,
   withInquiries,
-} from './support/tracking';
+} from '../support/tracking';
 
 test('a date of birth entered at UTC+3 reads the same at UTC-8', async ({ citizen, page }) => {
   const devTools = await page.context().newCDPSession(page);
@@ -262,6 +262,28 @@ test('a service, status or kind from a newer server shows as a plain row', async
   await tap(rows.first());
   await citizen.sees(meaning.unknown);
   await citizen.sees('Taken at a checkpoint.');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a request of which the copy has only a summary shows no more than that', async ({
+  citizen,
+  page,
+  reviewer,
+}) => {
+  const { meaning, tracking } = citizen.words;
+  await rewriteFeed(page, ({ requests }) => {
+    for (const request of requests) Object.assign(request, { events: [], fields: {} });
+  });
+  const [reference] = await withInquiries(citizen);
+  await reviewer.assign(reference, 'prisons');
+  await reviewer.move(reference, 'resolved', 'He was released in May.');
+  await tap(rowOf(citizen, reference));
+  await citizen.sees(meaning.resolved);
+  for (const heading of [tracking.answer, tracking.timeline, tracking.submitted]) {
+    await expect(citizen.text(heading)).toHaveCount(0);
+  }
+  await citizen.goBack();
+  await expect(rowOf(citizen, reference)).toHaveAccessibleName(/2 unread updates/);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 

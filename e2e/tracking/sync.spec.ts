@@ -1,8 +1,8 @@
-import { Citizen } from './support/citizen';
-import { fileRequest } from './support/filing';
-import { tap } from './support/tap';
-import { expect, test } from './support/test';
-import { FEED, holdCalls, openChat, rowOf, staysInPlace, withInquiries } from './support/tracking';
+import { Citizen } from '../support/citizen';
+import { fileRequest } from '../support/filing';
+import { tap } from '../support/tap';
+import { expect, test } from '../support/test';
+import { FEED, holdCalls, openChat, rowOf, staysInPlace, withInquiries } from '../support/tracking';
 
 const ANSWER = 'He was released in May.';
 

@@ -1,7 +1,7 @@
-import { continueTo, fillForm, startForm } from './support/filing';
-import { INQUIRY } from './support/seed';
-import { tap } from './support/tap';
-import { expect, test } from './support/test';
+import { continueTo, fillForm, startForm } from '../support/filing';
+import { INQUIRY } from '../support/seed';
+import { tap } from '../support/tap';
+import { expect, test } from '../support/test';
 import {
   bannerOf,
   holdCalls,
@@ -9,7 +9,7 @@ import {
   rowOf,
   staysInPlace,
   withInquiries,
-} from './support/tracking';
+} from '../support/tracking';
 
 test('the banner lies over the screen, stays off its own request, and leads to the news', async ({
   citizen,

@@ -1,10 +1,10 @@
-import { pdf, png } from './support/files';
-import { story } from './support/filing';
-import { enlargeText } from './support/largeText';
-import { INQUIRY } from './support/seed';
-import { tap } from './support/tap';
-import { expect, test } from './support/test';
-import { bannerOf, registerToFile, rowOf } from './support/tracking';
+import { pdf, png } from '../support/files';
+import { story } from '../support/filing';
+import { enlargeText } from '../support/largeText';
+import { INQUIRY } from '../support/seed';
+import { tap } from '../support/tap';
+import { expect, test } from '../support/test';
+import { bannerOf, registerToFile, rowOf } from '../support/tracking';
 
 // With SCREENSHOT_DIR set, the first two also take the README's pictures.
 for (const [language, colorScheme, width, text] of [
@@ -94,6 +94,7 @@ for (const [language, colorScheme, width, text] of [
       citizen.either('للاستفسار: +963 944 567 890', 'Or call +963 944 567 890.')
     );
     await citizen.sees(`${tracking.openChat} (1)`);
+    await expect(citizen.button(/map\.png/).locator('img')).toBeAttached();
     await check('question');
     await reviewer.assign(submitted, 'prisons');
     await expect(bannerOf(citizen, submitted)).toBeVisible();

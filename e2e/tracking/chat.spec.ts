@@ -1,6 +1,6 @@
-import { pdf } from './support/files';
-import { tap } from './support/tap';
-import { expect, test } from './support/test';
+import { pdf } from '../support/files';
+import { tap } from '../support/tap';
+import { expect, test } from '../support/test';
 import {
   FEED,
   holdCalls,
@@ -10,7 +10,7 @@ import {
   staysInPlace,
   unreadOnServer,
   withInquiries,
-} from './support/tracking';
+} from '../support/tracking';
 
 let reference = '';
 
