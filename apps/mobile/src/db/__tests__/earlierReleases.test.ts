@@ -5,7 +5,7 @@ import { writeFileSync } from 'node:fs';
 import { version } from '../../../package.json';
 import { phone, samplePdf, withStandIn } from '../../test-utils';
 import { intercept, silence, UPLOAD } from '../../test-utils/link';
-import { eventually, withRunningApp } from '../../test-utils/runningApp';
+import { eventually, filledForm, withRunningApp } from '../../test-utils/runningApp';
 
 const standIn = withStandIn();
 const app = withRunningApp();
