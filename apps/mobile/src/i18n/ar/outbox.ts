@@ -5,7 +5,6 @@ export const outbox: typeof english = {
     notFiled: 'لم يُقدَّم الطلب بعد',
     refused: 'لم يُقدَّم الطلب',
     notSent: 'لم تُرسَل',
-    filed: 'تم تقديم الطلب',
     sending: 'جارٍ الإرسال…',
     sendingFiles: 'جارٍ إرسال الملفات: %{percent}%',
     downloading: 'جارٍ التنزيل %{percent}%',

@@ -3,7 +3,6 @@ export const outbox = {
     notFiled: 'Not filed yet',
     refused: 'Not filed',
     notSent: 'Not sent',
-    filed: 'Filed',
     sending: 'Sending…',
     sendingFiles: 'Sending files: %{percent}%',
     downloading: 'Downloading %{percent}%',

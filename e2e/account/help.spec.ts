@@ -1,5 +1,5 @@
-import { defaultContent } from '../data/contracts/src';
-import { expect, test } from './support/test';
+import { defaultContent } from '../../data/contracts/src';
+import { expect, test } from '../support/test';
 
 const question = (id: string) => defaultContent.faq.find((item) => item.id === id)!;
 

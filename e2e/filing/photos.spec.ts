@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
-import { fileRequest } from './support/filing';
-import { expect, test } from './support/test';
+import { fileRequest } from '../support/filing';
+import { expect, test } from '../support/test';
 
 /** Stored with one black corner, which each orientation shows somewhere else. */
 async function photoIn(orientation: number) {

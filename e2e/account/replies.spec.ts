@@ -1,9 +1,9 @@
 // What the sign-in and account screens do when a reply is late or never comes.
-import { newPhone, PASSWORD, type Citizen } from './support/citizen';
-import { holdReply, loseReply } from './support/replies';
-import { registered } from './support/seed';
-import { CODE } from './support/standIn';
-import { expect, test } from './support/test';
+import { newPhone, PASSWORD, type Citizen } from '../support/citizen';
+import { holdReply, loseReply } from '../support/replies';
+import { registered } from '../support/seed';
+import { CODE } from '../support/standIn';
+import { expect, test } from '../support/test';
 
 const NEW_PASSWORD = 'another horse 2';
 

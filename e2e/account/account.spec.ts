@@ -1,9 +1,9 @@
-import { PASSWORD } from './support/citizen';
-import { continueTo, fillForm, startForm } from './support/filing';
-import { enlargeText } from './support/largeText';
-import { CODE } from './support/standIn';
-import { tap } from './support/tap';
-import { expect, test } from './support/test';
+import { PASSWORD } from '../support/citizen';
+import { continueTo, fillForm, startForm } from '../support/filing';
+import { enlargeText } from '../support/largeText';
+import { CODE } from '../support/standIn';
+import { tap } from '../support/tap';
+import { expect, test } from '../support/test';
 
 const NEW_PASSWORD = 'كلمةسرية١٢';
 

@@ -1,6 +1,6 @@
-import { defaultDepartments, services } from '../data/contracts/src';
-import { continueTo, fillForm, startForm, story, submit } from './support/filing';
-import { expect, test } from './support/test';
+import { defaultDepartments, services } from '../../data/contracts/src';
+import { continueTo, fillForm, startForm, story, submit } from '../support/filing';
+import { expect, test } from '../support/test';
 
 test.use({ viewport: { width: 360, height: 640 } });
 

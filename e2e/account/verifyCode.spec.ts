@@ -1,6 +1,6 @@
-import { newPhone, PASSWORD } from './support/citizen';
-import { CODE } from './support/standIn';
-import { expect, test } from './support/test';
+import { newPhone, PASSWORD } from '../support/citizen';
+import { CODE } from '../support/standIn';
+import { expect, test } from '../support/test';
 
 const MINUTE = 60_000;
 

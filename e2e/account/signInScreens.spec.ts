@@ -1,8 +1,8 @@
 // Every sign-in, account and help screen, audited. SCREENSHOT_DIR keeps a picture of each.
-import type { Citizen, Language } from './support/citizen';
-import { enlargeText } from './support/largeText';
-import { asRootedPhoneWithSensor } from './support/phoneSecurity';
-import { test } from './support/test';
+import type { Citizen, Language } from '../support/citizen';
+import { enlargeText } from '../support/largeText';
+import { asRootedPhoneWithSensor } from '../support/phoneSecurity';
+import { test } from '../support/test';
 
 async function register(citizen: Citizen, language: Language) {
   await citizen.launch(language);

@@ -1,7 +1,7 @@
-import { pdf } from './support/files';
-import { continueTo, fileRequest, fillForm, startForm, submit } from './support/filing';
-import { tap } from './support/tap';
-import { expect, test } from './support/test';
+import { pdf } from '../support/files';
+import { continueTo, fileRequest, fillForm, startForm, submit } from '../support/filing';
+import { tap } from '../support/tap';
+import { expect, test } from '../support/test';
 
 test.beforeEach(({ citizen }) => citizen.register());
 

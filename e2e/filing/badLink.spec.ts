@@ -1,8 +1,8 @@
-import type { Citizen } from './support/citizen';
-import { pdf } from './support/files';
-import { continueTo, fileRequest, fillForm, startForm } from './support/filing';
-import { expect, testOverLink as test } from './support/test';
-import { sendAndOpen } from './support/transfers';
+import type { Citizen } from '../support/citizen';
+import { pdf } from '../support/files';
+import { continueTo, fileRequest, fillForm, startForm } from '../support/filing';
+import { expect, testOverLink as test } from '../support/test';
+import { sendAndOpen } from '../support/transfers';
 
 const TIMEOUT_MS = 15_000;
 
