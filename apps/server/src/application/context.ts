@@ -40,6 +40,8 @@ export type Context = Readonly<{
 export type Transaction = WritingDb &
   Readonly<{
     now: string;
+    /** `now` is when it began, which may be before it had to wait for a lock. */
+    readClock: () => string;
     announce: (...announcement: Announcement) => void;
     /** Goes to the ledger just before the commit, so that no restore undoes it. */
     noteInLedger: (kind: LedgerKind, id: string) => void;
@@ -62,6 +64,7 @@ export async function transact<Value>(
     const value = await work({
       ...db,
       now,
+      readClock: context.now,
       announce: (...announcement) => void held.push(announcement),
       noteInLedger: (kind, id) => void notes.push([kind, id]),
     });

@@ -21,7 +21,7 @@ export function recordAction(
   requestId: string | null,
   detail: string | null = null
 ) {
-  const entry = { id: nextEntryId(), at: tx.now, reviewerId: reviewer.id };
+  const entry = { id: nextEntryId(), at: tx.readClock(), reviewerId: reviewer.id };
   return insertAuditEntry(tx, { ...entry, action, requestId, detail });
 }
 
