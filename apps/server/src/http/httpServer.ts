@@ -22,7 +22,7 @@ function cutOffEndlessBody(request: IncomingMessage) {
   setTimeout(() => request.complete || request.destroy(), 2 * SECOND).unref();
 }
 
-/** The idle limit is for silent callers. A write that waits for a rewrite is not one. */
+/** The idle limit is for silent callers, not for one whose write or audit entry waits for a rewrite. */
 function waitWhileWorking(request: IncomingMessage, response: ServerResponse) {
   response.on('timeout', () => {
     if (!request.complete || response.headersSent) request.socket.destroy();
@@ -53,7 +53,7 @@ export async function createHttpServer(
   app.decorateRequest('session');
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(headers);
-    if (request.method !== 'GET') waitWhileWorking(request.raw, reply.raw);
+    waitWhileWorking(request.raw, reply.raw);
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {

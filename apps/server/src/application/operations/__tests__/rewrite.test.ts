@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
+import { Worker } from 'node:worker_threads';
 
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { readMetadata, writeMetadata } from '../../../db/repositories/metadata';
 import { withStore } from '../../../db/store';
+import { ok } from '../../../test-utils/client';
 import { onPostgres } from '../../../test-utils/engine';
 import { selectRows, tempFolder } from '../../../test-utils/folders';
 import { serverProcess } from '../../../test-utils/processes';
@@ -62,6 +65,39 @@ describe.skipIf(onPostgres)('the rewrite that follows an erasure', () => {
 
       expect(finished).toEqual(['read', 'rewrite', 'a write']);
     });
+  });
+
+  test('cuts no call that waits for it beyond the idle limit', async () => {
+    const { app, staff, signUp, deleteAccount, underReview } = await standIn({
+      DATA_DIR: tempFolder(),
+    });
+    const { owner, id } = await underReview();
+    await deleteAccount(await signUp());
+    const { postMessage } = Worker.prototype;
+    let letRewriteRun;
+    const slowDisk = vi.spyOn(Worker.prototype, 'postMessage').mockImplementation(function (task) {
+      if (task === 'rewrite') letRewriteRun = () => postMessage.call(this, task);
+      else postMessage.call(this, task);
+    });
+    onTestFinished(() => slowDisk.mockRestore());
+    const night = waitUntil(staff, 3, 8);
+    await vi.waitUntil(() => letRewriteRun, 30_000);
+    await ok(owner.get(`/requests/${id}`));
+
+    const waiting = [];
+    app.server.on('request', (request) => waiting.push(request));
+    const calls = Promise.allSettled([
+      ok(owner.submit()),
+      ok(owner.upload(randomUUID())),
+      ok(staff.get(`/admin/requests/${id}`)),
+      staff.get('/admin/health'),
+    ]);
+    await vi.waitUntil(() => waiting.filter(({ complete }) => complete).length === 4, 30_000);
+    for (const { socket } of waiting) socket.emit('timeout');
+    letRewriteRun();
+
+    expect(await calls).toMatchObject(Array(4).fill({ status: 'fulfilled' }));
+    await night;
   });
 
   test("puts nothing in the system's temporary folder", async () => {
