@@ -27,6 +27,8 @@ http {
     proxy_request_buffering off;
     proxy_max_temp_file_size 0;
     send_timeout 20m;
+    proxy_connect_timeout 2s;
+    proxy_read_timeout 10m;
     proxy_http_version 1.1;
     proxy_set_header X-Forwarded-For $remote_addr;
     proxy_set_header Upgrade $http_upgrade;
