@@ -1,4 +1,5 @@
 import { chmod } from 'node:fs/promises';
+import { resolve } from 'node:path';
 
 import type { Progress } from '../db/copyRows';
 import { dump } from '../db/engines/postgresTools';
@@ -62,7 +63,7 @@ export async function backUp(
     return faulty.filter(({ storageKey }) => named.has(storageKey));
   });
   return conclude(
-    [`Backed up to ${folder}. It opens only with DATA_KEY, which is not in it.`],
+    [`Backed up to ${resolve(folder)}. It opens only with DATA_KEY, which is not in it.`],
     damage
   );
 }

@@ -44,7 +44,7 @@ export async function findLedger({ ledger }: BackupNote, ledgerDir: string | und
   throw new Error(
     [
       `This backup's ledger is gone from ${ledger.folders.join(' and ')}.`,
-      'If it has moved, name it in LEDGER_DIR. The `ledger` folder in the old DATA_DIR is a whole copy.',
+      'If it has moved, name it in LEDGER_DIR. The `ledger` folder in the DATA_DIR last served is a whole copy.',
       'Or pass --without-ledger: accounts deleted and reviewers revoked since the backup then come back, and holds are forgotten.',
     ].join('\n')
   );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -30,6 +31,9 @@ export async function fillEmptyFolder<Value>(folder: string, fill: () => Promise
   const { unfinished, files } = pathsIn(folder);
   const contents = async () => (await readdir(folder)).filter((name) => name !== 'lost+found');
   await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (existsSync(unfinished)) {
+    throw new Error(`${folder} is an unfinished copy. Unless it is still being made, delete it.`);
+  }
   if ((await contents()).length > 0) throw new Error(`${folder} must be new or empty.`);
   // While this is there no server opens the folder, even if the command is killed.
   await writeFile(unfinished, '', { flag: 'wx' });

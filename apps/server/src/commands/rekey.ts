@@ -100,9 +100,9 @@ export async function rekey(
 
   const also = (what: string) => (databaseUrl ? what : '');
   const lines = [
-    `Copied. Serve with DATA_DIR=${folder}, the new key as DATA_KEY${also(' and the new database as DATABASE_URL')}.`,
-    `Delete ${also('the old database and ')}the old folder, ${dataDir}, within ${COPY_LIFETIME}, as you would a backup.`,
-    'Spare its `ledger` folder for as long as you keep older backups, which look for it there.',
+    `Copied. Serve with DATA_DIR=${resolve(folder)}, the new key as DATA_KEY${also(' and the new database as DATABASE_URL')}.`,
+    `Delete ${also('the old database and ')}the old folder, ${resolve(dataDir)}, within ${COPY_LIFETIME}, as you would a backup.`,
+    'Keep its `ledger` folder and the old key for as long as you keep older backups, which need both.',
   ];
   return conclude(lines, damage);
 }

@@ -33,6 +33,15 @@ function checkEngine(folder: string, databaseUrl: string | undefined) {
   }
 }
 
+/** Told only that the folder must be empty, an operator would empty it. */
+function refuseDataFolder(dataDir: string) {
+  const { ledger, unfinished } = pathsIn(dataDir);
+  if (!existsSync(ledger) || existsSync(unfinished)) return;
+  throw new Error(
+    `DATA_DIR must be new or empty. Name another, and keep ${dataDir}: it holds the ledger.`
+  );
+}
+
 export async function restore(
   environment: Environment,
   folder: string,
@@ -44,6 +53,7 @@ export async function restore(
   const { dataDir, databaseUrl, ledgerDir } = read.finish(readPlaces(read));
   const note = await readBackupNote(folder);
   checkEngine(folder, databaseUrl);
+  refuseDataFolder(dataDir);
   const ledgers = withoutLedger ? [] : await findLedger(note, ledgerDir);
   const { database } = pathsIn(dataDir);
 

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, statSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 
+import { hasOwnData } from '../db/engines/postgresTools';
 import { lockFile } from '../db/engines/sqlite';
 import { readMetadata, writeMetadata } from '../db/repositories/metadata';
-import type { Db, Store } from '../db/store';
+import { withStore, type Db, type Store } from '../db/store';
 import { namesIn } from '../files/namesIn';
 import { pathsIn, readFolderRecord, writeFolderRecord, type FolderRecord } from './folderRecord';
 
-// The checks that a folder, a database and a key belong together, made before anything is changed.
+// The checks that a folder, a database and a key belong together.
 
 export type Kind = 'stand-in' | 'real';
 
@@ -20,7 +21,18 @@ const wrongKind = {
 export const hasSqliteFile = (folder: string) =>
   Boolean(statSync(pathsIn(folder).database, { throwIfNoEntry: false })?.size);
 
-/** Refuses a backup, a copy that was cut short, and the folder of the other engine. */
+/** Creates nothing, so that a wrong DATABASE_URL leaves that database as it was. */
+async function hasDatabase(folder: string, databaseUrl: string | undefined) {
+  if (!databaseUrl) return hasSqliteFile(folder);
+  return withStore(databaseUrl, ({ db }) => hasOwnData(db.query));
+}
+
+async function isUsedFolder(folder: string) {
+  const { record, files, setAside } = pathsIn(folder);
+  return existsSync(record) || [await namesIn(files), await namesIn(setAside)].flat().length > 0;
+}
+
+/** Refuses a backup, a copy that was cut short, and a folder that is without its database. */
 export async function checkFolder(folder: string, databaseUrl: string | undefined) {
   const paths = pathsIn(folder);
   if (existsSync(paths.unfinished)) {
@@ -36,16 +48,18 @@ export async function checkFolder(folder: string, databaseUrl: string | undefine
   if (engine === 'sqlite' && databaseUrl) {
     throw new Error("DATA_DIR's data is in SQLite. Run move-to-postgres, or unset DATABASE_URL.");
   }
+  // The folder first, since another process that is starting now claims it after the database.
+  if ((await isUsedFolder(folder)) && !(await hasDatabase(folder, databaseUrl))) {
+    await refuseUsedFolder(folder, databaseUrl);
+  }
 }
 
 /** For a database with nothing in it: serving that would orphan the files and reuse references. */
 export async function refuseUsedFolder(folder: string, databaseUrl: string | undefined) {
-  const paths = pathsIn(folder);
-  const files = [await namesIn(paths.files), await namesIn(paths.setAside)].flat();
-  if (files.length === 0 && !existsSync(paths.record)) return;
+  if (!(await isUsedFolder(folder))) return;
   throw new Error(
     databaseUrl
-      ? 'DATA_DIR has files, but the database at DATABASE_URL is empty. Name the database that they belong to.'
+      ? "DATA_DIR has files, but the database at DATABASE_URL is empty or another program's. Name the one that they belong to."
       : 'DATA_DIR has files, but database.sqlite is missing or empty. Put it back, or restore a backup into a new folder.'
   );
 }

@@ -16,7 +16,6 @@ import {
   checkFolder,
   claimDatabase,
   claimFolder,
-  hasSqliteFile,
   lockFolder,
   refuseUsedFolder,
   type Kind,
@@ -73,7 +72,6 @@ export async function openTemporaryData(): Promise<Data> {
 export async function openDataFolder(folder: string, kind: Kind, key: Buffer, places: Places = {}) {
   const { databaseUrl } = places;
   await checkFolder(folder, databaseUrl);
-  if (!databaseUrl && !hasSqliteFile(folder)) await refuseUsedFolder(folder, databaseUrl);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const release = databaseUrl ? () => {} : lockFolder(folder);
   const database = databaseUrl ?? pathsIn(folder).database;

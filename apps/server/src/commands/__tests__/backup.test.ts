@@ -69,7 +69,7 @@ test('a restore needs an unused reference, an empty folder and a whole backup', 
     );
   }
   await expect(restore(onEngine(settings), backup, { nextReference: '2' })).rejects.toThrow(
-    /new or empty/
+    /new or empty.*keep.*ledger/
   );
   await expect(restore(target, settings.DATA_DIR, { nextReference: '2' })).rejects.toThrow(
     /not a finished backup/
@@ -137,6 +137,8 @@ test('a restore that was killed leaves a folder that no server opens', async () 
   await restore(onEngine({ DATA_DIR: target }), backup, { nextReference: '9' }, asIfKilledNow);
 
   await expect(realServer({ ...settings, DATA_DIR: leftBehind })).rejects.toThrow(/cut short/);
+  const again = restoreBackup(backup, settings, { settings: { DATA_DIR: leftBehind } });
+  await expect(again).rejects.toThrow(/unfinished copy/);
 });
 
 test.runIf(onPostgres)(

@@ -1,5 +1,5 @@
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 
 import { expect, test } from 'vitest';
 
@@ -73,9 +73,13 @@ test('it shows its progress, names a damaged file, copies the rest and exits non
   const to = { DATA_DIR: tempFolder(), DATA_KEY: newKey() };
   const asked = { NEW_DATA_KEY: to.DATA_KEY, NEW_DATABASE_URL: databaseOf(to.DATA_DIR) };
 
-  const { code, out, err } = await runCli(['rekey', to.DATA_DIR], { ...settings, ...asked });
+  const { code, out, err } = await runCli(['rekey', relative('.', to.DATA_DIR)], {
+    ...settings,
+    ...asked,
+  });
 
   expect(code).toBe(1);
+  expect(err).toContain(`DATA_DIR=${to.DATA_DIR},`);
   expect(out).toMatch(/^requests: 5 of 5$[^]*^files: 7 of 7$/m);
   expect(err).toContain(`files/${damaged} is altered`);
   expect(storedFiles(to.DATA_DIR)).toEqual(whole);

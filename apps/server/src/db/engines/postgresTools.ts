@@ -44,12 +44,24 @@ export function loadDump(url: string, file: string) {
   return runTool('pg_restore', url, [...options, file]);
 }
 
-/** Has no tables, or only those that a refused start or a failed copy left with nothing in them. */
+async function hasOwnTables(query: Query) {
+  const { rows } = await sql`
+    select where to_regclass('"referenceCounters"') is not null
+      and to_regclass('metadata') is not null`.execute(query);
+  return rows.length > 0;
+}
+
+/** Whether a server has used this database, or a command has filled it. */
+export async function hasOwnData(query: Query) {
+  const anyRow = query.selectFrom('metadata').select('name');
+  return (await hasOwnTables(query)) && Boolean(await anyRow.executeTakeFirst());
+}
+
+/** Has no tables, or only those that a killed copy left with nothing in them. */
 async function isEmpty(query: Query) {
+  if (await hasOwnTables(query)) return !(await hasOwnData(query));
   const tables = await query.introspection.getTables({ withInternalKyselyTables: true });
-  const has = (wanted: string) => tables.some(({ name }) => name === wanted);
-  if (!has('referenceCounters') || !has('metadata')) return tables.every(({ isView }) => isView);
-  return !(await query.selectFrom('metadata').select('name').executeTakeFirst());
+  return tables.every(({ isView }) => isView);
 }
 
 async function dropTables(query: Query, names: string[]) {

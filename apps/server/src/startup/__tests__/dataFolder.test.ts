@@ -9,7 +9,8 @@ import { withStore } from '../../db/store';
 import { citizen, ok } from '../../test-utils/client';
 import { databaseOf, emptyDatabase, onPostgres } from '../../test-utils/engine';
 import { storedFiles, tempFolder } from '../../test-utils/folders';
-import { restoreBackup, takeBackup } from '../../test-utils/operator';
+import { changeKey, restoreBackup, takeBackup } from '../../test-utils/operator';
+import { psql } from '../../test-utils/postgresCluster';
 import { serverProcess } from '../../test-utils/processes';
 import { DAYS } from '../../test-utils/samples';
 import { realServer, standIn } from '../../test-utils/servers';
@@ -110,15 +111,27 @@ test.runIf(onPostgres)(
       const starting = realServer({ ...settings, DATA_DIR, DATABASE_URL });
       await expect(starting).rejects.toThrow(/not this database's folder/);
     }
-    await expect(realServer({ ...settings, DATABASE_URL: emptyDatabase() })).rejects.toThrow(
-      /is empty/
-    );
     await expect(realServer({ ...settings, DATABASE_URL: undefined })).rejects.toThrow(
       /Set DATABASE_URL/
     );
     await expectFileOpens();
   }
 );
+
+test.runIf(onPostgres)('no command takes or changes a database that lacks its data', async () => {
+  const wrong = { ...(await withOneFile()).settings, DATABASE_URL: emptyDatabase() };
+  async function expectRefusals() {
+    for (const command of [realServer, takeBackup, changeKey]) {
+      await expect(command(wrong)).rejects.toThrow(/DATABASE_URL is empty/);
+    }
+  }
+
+  await expectRefusals();
+  expect(psql(wrong.DATABASE_URL, 'select count(*) from pg_stat_user_tables')).toBe('0\n');
+
+  await withStore(wrong.DATABASE_URL, (store) => store.migrate());
+  await expectRefusals();
+});
 
 test('a file that no row names is set aside once it has settled, and erased 7 days later', async () => {
   const DATA_DIR = tempFolder();
