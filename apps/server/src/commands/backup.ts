@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 
 import type { Progress } from '../db/copyRows';
 import { dump } from '../db/engines/postgresTools';
-import { snapshot } from '../db/engines/sqlite';
+import { snapshot, turnLogOff } from '../db/engines/sqlite';
 import { listStoredFiles } from '../db/repositories/operations/wholeTables';
 import { withStore } from '../db/store';
 import { syncToDisk } from '../files/syncToDisk';
@@ -20,9 +20,11 @@ const filesIn = (database: string) => withStore(database, ({ db }) => listStored
 // Each copies one moment of a database that may be in use, and gives the files that it names.
 // Neither migrates it, so the release that wrote the data can restore its backup.
 
-function copySqlite(dataDir: string, file: string) {
+async function copySqlite(dataDir: string, file: string) {
   snapshot(pathsIn(dataDir).database, file);
-  return filesIn(file);
+  const files = await filesIn(file);
+  turnLogOff(file);
+  return files;
 }
 
 function copyPostgres(dataDir: string, url: string, file: string) {

@@ -3,7 +3,7 @@ import { existsSync, statSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 
 import { hasOwnData } from '../db/engines/postgresTools';
-import { lockFile } from '../db/engines/sqlite';
+import { hasForeignLog, lockFile } from '../db/engines/sqlite';
 import { readMetadata, writeMetadata } from '../db/repositories/metadata';
 import { withStore, type Db, type Store } from '../db/store';
 import { namesIn } from '../files/namesIn';
@@ -47,6 +47,11 @@ export async function checkFolder(folder: string, databaseUrl: string | undefine
   }
   if (engine === 'sqlite' && databaseUrl) {
     throw new Error("DATA_DIR's data is in SQLite. Run move-to-postgres, or unset DATABASE_URL.");
+  }
+  if (engine === 'sqlite' && hasSqliteFile(folder) && (await hasForeignLog(paths.database))) {
+    throw new Error(
+      "database.sqlite is a backup's, but database.sqlite-wal holds the last writes of the one that it replaced. Put that one back, or restore the backup into a new folder."
+    );
   }
   // The folder first, since another process that is starting now claims it after the database.
   if ((await isUsedFolder(folder)) && !(await hasDatabase(folder, databaseUrl))) {

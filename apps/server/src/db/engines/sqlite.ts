@@ -1,4 +1,5 @@
-import { existsSync, writeFileSync } from 'node:fs';
+import { createReadStream, existsSync, statSync, writeFileSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 
 import Sqlite from 'better-sqlite3';
 import {
@@ -114,6 +115,19 @@ export function snapshot(from: string, to: string): void {
   } finally {
     connection.close();
   }
+}
+
+/** For a backup, so that `hasForeignLog` can tell it from a database that was being served. */
+export function turnLogOff(path: string): void {
+  new Sqlite(path, { fileMustExist: true }).exec('pragma journal_mode = delete').close();
+}
+
+/** SQLite would apply another database's write-ahead log to this one, and so ruin both. */
+export async function hasForeignLog(path: string): Promise<boolean> {
+  if (!statSync(`${path}-wal`, { throwIfNoEntry: false })?.size) return false;
+  // This byte of the header is 2 in a database that keeps a log, and 1 in one that does not.
+  const [format] = await buffer(createReadStream(path, { start: 18, end: 18 }));
+  return format === 1;
 }
 
 /** Gives the way to release the lock, or null if it is held. A killed process loses it too. */

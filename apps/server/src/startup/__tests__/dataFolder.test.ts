@@ -13,7 +13,7 @@ import { changeKey, restoreBackup, takeBackup } from '../../test-utils/operator'
 import { psql } from '../../test-utils/postgresCluster';
 import { serverProcess } from '../../test-utils/processes';
 import { DAYS } from '../../test-utils/samples';
-import { realServer, standIn } from '../../test-utils/servers';
+import { ADMIN_TOKEN, CODE, realServer, standIn } from '../../test-utils/servers';
 
 const databaseIn = (folder) => join(folder, 'database.sqlite');
 const setAside = (folder) => readdirSync(join(folder, 'set-aside'));
@@ -86,6 +86,27 @@ describe.skipIf(onPostgres)('on SQLite', () => {
     renameSync(kept, databaseIn(DATA_DIR));
     const { url } = await standIn({ DATA_DIR });
     expect((await citizen(url, owner).get(`/attachments/${early.id}`)).status).toBe(200);
+  });
+
+  test("a backup's database is refused beside the log of one that crashed", async () => {
+    const settings = { PORT: '0', ADMIN_TOKEN, DATA_DIR: tempFolder() };
+    const crashing = await serverProcess('stand-in', settings, {
+      gateway: { codeFor: () => CODE },
+    });
+    const older = databaseIn(await takeBackup(settings));
+    const owner = await crashing.signUp();
+    const request = await ok(owner.submit());
+    crashing.child.kill('SIGKILL');
+    await crashing.exited;
+    const [database, kept] = [databaseIn(settings.DATA_DIR), databaseIn(tempFolder())];
+    renameSync(database, kept);
+    copyFileSync(older, database);
+
+    await expect(standIn(settings)).rejects.toThrow(/sqlite-wal holds the last writes/);
+
+    renameSync(kept, database);
+    const { url } = await standIn(settings);
+    expect(await ok(citizen(url, owner).get(`/requests/${request.id}`))).toEqual(request);
   });
 
   test('a start on a disk that takes nothing names the cause', async () => {
