@@ -18,9 +18,12 @@ export function yearIn(timeZone: string, instant: string): number {
   return Number(format.format(Date.parse(instant)));
 }
 
+/** The start of a number that is typed alone must not be taken for its year. */
+const TYPED_REFERENCE = /^(?!\d{1,9}$)R?\p{Pd}?([1-9]\d{3})\p{Pd}?(\d{1,9})$/iu;
+
 /** Takes a reference as a clerk types it: in either case, with any dashes, with no leading zeros. */
 export function tidyReference(typed: string): string | null {
-  const [, year, number] = /^R?\p{Pd}?(\d{4})\p{Pd}?(\d{1,9})$/iu.exec(compact(typed)) ?? [];
+  const [, year, number] = TYPED_REFERENCE.exec(compact(typed)) ?? [];
   return year ? formatReference(Number(year), Number(number)) : null;
 }
 

@@ -91,6 +91,8 @@ test('a reference or a time is taken as a clerk types it, or refused by name', a
   ]);
   for (const [name, value] of [
     ['refNo', 'Layla'],
+    ['refNo', '123456'],
+    ['refNo', 'R-000001'],
     ['updatedAfter', '2027-02-31'],
     ['updatedAfter', '2027-01-01T25:00Z'],
     ['updatedAfter', '2027-01-01T10:00'],
