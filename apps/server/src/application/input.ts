@@ -24,11 +24,15 @@ export function refuseFields(fields: FieldReasons): never {
 }
 
 /** For the reviewer API, where a mistyped filter or field must not pass as if it had worked. */
-export function refuseUnknown(schema: TObject | undefined, input: unknown) {
+export function refuseUnknown(context: Context, schema: TObject | undefined, input: unknown) {
   const names = typeof input === 'object' && input ? Object.keys(input) : [];
   const unknown = names.filter((name) => !Object.hasOwn(schema?.properties ?? {}, name));
-  if (unknown.length > 0)
-    refuseFields(Object.fromEntries(unknown.map((name) => [name, 'invalid'])));
+  if (unknown.length === 0) return;
+  const known = schema && check(schema, input, rulesOf(context));
+  refuseFields({
+    ...(known?.ok === false && known.fields),
+    ...Object.fromEntries(unknown.map((name) => [name, 'invalid'])),
+  });
 }
 
 /** The input as its schema cleans it, or a refusal that names every bad field. */

@@ -16,6 +16,7 @@ import type { Context } from '../application/context';
 import { errorBodyOf, Refusal } from '../application/refusal';
 import type { AddressOf } from './callerAddress';
 import type { Endpoint } from './endpoint';
+import { strictForStaff } from './routes/strict';
 import { routeSchema } from './routeSchema';
 
 declare module 'fastify' {
@@ -89,7 +90,8 @@ function admission({ context, addressOf }: Mount, endpoint: Endpoint) {
   return countedAgainst ? { preHandler: admit } : { onRequest: admit };
 }
 
-export function addEndpoint(app: FastifyInstance, mount: Mount, endpoint: Endpoint) {
+export function addEndpoint(app: FastifyInstance, mount: Mount, declared: Endpoint) {
+  const endpoint = strictForStaff(declared);
   const usualStatus = endpoint.answers[0]![0];
   app.route<{ Params: { id?: string } }>({
     method: endpoint.method,

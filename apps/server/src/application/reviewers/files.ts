@@ -1,4 +1,4 @@
-import { PartFields } from '@complaints/contracts';
+import { PartFields, UploadFields } from '@complaints/contracts';
 
 import { findAttachment } from '../../db/repositories/attachments';
 import { findRequest } from '../../db/repositories/requests';
@@ -7,7 +7,7 @@ import { refuseUnknown } from '../input';
 import { found } from '../refusal';
 import { toDownload } from '../requests/attachments';
 import type { Destination } from '../uploads/destination';
-import { receiveUpload, type ReadUpload } from '../uploads/receive';
+import { isPart, receiveUpload, type ReadUpload } from '../uploads/receive';
 import { recordAction } from './audit';
 import { lockCase, withinReach } from './cases';
 import type { Reviewer } from './identify';
@@ -39,7 +39,7 @@ export async function uploadStaffFile(
   };
   return receiveUpload(context, destination, async (save) => {
     const fields = await readUpload(save);
-    refuseUnknown(PartFields, fields);
+    refuseUnknown(context, isPart(fields) ? PartFields : UploadFields, fields);
     return fields;
   });
 }

@@ -14,6 +14,10 @@ const DRAFT_ID = new RegExp(uuid.pattern!);
 /** Reads an upload, handing its file to `save` on the way, and gives its other fields. */
 export type ReadUpload = (save: (bytes: AsyncIterable<Buffer>) => Promise<void>) => Promise<object>;
 
+/** Any one of a part's fields makes it a part, so that a piece never passes for a whole file. */
+export const isPart = (fields: object) =>
+  ['offset', 'sizeBytes', 'sha256'].some((name) => name in fields);
+
 export async function receiveUpload(
   context: Context,
   destination: Destination,
@@ -28,8 +32,7 @@ export async function receiveUpload(
   });
 
   const rules = rulesOf(context);
-  // Any one of a part's fields makes it a part, so that a piece never passes for a whole file.
-  return ['offset', 'sizeBytes', 'sha256'].some((name) => name in fields)
+  return isPart(fields)
     ? storePart(context, destination, checkPartly(PartFields, fields, rules), saved)
     : storeWholeFile(context, destination, checkPartly(UploadFields, fields, rules), saved);
 }

@@ -1,9 +1,9 @@
 import { ApplicantPhoneBody } from '@complaints/contracts';
 
 import { moveApplicant } from '../../application/accounts/lostNumber';
-import { strict } from './strict';
+import type { Endpoint } from '../endpoint';
 
-export const lostNumberEndpoint = strict({
+export const lostNumberEndpoint: Endpoint = {
   method: 'POST',
   url: '/admin/requests/:id/applicant-phone',
   audience: 'admin',
@@ -13,4 +13,4 @@ export const lostNumberEndpoint = strict({
   answers: [[204]],
   refusals: ['phoneTaken'],
   handle: ({ context, reviewer, id, body }) => moveApplicant(context, reviewer, id, body),
-});
+};

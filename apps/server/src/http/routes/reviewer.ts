@@ -29,12 +29,11 @@ import { listQueue, openCase } from '../../application/reviewers/cases';
 import { downloadSentFile, uploadStaffFile } from '../../application/reviewers/files';
 import { addReviewer, removeReviewer, showReviewers } from '../../application/reviewers/manage';
 import { asDownload, downloadRoute } from '../download';
-import { createdOrRepeated } from '../endpoint';
+import { createdOrRepeated, type Endpoint } from '../endpoint';
 import { uploadReader } from '../readUpload';
 import { answerUpload, uploadRoute } from '../upload';
-import { strict, type StaffEndpoint } from './strict';
 
-const caseEndpoints: StaffEndpoint[] = [
+const caseEndpoints: Endpoint[] = [
   {
     method: 'GET',
     url: '/admin/requests',
@@ -121,7 +120,7 @@ const caseEndpoints: StaffEndpoint[] = [
   },
 ];
 
-const adminEndpoints: StaffEndpoint[] = [
+const adminEndpoints: Endpoint[] = [
   {
     method: 'POST',
     url: '/admin/reviewers',
@@ -160,4 +159,4 @@ const adminEndpoints: StaffEndpoint[] = [
   },
 ];
 
-export const reviewerEndpoints = [...caseEndpoints, ...adminEndpoints].map(strict);
+export const reviewerEndpoints = [...caseEndpoints, ...adminEndpoints];

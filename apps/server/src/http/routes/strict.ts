@@ -1,16 +1,15 @@
 import { refuseUnknown } from '../../application/input';
 import type { Endpoint } from '../endpoint';
 
-export type StaffEndpoint = Extract<Endpoint, { audience: 'reviewer' | 'admin' }>;
-
-/** Makes a route refuse, by name, a body field or query name that it does not declare. */
-export function strict(endpoint: StaffEndpoint): Endpoint {
+/** Makes a staff route refuse, by name, a body field or query name that it does not declare. */
+export function strictForStaff(endpoint: Endpoint): Endpoint {
+  if (endpoint.audience !== 'reviewer' && endpoint.audience !== 'admin') return endpoint;
   return {
     ...endpoint,
     refusals: [...(endpoint.refusals ?? []), 'validation'],
-    handle(call: Parameters<StaffEndpoint['handle']>[0]) {
-      refuseUnknown(endpoint.query, call.query);
-      refuseUnknown(endpoint.body, call.body);
+    handle(call: Parameters<typeof endpoint.handle>[0]) {
+      refuseUnknown(call.context, endpoint.query, call.query);
+      refuseUnknown(call.context, endpoint.body, call.body);
       return endpoint.handle(call);
     },
   };

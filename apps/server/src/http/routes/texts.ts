@@ -1,15 +1,20 @@
 import { listOf, SentText } from '@complaints/contracts';
 
+import { Refusal } from '../../application/refusal';
 import type { Endpoint } from '../endpoint';
-import { strict } from './strict';
 
 export function textsEndpoint(texts: SentText[]): Endpoint {
-  return strict({
+  return {
     method: 'GET',
     url: '/admin/texts',
     audience: 'reviewer',
     summary: 'The texts that the stand-in would have sent since it started, oldest first',
     answers: [[200, listOf(SentText)]],
-    handle: () => ({ items: texts }),
-  });
+    refusals: ['forbidden'],
+    handle({ reviewer }) {
+      // They name the phones and references of every department's cases.
+      if (reviewer.departmentId) throw new Refusal('forbidden');
+      return { items: texts };
+    },
+  };
 }
