@@ -8,6 +8,7 @@ import {
   DepartmentMessageBody,
   HoldBody,
   isOpen,
+  type AuditEntry,
 } from '@complaints/contracts';
 
 import { findMessage } from '../../db/repositories/messages';
@@ -25,8 +26,13 @@ import { lockCase } from './cases';
 import type { Reviewer } from './identify';
 
 /** A call that is then refused is rolled back, and leaves its id free. */
-async function isRepeat(tx: Transaction, requestId: string, clientId?: string | null) {
-  return Boolean(clientId) && !(await insertReviewerCall(tx, requestId, clientId!));
+async function isRepeat(
+  tx: Transaction,
+  action: AuditEntry['action'],
+  requestId: string,
+  clientId?: string | null
+) {
+  return clientId ? !(await insertReviewerCall(tx, { requestId, action, id: clientId })) : false;
 }
 
 /** The answer still shows the case, so the trail has it as a look. */
@@ -39,7 +45,9 @@ export function assignDepartment(context: Context, reviewer: Reviewer, id: strin
   const checked = checkPartly(AssignBody, input, rulesOf(context));
   return transact(context, async (tx) => {
     const request = await lockCase(tx, reviewer, id);
-    if (await isRepeat(tx, id, checked.value.id)) return answerUnchanged(tx, reviewer, id);
+    if (await isRepeat(tx, 'assign', id, checked.value.id)) {
+      return answerUnchanged(tx, reviewer, id);
+    }
 
     const { departmentId } = checked.ok ? checked.value : refuseFields(checked.fields);
     if (!isOpen(request.status)) throw new Refusal('badTransition');
@@ -55,7 +63,9 @@ export function changeStatus(context: Context, reviewer: Reviewer, id: string, i
   const checked = checkStatusMove(input, rulesOf(context));
   return transact(context, async (tx) => {
     const request = await lockCase(tx, reviewer, id);
-    if (await isRepeat(tx, id, checked.value.id)) return answerUnchanged(tx, reviewer, id);
+    if (await isRepeat(tx, 'changeStatus', id, checked.value.id)) {
+      return answerUnchanged(tx, reviewer, id);
+    }
 
     const eventId = randomUUID();
     const binding = { userId: request.userId, byStaff: 1, requestId: id, eventId } as const;

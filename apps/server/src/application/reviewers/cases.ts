@@ -10,11 +10,12 @@ import { listMessages } from '../../db/repositories/messages';
 import { pageQueue, readCaseRow, type CaseRow } from '../../db/repositories/queue';
 import { findRequestDetail } from '../../db/repositories/requestDetails';
 import { lockRequest, type StoredRequest } from '../../db/repositories/requests';
+import { findReviewer } from '../../db/repositories/reviewers';
 import { readAccount } from '../../db/repositories/users';
 import { ERASE_AFTER } from '../accounts/erasure';
 import { transact, type Context, type Transaction } from '../context';
 import { accept, refuseFields, rulesOf } from '../input';
-import { found } from '../refusal';
+import { found, Refusal } from '../refusal';
 import { tidyReference } from '../requests/references';
 import { shift } from '../time';
 import { recordAction } from './audit';
@@ -25,7 +26,10 @@ export function withinReach({ departmentId }: Reviewer, request?: StoredRequest)
   return found(!departmentId || request?.departmentId === departmentId ? request : undefined);
 }
 
+/** A call is admitted before its body arrives, so its reviewer may have been revoked since. */
 export async function lockCase(tx: Transaction, reviewer: Reviewer, id: string) {
+  const account = reviewer.id ? await findReviewer(tx, reviewer.id) : undefined;
+  if (account?.revokedAt) throw new Refusal('unauthorized');
   return withinReach(reviewer, await lockRequest(tx, id));
 }
 

@@ -10,13 +10,15 @@ import {
   revokeReviewer,
 } from '../../db/repositories/reviewers';
 import { transact, type Context } from '../context';
-import { accept } from '../input';
+import { accept, refuseFields } from '../input';
 import { found } from '../refusal';
 import { recordAction } from './audit';
 import type { Reviewer } from './identify';
 
 export function addReviewer(context: Context, admin: Reviewer, input: unknown) {
   const details = accept(context, ReviewerBody, input);
+  // Elsewhere a blank counts as left out, but here that would open every request.
+  if ((input as typeof details).departmentId === '') refuseFields({ departmentId: 'invalid' });
   const token = drawToken();
   return transact(context, async (tx) => {
     const reviewer = { id: randomUUID(), ...details, createdAt: tx.now, revokedAt: null };

@@ -38,6 +38,9 @@ export const requestCatalog: Catalog<RequestTables> = {
     sealed: { sealedName: ({ id }) => `reviewer ${id}` },
     hashes: { tokenHash: 'unkeyed' },
   },
-  reviewerCalls: { primaryKey: ['requestId', 'id'], erasedWith: ['requestId', 'requests'] },
+  reviewerCalls: {
+    primaryKey: ['requestId', 'action', 'id'],
+    erasedWith: ['requestId', 'requests'],
+  },
   audit: { primaryKey: ['at', 'id'], erasedWith: null },
 };

@@ -24,8 +24,9 @@ const statements = `
 
   create table "reviewerCalls" (
     "requestId" text not null references requests (id) on delete cascade,
+    action text not null,
     id text not null,
-    primary key ("requestId", id)
+    primary key ("requestId", action, id)
   );
 
   alter table requests add column "citizenWroteLast" integer not null default 0;

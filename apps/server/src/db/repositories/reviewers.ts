@@ -2,6 +2,7 @@ import type { ReviewerAccount } from '@complaints/contracts';
 
 import { compileOnce } from '../compileOnce';
 import type { Db } from '../store';
+import type { Tables } from '../tables';
 
 export async function insertReviewer(
   { query, vault }: Db,
@@ -27,8 +28,12 @@ export async function findReviewerByToken(db: Db, tokenHash: string) {
   return (await selectByToken(db, { tokenHash }))[0];
 }
 
-export function findReviewer({ query }: Db, id: string) {
-  return query.selectFrom('reviewers').select('id').where('id', '=', id).executeTakeFirst();
+const selectById = compileOnce((query, { id }: { id: string }) =>
+  query.selectFrom('reviewers').select('revokedAt').where('id', '=', id)
+);
+
+export async function findReviewer(db: Db, id: string) {
+  return (await selectById(db, { id }))[0];
 }
 
 export async function listReviewers(db: Db, revoked: boolean): Promise<ReviewerAccount[]> {
@@ -55,11 +60,11 @@ export async function revokeReviewer({ query }: Db, id: string, at: string): Pro
   return numUpdatedRows > 0;
 }
 
-/** False when a call with this client id has been made on this request before. */
-export async function insertReviewerCall({ query }: Db, requestId: string, id: string) {
+/** False when this call has been made before. */
+export async function insertReviewerCall({ query }: Db, call: Tables['reviewerCalls']) {
   const inserted = await query
     .insertInto('reviewerCalls')
-    .values({ requestId, id })
+    .values(call)
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .execute();

@@ -99,6 +99,6 @@ export type RequestTables = {
     revokedAt: string | null;
   };
   /** The client ids of assignments and status changes that have been made. */
-  reviewerCalls: { requestId: string; id: string };
+  reviewerCalls: { requestId: string; action: AuditEntry['action']; id: string };
   audit: AuditEntry;
 };

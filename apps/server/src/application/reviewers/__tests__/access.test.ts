@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
 
 import { expect, test } from 'vitest';
 
@@ -33,6 +35,37 @@ test('a token is shown once, stored nowhere, and stops working when it is revoke
   ]);
 });
 
+test('a call that began before its reviewer was revoked is refused', async () => {
+  const { underReview, staff, url } = await standIn();
+  const { id, request } = await underReview();
+  const rana = await staff.addReviewer('police');
+  const call = httpRequest(`${url}/admin/requests/${id}/status`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${rana.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  const answered = once(call, 'response');
+  await once(call, 'continue');
+
+  await ok(staff.delete(`/admin/reviewers/${rana.id}`));
+  call.end(JSON.stringify({ status: 'rejected', note: 'No.' }));
+
+  const [answer] = await answered;
+  expect(answer.resume().statusCode).toBe(401);
+  expect(await ok(staff.get(`/admin/requests/${id}`))).toMatchObject(request);
+});
+
+test('a blank department does not make a reviewer of every request', async () => {
+  const { staff } = await standIn();
+  const add = (departmentId) => staff.post('/admin/reviewers', { name: 'Rana', departmentId });
+
+  expect(await add('')).toMatchObject(invalid({ departmentId: 'invalid' }));
+  expect(await ok(add(null))).toMatchObject({ departmentId: null });
+});
+
 test('a department reaches a case only while it is assigned to it', async () => {
   const { signUp, staff } = await standIn();
   const [owner, id] = [await signUp(), randomUUID()];
@@ -61,6 +94,7 @@ test('a department reaches a case only while it is assigned to it', async () => 
   await ok(accused.get(`/admin/attachments/${file.id}`));
   await ok(staff.assign(id, 'police'));
   await expectUnreachable();
+  expect(await accused.get('/admin/texts')).toMatchObject(refusal(403, 'forbidden'));
 });
 
 test('the trail has no refused change, pages in order, and outlives an erasure', async () => {
@@ -93,6 +127,8 @@ test('an unknown field or filter is refused by name', async () => {
     refno: await staff.get('/admin/requests?refno=R-2027-000001'),
     full: await staff.get(`/admin/requests/${id}?full=1`),
     action: await staff.get('/admin/audit?action=assign'),
+    verbose: await staff.get('/admin/health?verbose=1'),
+    days: await staff.post('/admin/clock', { advanceSeconds: 1, days: 2 }),
     note: await staff.assign(id, 'traffic', { note: 'Urgent' }),
     attachments: await staff.move(id, 'resolved', 'Granted', { attachments: [] }),
     toString: await staff.say(id, 'Hello', { toString: 'x' }),
@@ -101,6 +137,14 @@ test('an unknown field or filter is refused by name', async () => {
   })) {
     expect(answer).toMatchObject(invalid({ [name]: 'invalid' }));
   }
+  expect((await staff.say(id, '', { text: 'Hello' })).body.fields).toEqual({
+    body: 'required',
+    text: 'invalid',
+  });
+  expect((await staff.upload(id, { fileName: '', name: 'a.pdf' })).body.fields).toEqual({
+    fileName: 'required',
+    name: 'invalid',
+  });
   expect(await ok(staff.get(`/admin/requests/${id}`))).toMatchObject(request);
 });
 
@@ -129,4 +173,22 @@ test('a repeated client id changes nothing, nor does assigning the same departme
   expect(before).toMatchObject({ events: { length: 6 }, unreadCount: 5 });
   expect(await ok(owner.get(`/requests/${id}`))).toEqual(before);
   expect(await staff.say(other.id, 'Hello', said)).toMatchObject(refusal(404, 'notFound'));
+});
+
+test('a client id that another route has seen is no repeat', async () => {
+  const { underReview, staff } = await standIn();
+  const { id } = await underReview();
+  const shared = { id: randomUUID() };
+
+  for (let round = 0; round < 2; round++) {
+    await ok(staff.assign(id, 'traffic', shared));
+    await ok(staff.move(id, 'resolved', 'Granted.', shared));
+    await ok(staff.say(id, 'Hello', shared));
+  }
+
+  expect(await ok(staff.get(`/admin/requests/${id}`))).toMatchObject({
+    status: 'resolved',
+    events: { length: 4 },
+    messages: { length: 1 },
+  });
 });
