@@ -36,6 +36,9 @@ function segmentBytesOf(sizeBytes: number, lengthOnDisk: number) {
 export const isWholeLength = (sizeBytes: number, lengthOnDisk: number) =>
   segmentBytesOf(sizeBytes, lengthOnDisk) !== undefined;
 
+export const isOneLongSegment = (sizeBytes: number, lengthOnDisk: number) =>
+  (segmentBytesOf(sizeBytes, lengthOnDisk) ?? 0) > SEGMENT_BYTES;
+
 export async function* encryptSegments(
   vault: Vault,
   storageKey: string,

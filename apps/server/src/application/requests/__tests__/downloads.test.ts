@@ -78,12 +78,16 @@ describe.each(['this release', '0.1.0'])('a file stored by %s', (release) => {
   });
 });
 
-test('a range is read without the rest of the file', async () => {
-  const { bytes, download, alterAt } = await storedFile();
-  alterAt(100);
+test.each(['this release', '0.1.0'])(
+  'ranges of a file from %s are read without the rest',
+  async (release) => {
+    const { bytes, download, alterAt } = await storedFile(release);
+    await download('bytes=0-9');
+    alterAt(100);
 
-  expect((await download('bytes=70000-')).body.equals(bytes.subarray(70_000))).toBe(true);
-});
+    expect((await download('bytes=70000-')).body.equals(bytes.subarray(70_000))).toBe(true);
+  }
+);
 
 test('a file that is short or missing is a logged failure', async () => {
   const { path, download, logged } = await storedFile();
