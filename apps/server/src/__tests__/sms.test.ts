@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 
+import { kannelGateway } from '../sms/kannel';
 import { newPhone, ok, PASSWORD, refusal } from '../test-utils/client';
 import { hasKannel, startKannel } from '../test-utils/kannel';
 import { tally, times, visitor } from '../test-utils/origins';
@@ -158,6 +159,15 @@ describe.skipIf(!hasKannel)('through Kannel', () => {
     expect(await kannel.textTo(english.user.phone)).toMatch(
       /^Your verification code: \d{6}\. Do not share it with anyone\.$/
     );
+  });
+
+  test('a URL with no sender is an outage, which loses no stored text, and not a bad number', async () => {
+    const { url } = await startKannel();
+    const send = (via, to) => kannelGateway(via)({ to, text: 'Hello' });
+    expect(await send(url.replace('&from=1000', ''), newPhone())).toMatchObject({
+      outcome: 'down',
+    });
+    expect(await send(url, 'nobody')).toMatchObject({ outcome: 'rejected' });
   });
 
   test('a full queue, wrong credentials and a dead gateway each give smsUnavailable', async () => {

@@ -21,7 +21,8 @@ function urlFor(sendSmsUrl: string, { to, text, validMinutes }: Text): URL {
 async function outcomeOf(answer: IncomingMessage): Promise<SmsOutcome> {
   const words = await readText(answer).catch(() => '');
   if (answer.statusCode! < 300) return 'taken';
-  // Only its words tell a 403 for a number with no route from a 403 for wrong credentials.
+  // Only its words tell a 400 or 403 about this number from one about the URL's own settings.
+  if (/sender missing/i.test(words)) return 'down';
   return answer.statusCode === 400 || /not routable|denied by/i.test(words) ? 'rejected' : 'down';
 }
 
