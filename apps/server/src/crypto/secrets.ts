@@ -1,7 +1,14 @@
 import { hash as digest, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { availableParallelism } from 'node:os';
 
 import { limits, westernDigits } from '@complaints/contracts';
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
+
+// Passwords are hashed on the threads that also read files, so one thread and one core stay free.
+const poolSize = Number(process.env.UV_THREADPOOL_SIZE) || 4;
+export const HASHING_THREADS = Math.max(1, Math.min(poolSize, availableParallelism()) - 1);
+const onHashingThread = pLimit(HASHING_THREADS);
 
 export function drawToken(): string {
   return randomBytes(32).toString('base64url');
@@ -21,7 +28,7 @@ export function isSameSecret(given: string, known: string): boolean {
 
 /** argon2id with 19 MiB and two passes: the library's default, and OWASP's minimum. */
 export function hashPassword(password: string): Promise<string> {
-  return hash(westernDigits(password));
+  return onHashingThread(() => hash(westernDigits(password)));
 }
 
 /**
@@ -33,7 +40,9 @@ export async function checkPassword(
   passwordHash?: string
 ): Promise<'right' | 'outdated' | 'wrong'> {
   const matches = (password: string) =>
-    passwordHash ? verify(passwordHash, password) : hash(password).then(() => false);
+    onHashingThread(() =>
+      passwordHash ? verify(passwordHash, password) : hash(password).then(() => false)
+    );
   const usual = westernDigits(typed);
   if (await matches(usual)) return 'right';
   return usual !== typed && (await matches(typed)) ? 'outdated' : 'wrong';

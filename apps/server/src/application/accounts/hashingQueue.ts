@@ -1,40 +1,91 @@
-import { availableParallelism } from 'node:os';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import pLimit, { type LimitFunction } from 'p-limit';
-
+import { HASHING_THREADS } from '../../crypto/secrets';
 import { Refusal } from '../refusal';
 import { SECOND } from '../time';
 import type { Origin } from './allowances';
 
-/** A line takes as many as it expects to serve in this time. */
-const LONGEST_LINE = 7 * SECOND;
-/** For when it expected wrongly. Leaves time to send the code within the app's 15 seconds. */
-const LONGEST_WAIT = 11 * SECOND;
-const LONGEST_PAUSE = SECOND / 2;
+/** A line takes as many as it would serve in this time, at the pace that it is seen to move. */
+const LONGEST_LINE = 10 * SECOND;
+/** And always this many, which the slowest machine serves in time. */
+const LEAST_ROOM = 50;
+/** For when it slows down later. Leaves time to send the code within the app's 15 seconds. */
+const LONGEST_WAIT = 13.5 * SECOND;
+const LONGEST_PAUSE = 3 * SECOND;
+
+/** A line that outgrows `LEAST_ROOM` is timed until either of these, and then refuses its excess. */
+const TRIAL = { ms: 800, servedPerThread: 8 };
+const PACE_SAMPLES = 500;
+
+/** So that no thread idles while callers are at the database. */
+const PLACES_PER_THREAD = 3;
 
 type Waiter = Pick<Origin, 'hasGone'>;
 
-const busyFor = (wait: number) =>
-  new Refusal('rateLimited', { retryAfterSeconds: Math.ceil(wait / SECOND) });
+const busy = () => new Refusal('rateLimited', { retryAfterSeconds: LONGEST_LINE / SECOND });
 
 export function refuseIfGone({ hasGone }: Waiter) {
-  if (hasGone()) throw busyFor(SECOND);
+  if (hasGone()) throw busy();
 }
 
-/** A line for `threads` that refuses at once whoever would wait too long, and skips who has left. */
-export function createQueue(threads: LimitFunction) {
-  const line = pLimit(threads.concurrency);
-  let usualMs = 30;
+/**
+ * A line for `threads` that refuses early whoever would wait too long, and skips who has left. Its
+ * work should include the writes that follow the hash, since the database may be the slower one.
+ */
+export function createQueue(threads: number) {
+  const waiting: { start: () => void; refuse: (refusal: Refusal) => void }[] = [];
+  let freePlaces = PLACES_PER_THREAD * threads;
+  let trial: 'due' | 'running' | 'over' = 'due';
+  let trialTimer: NodeJS.Timeout | undefined;
+  let servedAt: number[] = [];
   let arrivals = 0;
   let arrivalsAtLastLull = 0;
+
+  function room() {
+    // The first on each thread only start the clock.
+    const served = servedAt.length - threads;
+    const pace = served > 0 ? served / (servedAt.at(-1)! - servedAt[0]!) : 0;
+    return Math.max(LEAST_ROOM, pace * LONGEST_LINE);
+  }
+
+  function beginTrial() {
+    trial = 'running';
+    trialTimer = setTimeout(endTrial, TRIAL.ms);
+    servedAt = [];
+  }
+
+  function endTrial() {
+    trial = 'over';
+    clearTimeout(trialTimer);
+    for (const { refuse } of waiting.splice(room())) refuse(busy());
+  }
+
+  function noteServed() {
+    if (servedAt.push(performance.now()) > PACE_SAMPLES) servedAt.shift();
+    if (trial === 'running' && servedAt.length >= TRIAL.servedPerThread * threads) endTrial();
+  }
+
+  async function takePlace() {
+    arrivals++;
+    if (trial === 'over' && waiting.length === 0) trial = 'due';
+    if (trial === 'due' && waiting.length >= LEAST_ROOM) beginTrial();
+    if (trial === 'over' && waiting.length >= room()) throw busy();
+    if (freePlaces > 0) freePlaces--;
+    else await new Promise<void>((start, refuse) => waiting.push({ start, refuse }));
+  }
+
+  function leavePlace() {
+    const next = waiting.shift();
+    if (next) next.start();
+    else freePlaces++;
+  }
 
   // Node accepts one connection per turn of its loop. Serving in the middle of a burst makes each
   // turn long, and the rest of the burst would wait seconds, unseen, only to be refused.
   async function letBurstArrive() {
     const deadline = performance.now() + LONGEST_PAUSE;
     let seen = arrivalsAtLastLull;
-    while (seen !== arrivals && performance.now() < deadline) {
+    while (seen !== arrivals && trial !== 'running' && performance.now() < deadline) {
       seen = arrivals;
       await nextTurn();
       await nextTurn();
@@ -43,29 +94,21 @@ export function createQueue(threads: LimitFunction) {
   }
 
   return async <Value>(waiter: Waiter, work: () => Promise<Value>): Promise<Value> => {
-    arrivals++;
-    const wait = (line.pendingCount * usualMs) / line.concurrency;
-    if (wait > LONGEST_LINE) throw busyFor(wait);
-    const joinedAt = performance.now();
-    return line(async () => {
+    const deadline = performance.now() + LONGEST_WAIT;
+    await takePlace();
+    try {
       await letBurstArrive();
-      refuseIfGone(waiter);
-      const start = performance.now();
-      if (start - joinedAt > LONGEST_WAIT) throw busyFor(LONGEST_LINE);
-      const value = await threads(work);
-      usualMs += (performance.now() - start - usualMs) / 50;
-      return value;
-    });
+      if (waiter.hasGone() || performance.now() > deadline) throw busy();
+      return await work().finally(noteServed);
+    } finally {
+      leavePlace();
+    }
   };
 }
 
-// Passwords are hashed on the threads that also read files, so one thread and one core stay free.
-const poolSize = Number(process.env.UV_THREADPOOL_SIZE) || 4;
-const hashingThreads = pLimit(Math.max(1, Math.min(poolSize, availableParallelism()) - 1));
-
-/** They take turns, so that a rush in one refuses nobody in another. */
+/** They share the threads evenly, so that a rush in one refuses nobody in another. */
 export const hashingQueues = {
-  registering: createQueue(hashingThreads),
-  unknownCallers: createQueue(hashingThreads),
-  knownCallers: createQueue(hashingThreads),
+  registering: createQueue(HASHING_THREADS),
+  unknownCallers: createQueue(HASHING_THREADS),
+  knownCallers: createQueue(HASHING_THREADS),
 };

@@ -62,23 +62,7 @@ async function sendAfterAnswering(context: Context, text: Text, { intent, uses }
   await (isDecoy(intent) ? deliverDecoy(context, uses) : deliver(context, text, uses));
 }
 
-async function sendNewCode(
-  context: Context,
-  origin: Origin,
-  prepare: (tx: Transaction) => Promise<Sending>
-): Promise<Challenge> {
-  const { address, deviceId } = origin;
-  const code = context.drawCode();
-  const sending = await transact(context, async (tx): Promise<CountedSending> => {
-    const { intent, ...rest } = await prepare(tx);
-    const knownAs = intent.knownAs ?? (await recognise(tx, intent.phone, origin));
-    await storeCode(tx, { ...rest, intent: { ...intent, knownAs, deviceId } }, code);
-    const quotas = sendQuotas(intent, { knownAs, address }, context.policy);
-    const uses = await countText(context, tx, quotas);
-    refuseIfGone(origin);
-    return { ...rest, intent, uses };
-  });
-
+async function sendCode(context: Context, sending: CountedSending, code: string) {
   const { phone, purpose, locale } = sending.intent;
   const validMinutes = limits.codeLifetimeSeconds / 60;
   const text = { to: phone, text: codeText(purpose, locale, code), validMinutes };
@@ -92,20 +76,44 @@ async function sendNewCode(
   };
 }
 
-export function startChallenge(
+/** Stored and counted. Sending is a step of its own, so that a slow gateway holds up no line. */
+type UnsentCode = { send: () => Promise<Challenge> };
+
+async function prepareCode(
   context: Context,
   origin: Origin,
-  intend: (tx: Transaction) => Promise<Intent>
-): Promise<Challenge> {
-  return sendNewCode(context, origin, async (tx) => ({
+  prepare: (tx: Transaction) => Promise<Sending>
+): Promise<UnsentCode> {
+  const { address, deviceId } = origin;
+  const code = context.drawCode();
+  const sending = await transact(context, async (tx): Promise<CountedSending> => {
+    const { intent, ...rest } = await prepare(tx);
+    const knownAs = intent.knownAs ?? (await recognise(tx, intent.phone, origin));
+    await storeCode(tx, { ...rest, intent: { ...intent, knownAs, deviceId } }, code);
+    const quotas = sendQuotas(intent, { knownAs, address }, context.policy);
+    const uses = await countText(context, tx, quotas);
+    refuseIfGone(origin);
+    return { ...rest, intent, uses };
+  });
+  return { send: () => sendCode(context, sending, code) };
+}
+
+type Intend = (tx: Transaction) => Promise<Intent>;
+
+export function prepareChallenge(context: Context, origin: Origin, intend: Intend) {
+  return prepareCode(context, origin, async (tx) => ({
     id: randomUUID(),
     intent: await intend(tx),
   }));
 }
 
-export function resendCode(context: Context, origin: Origin, input: unknown): Promise<Challenge> {
+export async function startChallenge(context: Context, origin: Origin, intend: Intend) {
+  return (await prepareChallenge(context, origin, intend)).send();
+}
+
+export async function resendCode(context: Context, origin: Origin, input: unknown) {
   const { challengeId } = accept(context, ResendBody, input);
-  return sendNewCode(context, origin, async (tx) => {
+  const code = await prepareCode(context, origin, async (tx) => {
     const earlier = await lockChallenge(tx, challengeId);
     if (!earlier || shift(earlier.firstSentAt, RESEND_WINDOW) <= tx.now) {
       throw new Refusal('codeExpired');
@@ -116,4 +124,5 @@ export function resendCode(context: Context, origin: Origin, input: unknown): Pr
     }
     return { id: earlier.id, intent: earlier.intent, earlier };
   });
+  return code.send();
 }

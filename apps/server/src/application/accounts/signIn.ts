@@ -16,10 +16,10 @@ import { transact, type Context, type Transaction } from '../context';
 import { accept } from '../input';
 import { Refusal } from '../refusal';
 import { rememberDevice, type Origin } from './allowances';
-import { provePassword } from './credentials';
+import { withProvenPassword } from './credentials';
 import { hashingQueues } from './hashingQueue';
 import { lockLiveUser } from './lock';
-import { startChallenge } from './sendingCodes';
+import { prepareChallenge } from './sendingCodes';
 
 async function openSession(
   tx: Transaction,
@@ -34,9 +34,12 @@ async function openSession(
 
 export async function register(context: Context, origin: Origin, input: unknown) {
   const { password, ...profile } = accept(context, RegisterBody, input);
-  const passwordHash = await hashingQueues.registering(origin, () => hashPassword(password));
-  const intent: Intent = { purpose: 'register', userId: null, passwordHash, ...profile };
-  return startChallenge(context, origin, async () => intent);
+  const code = await hashingQueues.registering(origin, async () => {
+    const passwordHash = await hashPassword(password);
+    const intent: Intent = { purpose: 'register', userId: null, passwordHash, ...profile };
+    return prepareChallenge(context, origin, async () => intent);
+  });
+  return code.send();
 }
 
 export async function createAccount(tx: Transaction, intent: Intent & { purpose: 'register' }) {
@@ -50,11 +53,17 @@ export async function createAccount(tx: Transaction, intent: Intent & { purpose:
 
 export async function logIn(context: Context, origin: Origin, input: unknown) {
   const credentials = accept(context, PhoneAndPasswordBody, input);
-  const { lockAccount, renewedHash } = await provePassword(context, origin, credentials);
-  return startChallenge(context, origin, async (tx) => {
-    const { id: userId, phone, locale } = (await lockAccount(tx)).user;
-    return { purpose: 'login', userId, phone, locale, renewedHash };
-  });
+  const code = await withProvenPassword(
+    context,
+    origin,
+    credentials,
+    ({ lockAccount, renewedHash }) =>
+      prepareChallenge(context, origin, async (tx) => {
+        const { id: userId, phone, locale } = (await lockAccount(tx)).user;
+        return { purpose: 'login', userId, phone, locale, renewedHash };
+      })
+  );
+  return code.send();
 }
 
 export async function finishLogIn(tx: Transaction, intent: Intent & { purpose: 'login' }) {
