@@ -92,6 +92,24 @@ describe('with notifications allowed', () => {
     expect([app.request(requestId).status, phone.state.tray]).toEqual(['needsInfo', []]);
   });
 
+  test('a push leaves the tray once another phone has read all that it told of', async () => {
+    const readElsewhere = async (kind) => {
+      const body = { kind, upTo: (await standIn.reviewer.read(requestId)).updatedAt };
+      await standIn.call(`/requests/${requestId}/read`, { token: citizen.token, body });
+    };
+    await app.kill();
+    await standIn.reviewer.sendMessage(requestId, 'Come on Sunday.');
+    await standIn.reviewer.setStatus(requestId, 'needsInfo', 'Which checkpoint?');
+    await checkWhileClosed();
+
+    await readElsewhere('message');
+    await open();
+    await app.synced();
+    expect(phone.state.tray).toHaveLength(1);
+    await readElsewhere('status');
+    await eventually(() => expect(phone.state.tray).toEqual([]));
+  });
+
   test('a check with no link fails, and the next one tells', async () => {
     await app.kill();
     await standIn.reviewer.sendMessage(requestId, 'Come on Sunday.');

@@ -14,7 +14,7 @@ import { askForNewsToken, fetchNews } from '../../sync/newsApi';
 import { languageOf } from '../preferences';
 import { useOpenAccount, type Account } from '../session/openAccount';
 import { createWorker, type Job } from '../worker';
-import { notePermission, tellOnce, usePushes } from './pushes';
+import { notePermission, tellOnce, usePushes, withdrawOnceRead } from './pushes';
 
 /** A token lasts a year, so an app that is left closed has most of that year ahead. */
 const RENEWED_AFTER_MS = 30 * 24 * 60 * 60 * 1000;
@@ -83,7 +83,8 @@ function schedulingJobs(account: Account): Job[] {
   return [{ id: 'schedule', lane: 'schedule', run }];
 }
 
-async function keepScheduled(account: Account): Promise<void> {
+async function followAccount(account: Account): Promise<void> {
+  withdrawOnceRead(account);
   const stored = await storedNewsToken.read().catch(() => null);
   if (stored && stored.accountId !== account.id) await forgetNews();
   check.setState({ scheduled: null });
@@ -97,7 +98,7 @@ export function watchNews(): () => void {
   const stops = [
     watchForeground(notePermission),
     localPush.onOpen((push) => usePushes.setState({ tapped: { ...push } })),
-    useOpenAccount.subscribe(({ account }) => account && void keepScheduled(account)),
+    useOpenAccount.subscribe(({ account }) => account && void followAccount(account)),
   ];
   return () => stops.forEach((stop) => stop());
 }

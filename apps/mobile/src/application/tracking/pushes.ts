@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { readToldIds, storeToldIds } from '../../db/storedNews';
 import { localPush, type Push } from '../../device/push/pushGateway';
 import { ignoreFailure } from '../../domain/failure';
+import { unreadOf } from '../../domain/trackedRequests';
 import { languageOf } from '../preferences';
 import { openAccount, type Account } from '../session/openAccount';
 import { findRequest } from './requests';
@@ -21,9 +22,6 @@ export const usePushes = create(() => ({
 }));
 
 export const onPushReceived = localPush.onReceive;
-
-export const withdrawPush = (requestId: string) =>
-  localPush.withdraw(requestId).catch(ignoreFailure);
 
 export const notePermission = () =>
   localPush.permission().then((permission) => usePushes.setState({ permission }), ignoreFailure);
@@ -45,6 +43,7 @@ export function releaseTapOnceSynced(): () => void {
   });
 }
 
+/** Changes to the tray, one at a time. */
 let telling: Promise<unknown> = Promise.resolve();
 
 /** One push for each request with news that this phone has not told of, whichever way it came. */
@@ -71,6 +70,18 @@ export function tellOnce(
     ]);
   }
   return (telling = telling.then(tell).catch(ignoreFailure));
+}
+
+/** Takes a request's push out of the tray once all of its updates are read, on whichever phone. */
+export function withdrawOnceRead({ stores }: Account): void {
+  stores.tracking.subscribe((now, before) => {
+    if (now.requests === before.requests) return;
+    const unchanged = new Set(before.requests.map(({ notifications }) => notifications));
+    for (const request of now.requests) {
+      if (unchanged.has(request.notifications) || unreadOf(request).length > 0) continue;
+      telling = telling.then(() => localPush.withdraw(request.id)).catch(ignoreFailure);
+    }
+  });
 }
 
 /** Tells of what a pull brought that is unread and not yet in the copy. */

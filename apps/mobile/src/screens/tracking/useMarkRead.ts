@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { withdrawPush } from '../../application/tracking/pushes';
 import { markRead } from '../../application/outbox/readMarks';
 import { unreadOf, type TrackedRequest, type Update } from '../../domain/trackedRequests';
 
@@ -28,7 +27,4 @@ export function useMarkRead(request: TrackedRequest, wasShown: (update: Update) 
       if (last) markRead(request.id, kind, last.at);
     }
   });
-
-  const allRead = unread.length === 0;
-  useEffect(() => void (allRead && withdrawPush(request.id)), [allRead, request.id]);
 }
