@@ -25,7 +25,6 @@ export async function prepare(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: channelName,
     importance: Notifications.AndroidImportance.DEFAULT,
-    lockscreenVisibility: Notifications.AndroidNotificationVisibility.SECRET,
   });
 }
 
@@ -38,7 +37,7 @@ export async function askPermission(): Promise<void> {
   await Notifications.requestPermissionsAsync();
 }
 
-/** It takes the place of the request's earlier one. */
+/** It replaces the request's earlier one. Only the phone's settings keep it off the lock screen. */
 export async function show({ requestId, kind, text }: Push): Promise<void> {
   if ((await permission()) !== 'granted') return;
   await Notifications.scheduleNotificationAsync({

@@ -2,7 +2,6 @@
 import { listen, nativeCall, state } from '../state';
 
 export const AndroidImportance = { DEFAULT: 'default' };
-export const AndroidNotificationVisibility = { SECRET: 'secret' };
 
 const isAndroid = process.env.EXPO_OS === 'android';
 

@@ -20,7 +20,6 @@ test('a push is listed in the foreground, and a banner only in the background', 
   const android = {
     name: 'Request updates',
     importance: 'default',
-    lockscreenVisibility: 'secret',
   };
   const channel = Platform.OS === 'android' ? android : undefined;
   expect(phone.state.tray).toMatchObject([
