@@ -17,6 +17,7 @@ let reference = '';
 test.beforeEach(async ({ citizen, reviewer }) => {
   [reference] = await withInquiries(citizen);
   await reviewer.assign(reference, 'prisons');
+  await citizen.sees('Under review');
 });
 
 /** Scrolls half a screen at a time until a text shows, and gives the notes that went by. */
@@ -64,6 +65,49 @@ test('93 unread messages are counted, open at the first, and are read only as th
   await citizen.goBack();
   await citizen.press(`Open chat (${left})`);
   await expect(citizen.text(`Note ${124 - left}`)).toBeInViewport();
+});
+
+test('the way back to skipped messages reads only those at which it stops', async ({
+  citizen,
+  page,
+  reviewer,
+}) => {
+  const { chat } = citizen.words;
+  await reviewer.writeNotes(reference, 1, 40);
+  await expect(rowOf(citizen, reference)).toContainText('41');
+  await openChat(citizen, reference);
+  const prompt = citizen.button(/^\d+ unread messages$/);
+  const skipped = 41 - parseInt(await prompt.innerText());
+  await citizen.type(chat.message, 'Any news?');
+  await citizen.press(chat.send);
+  await expect(citizen.text(chat.sent)).toBeInViewport();
+
+  await tap(prompt);
+  await expect.poll(() => unreadOnServer(reviewer, reference)).toBeLessThan(41 - skipped);
+  await expect(citizen.text(`Note ${skipped}`)).toBeInViewport();
+  const lastDrawn = await citizen
+    .text(/^Note \d+$/)
+    .evaluateAll(
+      (notes, height) =>
+        Math.max(
+          ...notes
+            .filter((note) => note.getBoundingClientRect().top < height)
+            .map((note) => Number(note.textContent!.match(/\d+/)))
+        ),
+      page.viewportSize()!.height
+    );
+  await citizen.goBack();
+  const left = Number((await citizen.button(/^Open chat/).innerText()).match(/\d+/));
+  expect(left).toBeGreaterThanOrEqual(40 - lastDrawn);
+});
+
+test('a question that was seen in the chat alone is read', async ({ citizen, reviewer }) => {
+  await reviewer.move(reference, 'needsInfo', 'Which checkpoint?');
+  await reviewer.write(reference, 'Please answer soon.');
+  await citizen.openTab('Notifications');
+  await citizen.press(/^New message/);
+  await citizen.sees('Which checkpoint?');
+  await expect.poll(() => unreadOnServer(reviewer, reference)).toBe(0);
 });
 
 test('unread messages older than the newest 50 notifications are counted', async ({

@@ -77,7 +77,6 @@ export const tracking: typeof english = {
     attach: 'إرفاق ملف',
     you: 'أنت',
     department: 'الإدارة',
-    writingTo: 'أنت تراسل: %{department}',
     sent: 'تم الإرسال',
     firstUnread: 'رسائل جديدة',
     unread: {

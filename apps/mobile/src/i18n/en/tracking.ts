@@ -70,7 +70,6 @@ export const tracking = {
     attach: 'Attach a file',
     you: 'You',
     department: 'The department',
-    writingTo: 'You are writing to: %{department}',
     sent: 'Sent',
     firstUnread: 'New messages',
     unread: plural('1 unread message', '%{count} unread messages'),

@@ -6,6 +6,7 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
+  useReducer,
   useRef,
   useState,
 } from 'react';
@@ -63,17 +64,30 @@ export function MessageList({ request }: Readonly<{ request: TrackedRequest }>) 
   const isNew = (at: string) => unread.has(at) && !seen.has(at);
   const unseen = entries.filter(({ at }) => isNew(at));
   const [loaded, setLoaded] = useState(false);
+  // On its way to an entry, the list reports positions that it never shows.
+  const jumping = useRef(false);
+  const [, lookAgain] = useReducer((looks: number) => looks + 1, 0);
   function noteSeen() {
-    const shown = loaded && onScreen && list.current ? timesInView(list.current).filter(isNew) : [];
+    if (!loaded || !onScreen || jumping.current || !list.current) return;
+    const shown = timesInView(list.current).filter(isNew);
     if (shown.length > 0) setSeen((before) => new Set([...before, ...shown]));
   }
   useEffect(noteSeen);
-  useMarkRead(request, ({ at }) => seen.has(at));
+  // A question or an answer covers the steps that led to it, which have no bubble.
+  const lastStepSeen = events.findLast(({ at }) => seen.has(at))?.at ?? '';
+  useMarkRead(request, ({ kind, at }) => (kind === 'message' ? seen.has(at) : at <= lastStepSeen));
 
   const [firstUnread] = useState(unseen[0]);
   const [opensAt] = useState(firstUnread ? entries.indexOf(firstUnread) : entries.length - 1);
   const end = useFollowedEnd(list, entries, !firstUnread);
-  const goToUnseen = () => unseen[0] && list.current?.scrollToItem({ item: unseen[0] });
+  async function goToUnseen() {
+    if (!unseen[0]) return;
+    end.letGo();
+    jumping.current = true;
+    await list.current?.scrollToIndex({ index: entries.indexOf(unseen[0]), animated: false });
+    jumping.current = false;
+    lookAgain();
+  }
   // A tapped push gives new params to a chat that is already open.
   const { params } = useRoute();
   const onTapped = useEffectEvent(() => void (loaded && goToUnseen()));
@@ -110,7 +124,7 @@ export function MessageList({ request }: Readonly<{ request: TrackedRequest }>) 
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           ListHeaderComponent={
-            departmentId ? <Caption text={t('chat.writingTo', { department })} /> : null
+            departmentId ? <Caption text={`${t('tracking.department')}: ${department}`} /> : null
           }
           ListEmptyComponent={
             <OnceSynced>

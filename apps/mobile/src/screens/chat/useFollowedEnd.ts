@@ -33,6 +33,7 @@ export function useFollowedEnd(
   useLayoutEffect(() => void (written && onWritten()), [written]);
 
   return {
+    letGo: () => void (following.current = false),
     onLayout({ nativeEvent }: LayoutChangeEvent) {
       size.current.room = nativeEvent.layout.height;
       follow();
