@@ -102,7 +102,7 @@ test('a question stands out in the list, and shows with its file on the detail a
   await citizen.press(/^The department asks a question.*Samer Haddad/);
   await expect(citizen.button('Open: map.pdf')).toBeVisible();
   await citizen.press(tracking.reply);
-  await citizen.sees('You are writing to: Prisons and Detention');
+  await citizen.sees('Handling department: Prisons and Detention');
   await citizen.sees('Samer Haddad');
   await citizen.sees('Which checkpoint?');
   await expect(citizen.button('Open: map.pdf')).toBeVisible();
@@ -195,16 +195,33 @@ test("a detainee's answer has no green, tick or word of success anywhere", async
   const screen = () => page.getByRole('heading', { level: 1 }).locator('../../..');
   const [reference] = await withInquiries(citizen);
   await reviewer.assign(reference, 'prisons');
-  await reviewer.move(reference, 'resolved', 'He died in 2014.', [pdf('certificate.pdf')]);
+  await page.route('**/attachments/*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal' } })
+  );
+  await reviewer.move(reference, 'resolved', 'He died in 2014.', [
+    pdf('certificate.pdf'),
+    await png('record.png'),
+  ]);
   await expectNeutral(rowOf(citizen, reference));
   await citizen.openTab('Notifications');
   await expectNeutral(citizen.button(/^The official answer/));
   await citizen.press(/^The official answer/);
   await citizen.sees('He died in 2014.');
   await expectNeutral(screen());
+  await citizen.press(/record\.png/);
+  await citizen.sees(citizen.words.app.retry);
+  expect(await screen().evaluate(signsOfSuccess, ticks)).toEqual([]);
+  await citizen.goBack();
   await citizen.press(citizen.words.tracking.openChat);
-  await citizen.sees(/You are writing to/);
+  await citizen.sees(/^Handling department: /);
   await expectNeutral(screen());
+
+  await reviewer.move(reference, 'closed');
+  await citizen.goBack();
+  await citizen.goBack();
+  await citizen.openTab('Requests');
+  await expect(rowOf(citizen, reference)).toHaveAccessibleName(/Answered, Closed/);
+  await expectNeutral(rowOf(citizen, reference));
 });
 
 test('an answer that arrives above what is being read moves nothing, and waits to be seen', async ({

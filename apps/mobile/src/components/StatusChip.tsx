@@ -1,7 +1,7 @@
-import { hasNeutralAnswer, statusName, type RequestSummary } from '@complaints/contracts';
+import { hasNeutralAnswer, statusName, type RequestDetail } from '@complaints/contracts';
 import { StyleSheet } from 'react-native';
 
-import { knownStatus } from '../domain/timeline';
+import { knownStatus, shownStatuses } from '../domain/timeline';
 import { useTranslation } from '../i18n/translation';
 import { radii } from '../theme/metrics';
 import { usePaletteStyles } from '../theme/paletteStyles';
@@ -20,12 +20,12 @@ const icons = {
   unknown: { name: 'information-outline', tone: 'mutedInk' },
 } as const;
 
-type Props = Readonly<Pick<RequestSummary, 'type' | 'status'>>;
+type Props = Readonly<Pick<RequestDetail, 'type' | 'status'>>;
 
 export const statusIcon = ({ type, status }: Props) =>
   icons[status === 'resolved' && hasNeutralAnswer(type) ? 'answered' : knownStatus(status)];
 
-export function StatusChip(request: Props) {
+function StatusChip(request: Props) {
   const icon = statusIcon(request);
   return (
     <Row style={[styles.chip, usePaletteStyles().edge[icon.tone]]}>
@@ -37,7 +37,18 @@ export function StatusChip(request: Props) {
   );
 }
 
+type ChipsProps = Readonly<{ request: Props & Pick<RequestDetail, 'events'> }>;
+
+export const StatusChips = ({ request }: ChipsProps) => (
+  <Row wrap style={styles.chips}>
+    {shownStatuses(request).map((status) => (
+      <StatusChip key={status} type={request.type} status={status} />
+    ))}
+  </Row>
+);
+
 const styles = StyleSheet.create({
+  chips: { columnGap: 6, rowGap: 4, maxWidth: '100%' },
   chip: {
     columnGap: 6,
     maxWidth: '100%',

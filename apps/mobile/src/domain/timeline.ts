@@ -36,5 +36,11 @@ export function leadingEvent({
   return events.filter((event) => wanted.includes(event.toStatus) && event.note).at(-1);
 }
 
+/** "Closed" alone would hide that there is an answer, so the decision goes before it. */
+export function shownStatuses(request: Pick<RequestDetail, 'status' | 'events'>): Status[] {
+  const decision = request.status === 'closed' && leadingEvent(request)?.toStatus;
+  return decision ? [decision, request.status] : [request.status];
+}
+
 export const autoCloseTime = (answer: StatusEvent) =>
   new Date(Date.parse(answer.at) + limits.autoCloseDays * DAY_MS);

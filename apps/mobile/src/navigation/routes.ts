@@ -30,7 +30,9 @@ export type StackRoutes = {
   Confirmation: { requestId: string };
   RequestDetail: { requestId: string };
   Chat: { requestId: string };
-  ImageViewer: { file: Pick<Attachment, 'id' | 'fileName' | 'mime' | 'sizeBytes'> };
+  ImageViewer: {
+    file: Pick<Attachment, 'id' | 'fileName' | 'mime' | 'sizeBytes'> & { requestId?: string };
+  };
   Tutorial: undefined;
   MyDetails: undefined;
   ChangePhone: undefined;

@@ -146,6 +146,22 @@ test('a tap while signed out leads to Log in, and then to the message', async ()
   await sees('راجعينا يوم الأحد.');
 });
 
+test('a tap shows nothing to another account that logs in', async () => {
+  const { id, refNo } = await askAboutHerSon();
+  await app.kill();
+  await standIn.advanceClock(31 * DAY);
+  await standIn.reviewer.assign(id, 'prisons');
+  await wakeApp();
+  phone.tapNotification();
+  await openApp();
+  await sees(ar.notice.expired);
+
+  await app.signIn(await standIn.registerCitizen({ locale: 'ar' }));
+  await sees(ar.tracking.empty);
+  expect(screen.queryByText(new RegExp(refNo), { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByRole('button', { name: ar.app.back })).toBeNull();
+});
+
 test("the chat's box stays above the keyboard, and one tap opens the file sources", async () => {
   const { id } = await askAboutHerSon();
   await press(ar.filing.track);

@@ -7,8 +7,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Grow, Row } from '../../components/layout';
 import { ReferenceNumber } from '../../components/ReferenceNumber';
-import { StatusChip } from '../../components/StatusChip';
-import { leadingEvent } from '../../domain/timeline';
+import { StatusChips } from '../../components/StatusChip';
 import { unreadOf, type TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import type { ScreenProps } from '../../navigation/routes';
@@ -34,7 +33,6 @@ function RequestDetail({ request, navigation, route }: Props & { request: Tracke
   const { t } = useTranslation();
   const { id: requestId, type, status } = request;
   const { subject } = useRequestTitle(request);
-  const decision = status === 'closed' && leadingEvent(request)?.toStatus;
   const unsent = useUnsentNote(requestId);
   const messages = unreadOf(request, 'message').length;
   const updates = unreadOf(request).length - messages;
@@ -70,10 +68,7 @@ function RequestDetail({ request, navigation, route }: Props & { request: Tracke
               </ReferenceNumber>
             </Grow>
           </Row>
-          <Row wrap>
-            {decision && <StatusChip type={type} status={decision} />}
-            <StatusChip type={type} status={status} />
-          </Row>
+          <StatusChips request={request} />
           <WhatMattersNow request={request} onReply={openChat} />
           {isOpen(status) && <NotificationOffer />}
           <SaveCopyButton request={request} />

@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Grow, Panel, Row, Touchable } from '../../components/layout';
 import { ReferenceNumber } from '../../components/ReferenceNumber';
-import { StatusChip } from '../../components/StatusChip';
+import { StatusChips } from '../../components/StatusChip';
 import { UnreadBadge } from '../../components/UnreadBadge';
+import { shownStatuses } from '../../domain/timeline';
 import { unreadOf, type TrackedRequest } from '../../domain/trackedRequests';
 import { useTranslation } from '../../i18n/translation';
 import { GAP } from '../../theme/metrics';
@@ -29,7 +30,8 @@ export function RequestRow({ request }: Readonly<{ request: TrackedRequest }>) {
   const unsent = useUnsentNote(id);
   const note = unsent?.text ?? (asking && t('tracking.needsReply'));
   const unread = count > 0 && t('tracking.unread', { count });
-  const spoken = [name, subject, refNo, statusName(request, language), department, updated];
+  const statuses = shownStatuses(request).map((status) => statusName({ type, status }, language));
+  const spoken = [name, subject, refNo, ...statuses, department, updated];
   return (
     <Touchable
       aria-label={[...spoken, unread, note].filter(Boolean).join(', ')}
@@ -49,7 +51,7 @@ export function RequestRow({ request }: Readonly<{ request: TrackedRequest }>) {
           <UnreadBadge count={count} />
         </Row>
         <Row wrap style={styles.spread}>
-          <StatusChip type={type} status={status} />
+          <StatusChips request={request} />
           <ReferenceNumber size="compact">{refNo}</ReferenceNumber>
         </Row>
         {note && (
