@@ -151,6 +151,25 @@ test('arrivals never take away what is being read', async ({ citizen, page, revi
   await expect.poll(() => unreadOnServer(reviewer, reference)).toBe(0);
 });
 
+test('a reply stays in view when earlier messages arrive late', async ({
+  citizen,
+  page,
+  reviewer,
+}) => {
+  const { chat } = citizen.words;
+  await openChat(citizen, reference);
+  const release = await holdCalls(page, FEED);
+  await reviewer.writeNotes(reference, 1, 150);
+  await citizen.type(chat.message, 'Any news?');
+  await citizen.press(chat.send);
+  await citizen.sees(chat.sent);
+
+  release();
+  await expect(citizen.text('Note 150')).toBeInViewport();
+  await expect(citizen.text(chat.sent)).toBeInViewport();
+  await citizen.sees(/^\d+ unread messages$/);
+});
+
 test('a long chat that was never opened reads whole offline, though its pulls were cut', async ({
   citizen,
   context,

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 
 import type { ChatEntry } from '../../domain/conversation';
@@ -15,11 +15,11 @@ export function useFollowedEnd(
   entries: readonly ChatEntry[],
   opensAtEnd: boolean
 ) {
-  const theirs = entries.findLast(({ from }) => from !== 'citizen')?.id;
-  const written = entries.at(-1)?.unsent?.id;
+  const last = entries.at(-1);
+  const written = last?.unsent?.id;
   const following = useRef(opensAtEnd);
-  /** Their latest entry when the reader last asked for the end. */
-  const expected = useRef(opensAtEnd ? theirs : undefined);
+  const [openedAt] = useState(opensAtEnd ? last?.id : undefined);
+  const endsInArrival = last?.from !== 'citizen' && last?.id !== openedAt;
   const size = useRef({ offset: 0, room: 0, content: 0 });
 
   function follow() {
@@ -27,7 +27,7 @@ export function useFollowedEnd(
   }
 
   const onWritten = useEffectEvent(() => {
-    [following.current, expected.current] = [true, theirs];
+    following.current = true;
     follow();
   });
   useLayoutEffect(() => void (written && onWritten()), [written]);
@@ -41,8 +41,7 @@ export function useFollowedEnd(
     onContentSizeChange(_width: number, height: number) {
       const { room, content } = size.current;
       if (height <= room) following.current = true;
-      else if (theirs !== expected.current && height - content > room / 2)
-        following.current = false;
+      else if (endsInArrival && height - content > room / 2) following.current = false;
       size.current.content = height;
       follow();
     },
