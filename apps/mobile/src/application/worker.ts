@@ -86,8 +86,8 @@ export function createWorker(ended: AbortSignal, states = createJobStates()) {
     const { online } = useConnection.getState();
     const firsts = new Map<string, Job>();
     for (const job of ended.aborted ? [] : listJobs()) {
-      const hopeless = stateOf(job.id).failure?.retryable === false;
-      if ((online || job.worksOffline) && !hopeless && !firsts.has(job.lane)) {
+      const refused = stateOf(job.id).failure?.retryable === false;
+      if ((online || job.worksOffline) && !refused && !firsts.has(job.lane)) {
         firsts.set(job.lane, job);
       }
     }

@@ -31,7 +31,7 @@ function byRequest<Item extends { requestId: string }>(items: readonly Item[] = 
 }
 
 /** Being read is the only change to such a row, and is never undone. */
-function unite<Item extends { id: string }>(
+function mergeById<Item extends { id: string }>(
   known: readonly Item[],
   arrived: readonly Item[] | undefined,
   { timeOf, isRead }: { timeOf(item: Item): string; isRead(item: Item): boolean }
@@ -59,11 +59,11 @@ export function mergeRows(known: readonly TrackedRequest[], rows: Rows): Tracked
     if (!messages.has(id) && !notifications.has(id)) continue;
     byId.set(id, {
       ...request,
-      messages: unite(request.messages, messages.get(id), {
+      messages: mergeById(request.messages, messages.get(id), {
         timeOf: ({ sentAt }) => sentAt,
         isRead: ({ readAt }) => !!readAt,
       }),
-      notifications: unite(request.notifications, notifications.get(id), {
+      notifications: mergeById(request.notifications, notifications.get(id), {
         timeOf: ({ at }) => at,
         isRead: ({ read }) => read,
       }),

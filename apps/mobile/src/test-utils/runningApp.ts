@@ -90,7 +90,7 @@ export function withRunningApp() {
       app.editFiling(service, { values, step });
       await app.saveAllDrafts();
     },
-    allDrafts: () => Object.values(app.useDrafts.getState().drafts),
+    allDrafts: () => Object.values(app.useOutbox.getState().drafts),
     requests: () => app.useTracking.getState().requests,
     request: (id) => app.requests().find((request) => request.id === id),
     job: (id) => app.openAccount().stores.jobs.getState()[id],

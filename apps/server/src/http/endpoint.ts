@@ -43,8 +43,6 @@ export type Endpoint = Readonly<
   )
 >;
 
-export type Audience = Endpoint['audience'];
-
 /** 201 for what this call stored, 200 for what an earlier call with the same client id did. */
 export function createdOrRepeated(
   reply: FastifyReply,

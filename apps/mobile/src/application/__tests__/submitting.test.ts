@@ -23,7 +23,7 @@ beforeEach(async () => {
 test('a double tap files one request, tells of it and leaves the form empty', async () => {
   await Promise.all([1, 2].map(() => app.submitFiling('detainee')));
   await outboxEmpties();
-  expect(app.useDrafts.getState().justFiled).toEqual((await filed()).map(({ id }) => id));
+  expect(app.useOutbox.getState().justFiled).toEqual((await filed()).map(({ id }) => id));
   expect(await filed()).toHaveLength(1);
 });
 

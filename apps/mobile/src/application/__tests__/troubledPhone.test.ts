@@ -58,9 +58,9 @@ describe('a nearly full disk', () => {
   test('is reported until the draft that it refused is saved', async () => {
     phone.state.failing.storageWrites = 1;
     app.editFiling('detainee', { step: 'details' });
-    await eventually(() => expect(app.useDrafts.getState().unsaved).toHaveLength(1));
+    await eventually(() => expect(app.useOutbox.getState().unsaved).toHaveLength(1));
     await app.saveAllDrafts();
-    expect(app.useDrafts.getState().unsaved).toEqual([]);
+    expect(app.useOutbox.getState().unsaved).toEqual([]);
   });
 });
 

@@ -159,7 +159,7 @@ onAndroid.each(SEEDS)(
       await standIn.call('/requests', { ...citizen, body: { ...body, id: randomUUID() } });
       const expected = await eventually(async () => {
         for (const { app } of devices) {
-          const { drafts, readMarks } = app.useDrafts.getState();
+          const { drafts, readMarks } = app.useOutbox.getState();
           const waiting = Object.values(drafts).filter((each) => each.queuedAt && !each.refusal);
           expect([...waiting, ...readMarks]).toEqual([]);
         }

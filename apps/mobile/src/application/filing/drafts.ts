@@ -2,9 +2,9 @@ import { fileIdsOf, keyOf, type Draft } from '../../domain/drafts';
 import { Failure, ignoreFailure } from '../../domain/failure';
 import { accountStoreHook, openAccount, type Account } from '../session/openAccount';
 
-export const useDrafts = accountStoreHook('outbox');
+export const useOutbox = accountStoreHook('outbox');
 
-export const draftAt = (key: string) => useDrafts.getState().drafts[key];
+export const draftAt = (key: string) => useOutbox.getState().drafts[key];
 
 export const draftsOf = ({ stores }: Account) => Object.values(stores.outbox.getState().drafts);
 
@@ -27,7 +27,7 @@ export function showDraft({ stores }: Account, draft: Draft): void {
  * Changes the draft that `findDraft` gives, if there still is one. It takes effect at once, and
  * resolves when it is on disk.
  */
-export async function changeDraft(
+export async function saveDraftChange(
   account: Account,
   id: string,
   change: (draft: Draft) => Draft
@@ -47,12 +47,13 @@ export async function changeDraft(
 }
 
 /** For a change that holds even if it cannot be saved, which a banner then reports. */
-export const editDraft: typeof changeDraft = (...edit) => changeDraft(...edit).catch(ignoreFailure);
+export const editDraft: typeof saveDraftChange = (...edit) =>
+  saveDraftChange(...edit).catch(ignoreFailure);
 
 export async function saveAllDrafts(): Promise<void> {
   const account = openAccount();
   const touched = draftsOf(account).filter(({ updatedAt }) => updatedAt);
-  await Promise.all(touched.map(({ id }) => changeDraft(account, id, (draft) => draft)));
+  await Promise.all(touched.map(({ id }) => saveDraftChange(account, id, (draft) => draft)));
 }
 
 export function hideDraft(account: Account, draft: Draft): void {

@@ -7,12 +7,12 @@ import { readServiceForm } from '../../validation/serviceForm';
 import { useContent } from '../content';
 import { dequeue, enqueue } from '../outbox/queue';
 import { openAccount } from '../session/openAccount';
-import { draftAt, editDraft, showDraft, useDrafts } from './drafts';
+import { draftAt, editDraft, showDraft, useOutbox } from './drafts';
 
 export const filingDraft = (service: Service) => draftAt(service) as FilingDraft | undefined;
 
 export function useFilingDraft<Part>(service: Service, pick: (draft?: FilingDraft) => Part): Part {
-  return useDrafts(({ drafts }) => pick(drafts[service] as FilingDraft | undefined));
+  return useOutbox(({ drafts }) => pick(drafts[service] as FilingDraft | undefined));
 }
 
 /** Submit was pressed, so the draft cannot change. */

@@ -9,7 +9,7 @@ import {
   editDraft,
   hideDraft,
   showDraft,
-  useDrafts,
+  useOutbox,
 } from '../filing/drafts';
 import { openAccount } from '../session/openAccount';
 import { dequeue, enqueue } from './queue';
@@ -23,11 +23,11 @@ const composedIn = (drafts: readonly Draft[], requestId: string) =>
   messagesIn(drafts, requestId).find(({ queuedAt }) => !queuedAt);
 
 export const useComposedMessage = (requestId: string) =>
-  useDrafts(({ drafts }) => composedIn(Object.values(drafts), requestId));
+  useOutbox(({ drafts }) => composedIn(Object.values(drafts), requestId));
 
 /** Those for which Send was pressed, and that the server is not yet known to have. */
 export const useUnsentMessages = (requestId: string) =>
-  useDrafts(useShallow(({ drafts }) => queued(messagesIn(Object.values(drafts), requestId))));
+  useOutbox(useShallow(({ drafts }) => queued(messagesIn(Object.values(drafts), requestId))));
 
 /** Makes sure that this request's composer has a draft. */
 export function beginMessage(requestId: string): void {

@@ -9,7 +9,7 @@ import {
   type PendingFile,
 } from '../../domain/drafts';
 import { ignoreFailure } from '../../domain/failure';
-import { changeDraft, draftsOf, findDraft } from '../filing/drafts';
+import { saveDraftChange, draftsOf, findDraft } from '../filing/drafts';
 import { prepareFile } from '../filing/prepareFile';
 import type { Account } from '../session/openAccount';
 import type { Job } from '../worker';
@@ -43,7 +43,7 @@ async function prepare(account: Account, pending: PendingFile): Promise<void> {
   );
   // Logout sweeps the plain copy that was being worked on, which is no fault of the file's.
   if (account.signal.aborted) return;
-  await changeDraft(account, pending.id, (draft) =>
+  await saveDraftChange(account, pending.id, (draft) =>
     typeof outcome === 'string'
       ? withFileRefused(draft, pending.id, outcome)
       : {

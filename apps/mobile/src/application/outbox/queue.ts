@@ -1,6 +1,6 @@
 import { queued, type Draft } from '../../domain/drafts';
 import { Failure, ignoreFailure } from '../../domain/failure';
-import { changeDraft, draftsOf, editDraft, findDraft } from '../filing/drafts';
+import { saveDraftChange, draftsOf, editDraft, findDraft } from '../filing/drafts';
 import { requireOnline, useConnection } from '../session/connection';
 import { openAccount, type Account } from '../session/openAccount';
 
@@ -17,7 +17,7 @@ export async function enqueue(account: Account, draft: Draft): Promise<void> {
     requireOnline().catch(ignoreFailure);
     throw new Failure('offline');
   }
-  const saving = changeDraft(account, draft.id, () => ({
+  const saving = saveDraftChange(account, draft.id, () => ({
     ...draft,
     queuedAt: nextPlace(account),
     refusal: null,
@@ -37,7 +37,7 @@ export async function enqueue(account: Account, draft: Draft): Promise<void> {
 export async function dequeue(account: Account, draft: Draft): Promise<void> {
   if (!draft.queuedAt || draft.dispatched) return;
   try {
-    await changeDraft(account, draft.id, () => ({ ...draft, queuedAt: null, refusal: null }));
+    await saveDraftChange(account, draft.id, () => ({ ...draft, queuedAt: null, refusal: null }));
   } catch {
     // The next launch would send what is on disk. Removing that also makes room to save again.
     await account.storage.drafts.remove(draft).catch(ignoreFailure);

@@ -11,7 +11,7 @@ import {
 import { asFailure, Failure } from '../../domain/failure';
 import type { Rows } from '../../domain/trackedRequests';
 import { uploadProgress } from '../../sync/upload';
-import { changeDraft, draftsOf, dropDraft, editDraft, hideDraft } from '../filing/drafts';
+import { saveDraftChange, draftsOf, dropDraft, editDraft, hideDraft } from '../filing/drafts';
 import type { Account } from '../session/openAccount';
 import { askForPull } from '../tracking/pull';
 import { findRequest, saveRows } from '../tracking/requests';
@@ -39,7 +39,7 @@ async function send(account: Account, draft: Draft, { signal }: Attempt): Promis
   if (draft.kind === 'message') await account.socket.whenConnected();
   if (signal.aborted) return;
   if (!draft.dispatched) {
-    await changeDraft(account, draft.id, (latest) => ({ ...latest, dispatched: true })).catch(
+    await saveDraftChange(account, draft.id, (latest) => ({ ...latest, dispatched: true })).catch(
       (error) => {
         void edit((latest) => refused(latest, { code: 'phoneStorage' }));
         throw error;

@@ -2,7 +2,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { queued, unsentFiles, type Draft } from '../../domain/drafts';
 import { Failure } from '../../domain/failure';
-import { useDrafts } from '../filing/drafts';
+import { useOutbox } from '../filing/drafts';
 import { useConnection } from '../session/connection';
 import { accountStoreHook, openAccount } from '../session/openAccount';
 import { FRESH_JOB } from '../worker';
@@ -28,7 +28,7 @@ export type SendingStatus = Readonly<{
 /** Where a draft in the outbox stands. */
 export function useSendingStatus(draft: Draft): SendingStatus {
   const own = useJob(draft.id).failure;
-  const uploading = useDrafts(
+  const uploading = useOutbox(
     useShallow(({ drafts }) => queued(Object.values(drafts)).flatMap(unsentFiles))
   );
   return useJobs(
@@ -49,7 +49,7 @@ export function useSendingStatus(draft: Draft): SendingStatus {
 }
 
 /** The requests that were filed, and that the citizen has not yet seen to be. */
-export const useJustFiled = () => useDrafts(({ justFiled }) => justFiled);
+export const useJustFiled = () => useOutbox(({ justFiled }) => justFiled);
 
 export function dismissJustFiled(requestId: string): void {
   openAccount().stores.outbox.setState(({ justFiled }) => ({
@@ -59,4 +59,4 @@ export function dismissJustFiled(requestId: string): void {
 
 /** Whether a submitted request or a message has yet to reach the server. */
 export const useHasUnsent = () =>
-  useDrafts(({ drafts }) => queued(Object.values(drafts)).some(({ refusal }) => !refusal));
+  useOutbox(({ drafts }) => queued(Object.values(drafts)).some(({ refusal }) => !refusal));

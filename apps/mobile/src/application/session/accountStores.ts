@@ -5,7 +5,7 @@ import type { Draft, ReadMark } from '../../domain/drafts';
 import type { TrackedRequest } from '../../domain/trackedRequests';
 import { createJobStates } from '../worker';
 
-export type SentFile = Pick<Attachment, 'id' | 'fileName' | 'mime' | 'sizeBytes'>;
+export type FileInfo = Pick<Attachment, 'id' | 'fileName' | 'mime' | 'sizeBytes'>;
 
 /** All that the screens show of one account, empty. */
 export function createAccountStores() {
@@ -34,7 +34,7 @@ export function createAccountStores() {
     })),
 
     downloads: createStore(() => ({
-      wanted: [] as readonly { file: SentFile; onKept(): void }[],
+      wanted: [] as readonly { file: FileInfo; onKept(): void }[],
     })),
 
     jobs: createJobStates(),

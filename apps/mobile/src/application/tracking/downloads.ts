@@ -5,7 +5,7 @@ import { Failure } from '../../domain/failure';
 import { leadingEvent } from '../../domain/timeline';
 import { download } from '../../sync/download';
 import { countBytes, missingRanges, moveInParts } from '../../sync/parts';
-import type { SentFile } from '../session/accountStores';
+import type { FileInfo } from '../session/accountStores';
 import type { Account } from '../session/openAccount';
 import type { Attempt, Job } from '../worker';
 
@@ -17,7 +17,7 @@ const REQUESTS_FETCHED_AHEAD = 20;
 const noRoom = () => Promise.reject(new Failure('noRoom'));
 
 /** Each part is kept as it arrives, named by where it starts, so that a restart loses none. */
-async function fetchFile({ caller, storage, stores }: Account, file: SentFile, attempt: Attempt) {
+async function fetchFile({ caller, storage, stores }: Account, file: FileInfo, attempt: Attempt) {
   const { id, mime, sizeBytes } = file;
   const { files } = storage;
   const prefix = `${id}.`;
@@ -56,13 +56,13 @@ async function fetchFile({ caller, storage, stores }: Account, file: SentFile, a
 }
 
 /** The files of each answer or open question, as far as they are small, to be read offline. */
-function filesToFetchAhead({ stores }: Account): SentFile[] {
+function filesToFetchAhead({ stores }: Account): FileInfo[] {
   return stores.tracking
     .getState()
     .requests.slice(0, REQUESTS_FETCHED_AHEAD)
     .flatMap((request) => {
       let room = FETCHED_AHEAD_BYTES;
-      const fits = ({ sizeBytes }: SentFile) => sizeBytes <= room && (room -= sizeBytes) >= 0;
+      const fits = ({ sizeBytes }: FileInfo) => sizeBytes <= room && (room -= sizeBytes) >= 0;
       return leadingEvent(request)?.attachments.filter(fits) ?? [];
     });
 }

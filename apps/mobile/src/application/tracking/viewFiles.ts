@@ -1,16 +1,16 @@
 import { exposeFile, openInViewer, type PlainFile } from '../../device/storage/plainFiles';
 import { Failure } from '../../domain/failure';
 import { findDraft } from '../filing/drafts';
-import type { SentFile } from '../session/accountStores';
+import type { FileInfo } from '../session/accountStores';
 import { openAccount, type Account } from '../session/openAccount';
 import { FETCHED_AHEAD_BYTES } from './downloads';
 
-export type Viewable = SentFile;
+export type { FileInfo };
 
 /** `signal` gives the file up. A thumbnail waits behind whatever the citizen has tapped. */
 type Wish = Readonly<{ signal: AbortSignal; thumbnail?: boolean }>;
 
-function whenKept({ stores: { downloads } }: Account, file: SentFile, wish: Wish) {
+function whenKept({ stores: { downloads } }: Account, file: FileInfo, wish: Wish) {
   return new Promise<void>((resolve) => {
     const entry = { file, onKept: finish };
     function finish() {
@@ -25,7 +25,7 @@ function whenKept({ stores: { downloads } }: Account, file: SentFile, wish: Wish
 }
 
 /** From the phone if it has the file. Otherwise it waits, across any drop, for the download. */
-async function bytesOf(file: SentFile, wish: Wish): Promise<Uint8Array> {
+async function bytesOf(file: FileInfo, wish: Wish): Promise<Uint8Array> {
   const account = openAccount();
   const { drafts, files } = account.storage;
   const signal = AbortSignal.any([account.signal, wish.signal]);
@@ -43,10 +43,10 @@ async function bytesOf(file: SentFile, wish: Wish): Promise<Uint8Array> {
 }
 
 /** A plain copy to draw. The caller releases it. */
-export async function exposeImage(file: SentFile, wish: Wish): Promise<PlainFile> {
+export async function exposeImage(file: FileInfo, wish: Wish): Promise<PlainFile> {
   return exposeFile(await bytesOf(file, wish), file.fileName, file.mime);
 }
 
-export async function openInOtherApp(file: SentFile, signal: AbortSignal): Promise<void> {
+export async function openInOtherApp(file: FileInfo, signal: AbortSignal): Promise<void> {
   await openInViewer(await bytesOf(file, { signal }), file.fileName, file.mime);
 }

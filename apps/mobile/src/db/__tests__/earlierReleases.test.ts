@@ -87,7 +87,7 @@ test('all that 0.2.0 stored opens offline', async () => {
       notifications: [{ read: false }, { read: true }],
     },
   ]);
-  expect(app.useDrafts.getState().readMarks).toMatchObject([{ kind: 'message' }]);
+  expect(app.useOutbox.getState().readMarks).toMatchObject([{ kind: 'message' }]);
   expect(app.allDrafts()).toContainEqual(expect.objectContaining({ text: 'The second one' }));
   const inquiry = app.draftAt('detainee');
   expect(inquiry).toMatchObject({

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import type { Viewable } from '../../application/tracking/viewFiles';
+import type { FileInfo } from '../../application/tracking/viewFiles';
 import { AppText } from '../../components/AppText';
 import { AppIcon } from '../../components/AppIcon';
 import { Grow, Row } from '../../components/layout';
@@ -10,7 +10,7 @@ import { useTranslation } from '../../i18n/translation';
 import { usePalette } from '../../theme/palette';
 import { useImage } from './useImage';
 
-type Props = Readonly<{ file: Viewable; children?: ReactNode }>;
+type Props = Readonly<{ file: FileInfo; children?: ReactNode }>;
 
 function Thumbnail({ file }: Props) {
   const { uri } = useImage(file, true);

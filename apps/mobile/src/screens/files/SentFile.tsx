@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { openInOtherApp, type Viewable } from '../../application/tracking/viewFiles';
+import { openInOtherApp, type FileInfo } from '../../application/tracking/viewFiles';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Delayed } from '../../components/Delayed';
 import { Touchable } from '../../components/layout';
@@ -12,7 +12,7 @@ import { TransferProgress } from '../outbox/TransferProgress';
 import { useScreenAction } from '../shared/useScreenAction';
 import { FileLine } from './FileLine';
 
-export function SentFile({ file }: Readonly<{ file: Viewable }>) {
+export function SentFile({ file }: Readonly<{ file: FileInfo }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [warning, setWarning] = useState(false);

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import { exposeImage, type Viewable } from '../../application/tracking/viewFiles';
+import { exposeImage, type FileInfo } from '../../application/tracking/viewFiles';
 import { asFailure, ignoreFailure, type Failure } from '../../domain/failure';
 
 /** A plain copy of an image, which exists only while it is on screen. */
-export function useImage({ id, fileName, mime, sizeBytes }: Viewable, thumbnail = false) {
+export function useImage({ id, fileName, mime, sizeBytes }: FileInfo, thumbnail = false) {
   const [state, setState] = useState<{ uri?: string; failure?: Failure }>({});
   const [attempt, setAttempt] = useState(0);
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useNavigation, type NavigationContainerRef, type Route } from '@react-n
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useDrafts } from '../../application/filing/drafts';
+import { useOutbox } from '../../application/filing/drafts';
 import { dismissJustFiled, useJustFiled } from '../../application/outbox/status';
 import { onPushReceived, type Push } from '../../application/tracking/pushes';
 import { useRequest } from '../../application/tracking/requests';
@@ -59,7 +59,7 @@ function useFiled({ params }: FrontRoute): BannerContent | null {
 function useRefused({ params }: FrontRoute): BannerContent | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const refusals = useDrafts(
+  const refusals = useOutbox(
     useShallow(({ drafts }) => services.map((service) => drafts[service]?.refusal))
   );
   const [seen, setSeen] = useState(refusals);

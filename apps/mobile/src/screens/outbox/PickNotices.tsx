@@ -1,5 +1,5 @@
 import { openSystemSettings, removeFile } from '../../application/filing/draftFiles';
-import { useDrafts } from '../../application/filing/drafts';
+import { useOutbox } from '../../application/filing/drafts';
 import { ActionButton } from '../../components/ActionButton';
 import { Notice } from '../../components/Notice';
 import { ignoreFailure } from '../../domain/failure';
@@ -8,9 +8,9 @@ import { useTranslation } from '../../i18n/translation';
 /** What became of the files picked for a draft that are not, or not yet, attached. */
 export function PickNotices({ draftKey }: Readonly<{ draftKey: string }>) {
   const { t } = useTranslation();
-  const pending = useDrafts(({ drafts }) => drafts[draftKey]?.pendingFiles) ?? [];
-  const editable = useDrafts(({ drafts }) => !drafts[draftKey]?.queuedAt);
-  const picker = useDrafts(
+  const pending = useOutbox(({ drafts }) => drafts[draftKey]?.pendingFiles) ?? [];
+  const editable = useOutbox(({ drafts }) => !drafts[draftKey]?.queuedAt);
+  const picker = useOutbox(
     (outbox) => outbox.picker?.draftId === outbox.drafts[draftKey]?.id && outbox.picker?.state
   );
   return (

@@ -1,6 +1,6 @@
 import { retryJobs } from '../../application/outbox/queue';
 import { useJob } from '../../application/outbox/status';
-import type { Viewable } from '../../application/tracking/viewFiles';
+import type { FileInfo } from '../../application/tracking/viewFiles';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -8,7 +8,7 @@ import { useTranslation, type TranslationKey } from '../../i18n/translation';
 import { useSpoken } from '../shared/useSpoken';
 import { holdUpText } from './holdUpText';
 
-type Props = Readonly<{ file: Viewable; label: TranslationKey }>;
+type Props = Readonly<{ file: FileInfo; label: TranslationKey }>;
 
 /** One file on its way up or down. */
 export function TransferProgress({ file, label }: Props) {

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 
 import { useConnection } from '../../application/session/connection';
 import { isRooted } from '../../application/deviceActions';
-import { saveAllDrafts, useDrafts } from '../../application/filing/drafts';
+import { saveAllDrafts, useOutbox } from '../../application/filing/drafts';
 import { ActionButton, IconButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { AppIcon, type IconName } from '../../components/AppIcon';
@@ -50,7 +50,7 @@ export function AppBanners() {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.online);
   const toldBelow = useOwnNotices(({ count }) => count > 0);
-  const saveFailed = useDrafts(({ unsaved }) => unsaved.length > 0);
+  const saveFailed = useOutbox(({ unsaved }) => unsaved.length > 0);
   const [rooted, setRooted] = useState(false);
   useEffect(() => void isRooted().then(setRooted), []);
   return (

@@ -1,7 +1,7 @@
 import { services } from '@complaints/contracts';
 import { useNavigation } from '@react-navigation/native';
 
-import { useDrafts } from '../../application/filing/drafts';
+import { useOutbox } from '../../application/filing/drafts';
 import { useRequests } from '../../application/tracking/requests';
 import { ActionButton } from '../../components/ActionButton';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
@@ -24,7 +24,7 @@ const Drafts = () => services.map((service) => <DraftRow key={service} service={
 export function RequestListScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasDraft = useDrafts(({ drafts }) =>
+  const hasDraft = useOutbox(({ drafts }) =>
     services.some((service) => drafts[service]?.updatedAt)
   );
   const empty = !hasDraft && (
