@@ -8,7 +8,7 @@ import {
 import { filledForm } from '../../test-utils/runningApp';
 import { readNewPasswordForm } from '../newPasswordForm';
 import { readForm } from '../readForm';
-import { readServiceForm } from '../serviceForm';
+import { readServiceForm, uncheckedFields } from '../serviceForm';
 import { readTypedDate } from '../typedDate';
 
 const TEXT = 'Nobody answered at the counter.';
@@ -101,4 +101,13 @@ test.each(['<b>hi</b>', '=1+1', "'; --"])('%s stays as typed', (incidentPlace) =
 test('the employee is sent only when the subject is an employee', () => {
   expect(read('complaint', { employee: 'Adel' }).value.employee).toBeNull();
   expect(read('complaint', { employee: 'Adel', subject: 'employee' }).value.employee).toBe('Adel');
+});
+
+test('a removed department spoils only that answer', () => {
+  const values = { ...filledForm('complaint', TEXT), departmentId: 'abolished' };
+  expect(read('complaint', values).problems).toEqual({ departmentId: { code: 'choose' } });
+  expect(uncheckedFields('complaint', values)).toMatchObject({
+    incidentDate: '2007-03-27',
+    description: TEXT,
+  });
 });
