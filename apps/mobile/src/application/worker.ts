@@ -11,6 +11,8 @@ export type Attempt = Readonly<{
   signal: AbortSignal;
   /** With no count, it only says that the job got further. */
   onProgress(doneBytes?: number): void;
+  /** Lets the next job of its lane start while this one finishes. */
+  leaveLane(): void;
 }>;
 
 /** Something left to do. It stays on the list until running it has changed what the list is made from. */
@@ -71,8 +73,13 @@ export function createWorker(ended: AbortSignal, states = createJobStates()) {
       gotFurther ||= doneBytes === undefined || doneBytes > stateOf(id).doneBytes;
       update(id, { ...(gotFurther && FRESH_JOB), doneBytes: doneBytes ?? 0 });
     }
+    function leaveLane() {
+      running.delete(lane);
+      running.set((lane = id), { id, interrupt });
+      schedule();
+    }
     try {
-      await run({ signal: interrupt.signal, onProgress });
+      await run({ signal: interrupt.signal, onProgress, leaveLane });
       if (states.getState()[id]) states.setState({ [id]: undefined });
     } catch (error) {
       const failure = asFailure(error);
@@ -87,9 +94,9 @@ export function createWorker(ended: AbortSignal, states = createJobStates()) {
     const firsts = new Map<string, Job>();
     for (const job of ended.aborted ? [] : listJobs()) {
       const refused = stateOf(job.id).failure?.retryable === false;
-      if ((online || job.worksOffline) && !refused && !firsts.has(job.lane)) {
-        firsts.set(job.lane, job);
-      }
+      const lane = running.get(job.id)?.id === job.id ? job.id : job.lane;
+      if ((online || job.worksOffline) && !refused && !firsts.has(lane))
+        firsts.set(lane, { ...job, lane });
     }
     for (const [lane, { id, interrupt }] of running) {
       if (firsts.get(lane)?.id !== id) interrupt.abort();

@@ -21,18 +21,25 @@ export function missingRanges(held: readonly ByteRange[], sizeBytes: number): By
     .filter(([start, end]) => start < end);
 }
 
+type Options = Readonly<{
+  /** An earlier try has moved some of the file. */
+  resumed: boolean;
+  /** Told as the last part sets off on a sound link, which would soon stand idle. */
+  onLastPart?(): void;
+}>;
+
 /**
  * Moves some ranges of a file, up or down, until `move` says that the file is whole or nothing is
  * left. It resolves with whether the file is whole.
  */
 export async function moveInParts(
   ranges: readonly ByteRange[],
-  { resumed }: Readonly<{ resumed: boolean }>,
+  { resumed, onLastPart }: Options,
   move: (part: ByteRange) => Promise<boolean>
 ): Promise<boolean> {
   const left = [...ranges];
   let cautiousFor = resumed ? CAUTIOUS_FOR_BYTES : 0;
-  let [slow, whole] = [false, false];
+  let [moved, slow, whole] = [false, false, false];
   let failure: Failure | undefined;
 
   async function work(_: unknown, worker: number) {
@@ -45,9 +52,11 @@ export async function moveInParts(
       );
       if (start + length < end) left.unshift([start + length, end]);
       cautiousFor -= length;
+      if (left.length === 0 && moved && !slow && !resumed) onLastPart?.();
       const startedAt = performance.now();
       try {
         if (await move([start, start + length])) whole = true;
+        moved = true;
       } catch (error) {
         // The other part is left to finish, or its bytes would be wasted too.
         failure ??= asFailure(error);

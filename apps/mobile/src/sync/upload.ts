@@ -25,6 +25,7 @@ type Upload = Readonly<{
   resumed: boolean;
   /** Told how many of the bytes the server holds. */
   onProgress(heldBytes: number): void;
+  onLastPart(): void;
 }>;
 
 function sendPart(caller: Caller, upload: Upload, sha256: string, [start, end]: ByteRange) {

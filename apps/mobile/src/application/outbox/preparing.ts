@@ -18,12 +18,13 @@ import type { Job } from '../worker';
 async function filesFrom({ storage }: Account, draft: Draft, { id, name, source }: PendingFile) {
   const picked = await storage.drafts.readFile(id).catch(() => null);
   if (!picked) return 'lost';
-  const pickedHash = await sha256Hex(picked);
+  const [pickedHash, prepared] = await Promise.all([
+    sha256Hex(picked),
+    prepareFile({ name, bytes: picked, source }),
+  ]);
   if (draft.files.some((file) => file.pickedHash === pickedHash)) return [];
   const limit = draft.kind === 'filing' ? limits.filesPerSubmission : limits.filesPerMessage;
   if (draft.files.length >= limit) return 'tooMany';
-
-  const prepared = await prepareFile({ name, bytes: picked, source });
   if (typeof prepared === 'string') return prepared;
   const { bytes, ...described } = prepared;
   const file: DraftFile = {

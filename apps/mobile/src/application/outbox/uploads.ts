@@ -29,7 +29,15 @@ async function upload(account: Account, { requestId }: Draft, file: DraftFile, a
     const resumed = file.uploadState === 'uploading';
     await uploadFile(
       { ...account.caller, ended: attempt.signal },
-      { requestId, id, fileName, bytes, resumed, onProgress: attempt.onProgress }
+      {
+        requestId,
+        id,
+        fileName,
+        bytes,
+        resumed,
+        onProgress: attempt.onProgress,
+        onLastPart: attempt.leaveLane,
+      }
     );
     void change((draft) => withUploadState(draft, [id], 'done'));
   } catch (error) {
