@@ -97,6 +97,7 @@ export function addEndpoint(app: FastifyInstance, mount: Mount, declared: Endpoi
     method: endpoint.method,
     url: endpoint.url,
     schema: routeSchema(endpoint, mount.documented),
+    compress: endpoint.compress,
     ...admission(mount, endpoint),
 
     async handler(request, reply) {

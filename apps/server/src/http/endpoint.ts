@@ -30,6 +30,8 @@ export type Endpoint = Readonly<
     query?: TObject;
     example?: object;
     multipart?: boolean;
+    /** For a route that phones call so often that small answers are worth compressing too. */
+    compress?: { threshold: number };
     allowance?: Allowance | ((headers: IncomingHttpHeaders) => Allowance | undefined);
     countedAgainst?: CallHolder;
     /** By status, the usual one first. An answer holds only the keys that its schema names. */

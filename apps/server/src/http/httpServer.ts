@@ -74,6 +74,8 @@ export async function createHttpServer(
     encodings: ['gzip'],
     globalDecompression: false,
     customTypes: /^application\/json/,
+    // A smaller answer would save a few hundred bytes, for a fifth of its call's work.
+    threshold: 2048,
     syncThreshold: 16 * 1024,
     // For a usual answer of 2 KB, making zlib's default buffers costs as much as compressing.
     zlibOptions: { windowBits: 13, memLevel: 5, chunkSize: 2048 },

@@ -22,10 +22,11 @@ const PLACES_PER_THREAD = 3;
 
 type Waiter = Pick<Origin, 'hasGone'>;
 
-const busy = () => new Refusal('rateLimited', { retryAfterSeconds: LONGEST_LINE / SECOND });
+// Made once, since a rush would capture thousands of stacks that nobody reads.
+const BUSY = new Refusal('rateLimited', { retryAfterSeconds: LONGEST_LINE / SECOND });
 
 export function refuseIfGone({ hasGone }: Waiter) {
-  if (hasGone()) throw busy();
+  if (hasGone()) throw BUSY;
 }
 
 /**
@@ -57,7 +58,7 @@ export function createQueue(threads: number) {
   function endTrial() {
     trial = 'over';
     clearTimeout(trialTimer);
-    for (const { refuse } of waiting.splice(room())) refuse(busy());
+    for (const { refuse } of waiting.splice(room())) refuse(BUSY);
   }
 
   function noteServed() {
@@ -69,7 +70,7 @@ export function createQueue(threads: number) {
     arrivals++;
     if (trial === 'over' && waiting.length === 0) trial = 'due';
     if (trial === 'due' && waiting.length >= LEAST_ROOM) beginTrial();
-    if (trial === 'over' && waiting.length >= room()) throw busy();
+    if (trial === 'over' && waiting.length >= room()) throw BUSY;
     if (freePlaces > 0) freePlaces--;
     else await new Promise<void>((start, refuse) => waiting.push({ start, refuse }));
   }
@@ -98,7 +99,7 @@ export function createQueue(threads: number) {
     await takePlace();
     try {
       await letBurstArrive();
-      if (waiter.hasGone() || performance.now() > deadline) throw busy();
+      if (waiter.hasGone() || performance.now() > deadline) throw BUSY;
       return await work().finally(noteServed);
     } finally {
       leavePlace();

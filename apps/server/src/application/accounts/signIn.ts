@@ -33,8 +33,9 @@ async function openSession(
 }
 
 export async function register(context: Context, origin: Origin, input: unknown) {
-  const { password, ...profile } = accept(context, RegisterBody, input);
   const code = await hashingQueues.registering(origin, async () => {
+    // Checked only once admitted, so that the excess of a rush is refused at the least cost.
+    const { password, ...profile } = accept(context, RegisterBody, input);
     const passwordHash = await hashPassword(password);
     const intent: Intent = { purpose: 'register', userId: null, passwordHash, ...profile };
     return prepareChallenge(context, origin, async () => intent);

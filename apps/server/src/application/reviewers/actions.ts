@@ -25,6 +25,12 @@ import { recordAction } from './audit';
 import { lockCase } from './cases';
 import type { Reviewer } from './identify';
 
+/** A version 7 UUID. New ones share the last page of their index, where random ones each change their own. */
+function timeOrderedId(): string {
+  const time = Date.now().toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8)}-7${randomUUID().slice(15)}`;
+}
+
 /** A call that is then refused is rolled back, and leaves its id free. */
 async function isRepeat(
   tx: Transaction,
@@ -98,7 +104,7 @@ export function sendDepartmentMessage(
       return { created: false, answer: found(isSame ? earlier : undefined) };
     }
 
-    const messageId = clientId ?? randomUUID();
+    const messageId = clientId ?? timeOrderedId();
     const binding = { userId: target.userId, byStaff: 1, requestId, messageId } as const;
     const { value, attachments } = await acceptWithFiles(tx, checked, binding);
     const draft = { id: messageId, senderRole: 'department', body: value.body } as const;

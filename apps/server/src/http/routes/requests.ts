@@ -99,6 +99,7 @@ export const requestEndpoints: Endpoint[] = [
     audience: 'citizen',
     summary: "The user's requests, messages and notifications that changed after a cursor, or all",
     query: ChangesQuery,
+    compress: { threshold: 512 },
     answers: [[200, Changes]],
     refusals: ['cursorExpired'],
     handle: ({ context, session, query }) => pullChanges(context, session.userId, query),
