@@ -3,7 +3,7 @@ import { Worker } from 'node:worker_threads';
 
 import pLimit from 'p-limit';
 
-/** About 60 MB of log, at the 15 pages that a reply changes. */
+/** About 50 MB of log, at the dozen pages that a reply changes. */
 const WRITES_BETWEEN_COPIES = 1000;
 
 type BetweenCommits = <Value>(work: () => Promise<Value>) => Promise<Value>;
