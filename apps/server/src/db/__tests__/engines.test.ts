@@ -81,10 +81,10 @@ test("SQLite's log is copied into its file while writes go on", async () => {
   const store = await emptyStore(path);
   const value = 'x'.repeat(3000);
 
-  for (let index = 0; index < 300; index++) {
+  for (let index = 0; index < 1200; index++) {
     await store.write((db) => insert(db, { name: `name ${index}`, value }));
   }
 
-  await vi.waitFor(() => expect(statSync(path).size).toBeGreaterThan(240 * 3000), 20_000);
-  expect(await select(store.db, { name: 'name 299' })).toEqual([{ value }]);
+  await vi.waitFor(() => expect(statSync(path).size).toBeGreaterThan(960 * 3000), 20_000);
+  expect(await select(store.db, { name: 'name 1199' })).toEqual([{ value }]);
 });
