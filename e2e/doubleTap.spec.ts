@@ -27,6 +27,8 @@ async function tapQuickly(first: Locator, ...others: Locator[]) {
     await touch('touchEnd', [], downAt + FINGER_RESTS_MS);
     await page.waitForTimeout(BETWEEN_TAPS_MS);
   }
+  // Or the test's next press could count as one more of these.
+  await page.waitForTimeout(1000);
 }
 
 const tapTwice = (control: Locator) => tapQuickly(control, control);
